@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    execArgv: ['--import', './dev/registerTypeScript.js'],
+    // No test mocks a module, so test files can share the loaded modules.
+    isolate: false,
+    maxWorkers: 2,
+    testTimeout: 120_000,
+    hookTimeout: 300_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: [
+            'packages/*/__tests__/**/*.test.ts',
+            'apps/server/__tests__/**/*.test.ts',
+            'test/acceptance/*.test.ts',
+          ],
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'browser', include: ['test/browser/**/*.test.ts'] },
+      },
+    ],
+  },
+});
