@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+export const ERROR_STATUS_BY_CODE = {
+  invalid_request: 400,
+  unauthenticated: 401,
+  save_limit_reached: 402,
+  category_limit_reached: 402,
+  pro_required: 402,
+  forbidden: 403,
+  not_found: 404,
+  conflict: 409,
+  gone: 410,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
+
+export const errorResponseSchema = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(ERROR_STATUS_BY_CODE) as ErrorCode[]),
+    message: z.string(),
+  }),
+});
+
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
