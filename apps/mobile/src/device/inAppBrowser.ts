@@ -1,0 +1,4 @@
+export interface InAppBrowser {
+  /** `url` must be an HTTP or HTTPS URL. */
+  openUrl: (url: string) => Promise<void>;
+}

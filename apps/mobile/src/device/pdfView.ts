@@ -1,0 +1,14 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface PdfViewProps {
+  /** The URI of a local file. */
+  uri: string;
+  /** Shows only the first page, without scrolling or zoom. */
+  isFirstPageOnly?: boolean;
+  onLoad?: (pageCount: number) => void;
+  /** `pageNumber` starts at 1. */
+  onPageChange?: (pageNumber: number) => void;
+  /** The file is corrupt or protected by a password. */
+  onError: () => void;
+  style?: StyleProp<ViewStyle>;
+}
