@@ -1,0 +1,16 @@
+export interface OcrLine {
+  text: string;
+  /** Distance from the image's top edge, as a fraction of the image's width. */
+  top: number;
+  /** Height of the line's letters, as a fraction of the image's width. */
+  height: number;
+}
+
+export interface Ocr {
+  /**
+   * Returns the confidently recognized lines of an upright PNG or JPEG image,
+   * in reading order.
+   */
+  recognizeLines(image: Buffer): Promise<OcrLine[]>;
+  close(): Promise<void>;
+}
