@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, spacing, useColors } from '../theme';
+import Button, { type ButtonAction } from './Button';
+import Icon, { type Glyph } from './Icon';
+import Text from './Text';
+
+const TONES = {
+  info: { icon: Info, fill: 'primaryContainer', color: 'onPrimaryContainer' },
+  warning: {
+    icon: TriangleAlert,
+    fill: 'warningContainer',
+    color: 'onWarningContainer',
+  },
+  error: {
+    icon: CircleAlert,
+    fill: 'errorContainer',
+    color: 'onErrorContainer',
+  },
+} as const;
+
+interface Props {
+  message: string;
+  tone?: keyof typeof TONES;
+  icon?: Glyph;
+  actions?: ButtonAction[];
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function Banner({
+  message,
+  tone = 'info',
+  icon = TONES[tone].icon,
+  actions = [],
+  style,
+}: Props) {
+  const colors = useColors();
+  const { fill, color } = TONES[tone];
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
+      <View style={styles.content}>
+        <Icon icon={icon} size={20} color={color} />
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="secondary"
+          color={color}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        {actions.map(action => (
+          <Button
+            key={action.label}
+            variant="text"
+            labelColor={color}
+            {...action}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.field,
+  },
+  // The actions wrap below the message when it would be narrower than flexBasis.
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 220,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  message: { flex: 1 },
+  actions: { flexDirection: 'row', gap: spacing.xs },
+});

@@ -1,0 +1,3 @@
+export * from './hooks';
+export type { ColorName, Palette, Tint } from './palette';
+export * from './tokens';

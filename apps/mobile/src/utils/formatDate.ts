@@ -1,0 +1,23 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+type DateInput = Date | string;
+
+/** Returns "8 Jan", or "8 Jan 2025" outside the year of `now`. */
+export function formatDay(date: DateInput, now = new Date()): string {
+  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** Returns "Just now", "5 min ago", "2 h ago", "Yesterday" or the day. */
+export function formatElapsedTime(date: DateInput, now = new Date()): string {
+  const minuteCount = differenceInMinutes(now, date);
+  if (minuteCount < 1) return 'Just now';
+  if (minuteCount < 60) return `${minuteCount} min ago`;
+
+  const dayCount = differenceInCalendarDays(now, date);
+  if (dayCount === 0) return `${differenceInHours(now, date)} h ago`;
+  return dayCount === 1 ? 'Yesterday' : formatDay(date, now);
+}
