@@ -22,7 +22,8 @@ export interface DeviceServices {
   documentPicker: DocumentPicker;
   files: Files;
   inAppBrowser: InAppBrowser;
-  incomingShares: IncomingShares;
+  /** `null` on iOS. */
+  incomingShares: IncomingShares | null;
   photoLibrary: PhotoLibrary;
   randomIds: RandomIds;
   /** `null` except on iOS. */

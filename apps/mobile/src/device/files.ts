@@ -35,8 +35,11 @@ export interface DownloadRequest {
 export interface Files {
   /** Copies `file` into the save queue's directory, which survives a restart. */
   copyToQueue: (saveId: string, file: LocalFile) => Promise<void>;
-  /** iOS moves the app's directories at every update, so call this at each use. */
-  getQueuedFileUri: (saveId: string) => string;
+  /**
+   * Returns `null` when the file is missing. iOS moves the app's directories at
+   * every update, so call this at each use.
+   */
+  getQueuedFileUri: (saveId: string) => string | null;
   /** Also resolves when the file does not exist. */
   deleteQueuedFile: (saveId: string) => Promise<void>;
   /**

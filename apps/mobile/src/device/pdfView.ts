@@ -5,9 +5,8 @@ export interface PdfViewProps {
   uri: string;
   /** Shows only the first page, without scrolling or zoom. */
   isFirstPageOnly?: boolean;
-  onLoad?: (pageCount: number) => void;
   /** `pageNumber` starts at 1. */
-  onPageChange?: (pageNumber: number) => void;
+  onPageChange?: (pageNumber: number, pageCount: number) => void;
   /** The file is corrupt or protected by a password. */
   onError: () => void;
   style?: StyleProp<ViewStyle>;

@@ -1,8 +1,9 @@
 import type { LocalFile } from './files';
 
-/** What the extension's card shows without a network request. */
+/** What the extension needs to show its card offline, and to upload. */
 export interface ShareExtensionAccount {
   userId: string;
+  token: string;
   /** The Personal Space is first. */
   spaces: { id: string; name: string }[];
   /** `null` means unlimited. */

@@ -1,0 +1,36 @@
+import { Platform } from 'react-native';
+import type { DeviceServices } from '../deviceServices';
+import { readAppInfo } from './appInfo';
+import { camera } from './camera';
+import { clipboard } from './clipboard';
+import DateTimePicker from './DateTimePicker';
+import { documentPicker } from './documentPicker';
+import { files } from './files';
+import { inAppBrowser } from './inAppBrowser';
+import { incomingShares } from './incomingShares';
+import PdfView from './PdfView';
+import { photoLibrary } from './photoLibrary';
+import { randomIds } from './randomIds';
+import { createShareExtension } from './shareExtension';
+import { shareSheet } from './shareSheet';
+import { tokenStorage } from './tokenStorage';
+
+const appInfo = readAppInfo();
+const isIos = Platform.OS === 'ios';
+
+export const nativeServices: DeviceServices = {
+  appInfo,
+  camera,
+  clipboard,
+  documentPicker,
+  files,
+  inAppBrowser,
+  incomingShares: isIos ? null : incomingShares,
+  photoLibrary,
+  randomIds,
+  shareExtension: isIos ? createShareExtension(appInfo.apiUrl) : null,
+  shareSheet,
+  tokenStorage,
+  DateTimePicker,
+  PdfView,
+};

@@ -1,0 +1,4 @@
+import { randomUUID } from 'expo-crypto';
+import type { RandomIds } from '../randomIds';
+
+export const randomIds: RandomIds = { createId: randomUUID };
