@@ -1,0 +1,40 @@
+import type { DeviceServices } from '../../apps/mobile/src/device/deviceServices';
+import BrowserDateTimePicker from './device/BrowserDateTimePicker';
+import BrowserPdfView from './device/BrowserPdfView';
+import { camera } from './device/camera';
+import { createBrowserFiles, saveToDisk } from './device/files';
+import { createSimulatedShares } from './device/incomingShares';
+import { documentPicker, photoLibrary } from './device/pickers';
+import { applyQueryParameters, readApiUrl, tokenStorage } from './settings';
+
+export async function createPreviewServices(): Promise<DeviceServices> {
+  applyQueryParameters();
+
+  return {
+    appInfo: { apiUrl: readApiUrl(), version: 'Preview' },
+    camera,
+    clipboard: {
+      readText: () => navigator.clipboard.readText(),
+      writeText: text => void navigator.clipboard.writeText(text),
+    },
+    documentPicker,
+    files: await createBrowserFiles(),
+    inAppBrowser: {
+      openUrl(url) {
+        window.open(url, '_blank', 'noopener');
+        return Promise.resolve();
+      },
+    },
+    incomingShares: createSimulatedShares(),
+    photoLibrary,
+    randomIds: { createId: () => crypto.randomUUID() },
+    shareExtension: null,
+    shareSheet: {
+      shareLink: ({ url }) => navigator.clipboard.writeText(url),
+      shareFile: saveToDisk,
+    },
+    tokenStorage,
+    DateTimePicker: BrowserDateTimePicker,
+    PdfView: BrowserPdfView,
+  };
+}
