@@ -22,7 +22,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'browser', include: ['test/browser/**/*.test.ts'] },
+        test: {
+          name: 'browser',
+          globalSetup: ['test/browser/support/servePreview.ts'],
+          include: ['test/browser/**/*.test.ts'],
+        },
       },
     ],
   },
