@@ -1,0 +1,57 @@
+import { createHash } from 'node:crypto';
+import type pg from 'pg';
+import type { Sql } from 'sql-template-tag';
+
+/** Runs SQL on the pool or in a transaction. Column names become camelCase. */
+export interface Queryable {
+  queryRows<Row>(statement: Sql): Promise<Row[]>;
+  queryFirstRow<Row>(statement: Sql): Promise<Row | undefined>;
+  /** Throws if the statement returns no row. */
+  queryOneRow<Row>(statement: Sql): Promise<Row>;
+  /** Returns the number of affected rows. */
+  execute(statement: Sql): Promise<number>;
+}
+
+function convertToCamelCase(columnName: string): string {
+  return columnName.replace(/_(.)/g, (_match, letter: string) =>
+    letter.toUpperCase(),
+  );
+}
+
+export function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+  // A named statement is prepared once per connection. Pass lists as array
+  // parameters, so that the number of distinct statements stays bounded.
+  function runStatement({ text, values }: Sql) {
+    const name = createHash('sha1').update(text).digest('base64');
+    return client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+  }
+
+  async function queryRows<Row>(statement: Sql): Promise<Row[]> {
+    const { fields, rows } = await runStatement(statement);
+    const keys = fields.map(field => convertToCamelCase(field.name));
+    return rows.map(
+      values =>
+        Object.fromEntries(
+          keys.map((key, index) => [key, values[index]]),
+        ) as Row,
+    );
+  }
+
+  return {
+    queryRows,
+    async queryFirstRow<Row>(statement: Sql) {
+      const [row] = await queryRows<Row>(statement);
+      return row;
+    },
+    async queryOneRow<Row>(statement: Sql) {
+      const [row] = await queryRows<Row>(statement);
+      if (row === undefined)
+        throw new Error(`Statement returned no row: ${statement.text}`);
+      return row;
+    },
+    async execute(statement) {
+      const { rowCount } = await runStatement(statement);
+      return rowCount ?? 0;
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHash,
+  randomBytes,
+  randomUUID,
+} from 'node:crypto';
+import { mkdir, open, rm, writeFile, type FileHandle } from 'node:fs/promises';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { deriveKey } from '../crypto/secrets';
+import type { FileStore } from './fileStore';
+
+// A stored file is the IV, the ciphertext and the authentication tag, in this order.
+const ALGORITHM = 'aes-256-gcm';
+const IV_BYTES = 12;
+const TAG_BYTES = 16;
+const READ_CHUNK_BYTES = 256 * 1024;
+
+async function readRange(
+  file: FileHandle,
+  position: number,
+  length: number,
+): Promise<Buffer> {
+  const { buffer } = await file.read(Buffer.alloc(length), 0, length, position);
+  return buffer;
+}
+
+export function createEncryptedFileStore(
+  directory: string,
+  encryptionKey: Buffer,
+): FileStore {
+  const key = deriveKey(encryptionKey, 'files');
+  const getFilePath = (ref: string) =>
+    path.join(directory, ref.slice(0, 2), ref);
+
+  async function* decryptFile(ref: string): AsyncGenerator<Buffer> {
+    const file = await open(getFilePath(ref));
+    try {
+      const tagPosition = (await file.stat()).size - TAG_BYTES;
+      const decipher = createDecipheriv(
+        ALGORITHM,
+        key,
+        await readRange(file, 0, IV_BYTES),
+      );
+      decipher.setAuthTag(await readRange(file, tagPosition, TAG_BYTES));
+      for (
+        let position = IV_BYTES;
+        position < tagPosition;
+        position += READ_CHUNK_BYTES
+      ) {
+        const length = Math.min(READ_CHUNK_BYTES, tagPosition - position);
+        yield decipher.update(await readRange(file, position, length));
+      }
+      yield decipher.final();
+    } finally {
+      await file.close();
+    }
+  }
+
+  const deleteFile = (ref: string) => rm(getFilePath(ref), { force: true });
+
+  return {
+    async writeFile(content) {
+      const ref = randomUUID();
+      const hash = createHash('sha256');
+      let size = 0;
+
+      async function* encryptContent(): AsyncGenerator<Buffer> {
+        const iv = randomBytes(IV_BYTES);
+        const cipher = createCipheriv(ALGORITHM, key, iv);
+        yield iv;
+        for await (const chunk of Buffer.isBuffer(content)
+          ? [content]
+          : content) {
+          hash.update(chunk);
+          size += chunk.length;
+          yield cipher.update(chunk);
+        }
+        yield Buffer.concat([cipher.final(), cipher.getAuthTag()]);
+      }
+
+      try {
+        await mkdir(path.dirname(getFilePath(ref)), { recursive: true });
+        await writeFile(getFilePath(ref), encryptContent(), { flush: true });
+      } catch (error) {
+        await deleteFile(ref);
+        throw error;
+      }
+      return { ref, hash: hash.digest('base64url'), size };
+    },
+    async readFile(ref) {
+      const chunks: Buffer[] = [];
+      for await (const chunk of decryptFile(ref)) chunks.push(chunk);
+      return Buffer.concat(chunks);
+    },
+    createReadStream: ref =>
+      Readable.from(decryptFile(ref), { objectMode: false }),
+    deleteFile,
+  };
+}
