@@ -1,0 +1,19 @@
+import { PLAN_LIMITS, type PlanLimits, type User } from '@tuckaway/contract';
+
+/** A row of `users`. Its `plan` may have lapsed: ask `isProUser`. */
+export type UserRecord = Omit<User, 'usage'>;
+
+type Subscription = Pick<UserRecord, 'plan' | 'proExpiresAt'>;
+
+export function isProUser(
+  { plan, proExpiresAt }: Subscription,
+  now: Date,
+): boolean {
+  return (
+    plan === 'pro' && (proExpiresAt === null || new Date(proExpiresAt) > now)
+  );
+}
+
+export function getPlanLimits(user: Subscription, now: Date): PlanLimits {
+  return isProUser(user, now) ? PLAN_LIMITS.pro : PLAN_LIMITS.free;
+}

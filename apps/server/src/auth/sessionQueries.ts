@@ -1,0 +1,54 @@
+import sql from 'sql-template-tag';
+import { USER_COLUMNS } from '../account/queries';
+import type { UserRecord } from '../account/user';
+import type { Queryable } from '../db/database';
+
+export async function insertSession(
+  queryable: Queryable,
+  { userId, tokenHash, now }: { userId: string; tokenHash: string; now: Date },
+): Promise<void> {
+  await queryable.execute(sql`
+    INSERT INTO sessions (user_id, token_hash, created_at, last_used_at)
+    VALUES (${userId}, ${tokenHash}, ${now}, ${now})`);
+}
+
+interface SessionRow extends UserRecord {
+  sessionId: string;
+  lastUsedAt: string;
+}
+
+export function findSessionRow(
+  queryable: Queryable,
+  tokenHash: string,
+): Promise<SessionRow | undefined> {
+  return queryable.queryFirstRow(sql`
+    SELECT sessions.id AS session_id, sessions.last_used_at, ${USER_COLUMNS}
+    FROM sessions JOIN users ON users.id = sessions.user_id
+    WHERE sessions.token_hash = ${tokenHash} AND users.deleted_at IS NULL`);
+}
+
+export async function updateLastUsedAt(
+  queryable: Queryable,
+  sessionId: string,
+  now: Date,
+): Promise<void> {
+  await queryable.execute(
+    sql`UPDATE sessions SET last_used_at = ${now} WHERE id = ${sessionId}`,
+  );
+}
+
+export async function deleteSession(
+  queryable: Queryable,
+  sessionId: string,
+): Promise<void> {
+  await queryable.execute(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
+}
+
+export async function deleteSessionsUnusedSince(
+  queryable: Queryable,
+  time: Date,
+): Promise<void> {
+  await queryable.execute(
+    sql`DELETE FROM sessions WHERE last_used_at < ${time}`,
+  );
+}

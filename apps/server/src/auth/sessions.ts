@@ -1,0 +1,61 @@
+import type { SessionResponse } from '@tuckaway/contract';
+import { describeUser } from '../account/describeUser';
+import type { UserRecord } from '../account/user';
+import { generateToken, hashText } from '../crypto/secrets';
+import type { Queryable } from '../db/database';
+import { addDuration } from '../time/addDuration';
+import {
+  deleteSessionsUnusedSince,
+  findSessionRow,
+  insertSession,
+  updateLastUsedAt,
+} from './sessionQueries';
+
+const MAX_IDLE_DAYS = 180;
+
+export interface Session {
+  id: string;
+  user: UserRecord;
+}
+
+function getExpiryThreshold(now: Date): Date {
+  return addDuration(now, { days: -MAX_IDLE_DAYS });
+}
+
+export async function createSession(
+  queryable: Queryable,
+  user: UserRecord,
+  now: Date,
+): Promise<SessionResponse> {
+  const token = generateToken();
+  await insertSession(queryable, {
+    userId: user.id,
+    tokenHash: hashText(token),
+    now,
+  });
+  return { token, user: await describeUser(queryable, user, now) };
+}
+
+/** Finds the session of `token` and extends it, with at most one write an hour. */
+export async function resumeSession(
+  queryable: Queryable,
+  token: string,
+  now: Date,
+): Promise<Session | undefined> {
+  const row = await findSessionRow(queryable, hashText(token));
+  if (!row || new Date(row.lastUsedAt) < getExpiryThreshold(now))
+    return undefined;
+
+  const { sessionId, lastUsedAt, ...user } = row;
+  if (new Date(lastUsedAt) < addDuration(now, { hours: -1 })) {
+    await updateLastUsedAt(queryable, sessionId, now);
+  }
+  return { id: sessionId, user };
+}
+
+export function deleteExpiredSessions(
+  queryable: Queryable,
+  now: Date,
+): Promise<void> {
+  return deleteSessionsUnusedSince(queryable, getExpiryThreshold(now));
+}

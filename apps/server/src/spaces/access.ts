@@ -1,0 +1,56 @@
+import type { ItemSummary, Space } from '@tuckaway/contract';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Queryable, Transaction } from '../db/database';
+import { ApiError } from '../http/ApiError';
+import { findSpace, lockSpace } from './queries';
+
+// Every role rule is in this module. To a non-member, a Space and its content
+// do not exist (404); a member without the right gets 403.
+
+/** Restricts a query on `items` to the items that `userId` may read. */
+export function joinItemMembership(userId: string): Sql {
+  return sql`
+    JOIN space_members ON space_members.space_id = items.space_id AND space_members.user_id = ${userId}`;
+}
+
+/** Owners change every item; editors change their own. Needs `joinItemMembership`. */
+export const CAN_EDIT_ITEM = sql`
+  (space_members.role = 'owner' OR items.creator_id = space_members.user_id)`;
+
+export function assertCanEditItem(item: ItemSummary): void {
+  if (!item.canEdit) {
+    throw new ApiError(
+      'forbidden',
+      'Only the person who saved this, or the owner of the Space, can change it.',
+    );
+  }
+}
+
+function assertSpaceFound(space: Space | undefined): asserts space {
+  if (!space)
+    throw new ApiError(
+      'not_found',
+      "This Space doesn't exist, or you're not a member of it.",
+    );
+}
+
+export async function requireSpace(
+  queryable: Queryable,
+  userId: string,
+  spaceId: string,
+): Promise<Space> {
+  const space = await findSpace(queryable, userId, spaceId);
+  assertSpaceFound(space);
+  return space;
+}
+
+/** Like `requireSpace`, and serializes changes to the Space until the transaction ends. */
+export async function requireLockedSpace(
+  transaction: Transaction,
+  userId: string,
+  spaceId: string,
+): Promise<Space> {
+  const space = await lockSpace(transaction, userId, spaceId);
+  assertSpaceFound(space);
+  return space;
+}

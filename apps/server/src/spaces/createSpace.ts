@@ -1,0 +1,18 @@
+import { insertStartingCategories } from '../categories/startingCategories';
+import type { Transaction } from '../db/database';
+import { insertMember, insertSpace, type NewSpace } from './queries';
+
+/** Returns the new Space's id. */
+export async function createSpace(
+  transaction: Transaction,
+  newSpace: NewSpace,
+): Promise<string> {
+  const { id: spaceId } = await insertSpace(transaction, newSpace);
+  await insertMember(transaction, {
+    spaceId,
+    userId: newSpace.ownerId,
+    role: 'owner',
+  });
+  await insertStartingCategories(transaction, spaceId);
+  return spaceId;
+}
