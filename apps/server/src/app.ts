@@ -1,0 +1,56 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { createAccountRouter } from './account/routes';
+import { createAuthenticator } from './auth/authenticate';
+import { createEmailSignInRouter, createSignOutRouter } from './auth/routes';
+import type { ChangeFeed } from './changes/changeFeed';
+import { createChangeRouter } from './changes/routes';
+import { ApiError } from './http/ApiError';
+import { createErrorHandler } from './http/errorHandler';
+import { createHealthRouter } from './http/healthRoutes';
+import { createRequestLogger } from './http/requestLogger';
+import { createItemFileRouter } from './items/fileRoutes';
+import { createItemRouter } from './items/routes';
+import type { Services } from './services';
+import { createSpaceRouter } from './spaces/routes';
+
+const MAX_ANONYMOUS_BODY_SIZE = '1mb';
+// Fits a body and a page text of the greatest length, with every character escaped.
+const MAX_AUTHENTICATED_BODY_SIZE = '12mb';
+
+export function createApp(services: Services, changeFeed: ChangeFeed): Express {
+  const app = express();
+  app.set('trust proxy', services.config.trustedProxies);
+  app.disable('etag');
+  app.use(createRequestLogger(services.logger), helmet());
+  app.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+
+  app.use(createHealthRouter(services));
+
+  app.use(
+    '/v1/auth',
+    express.json({ limit: MAX_ANONYMOUS_BODY_SIZE }),
+    createEmailSignInRouter(services),
+  );
+
+  app.use(
+    '/v1',
+    createAuthenticator(services),
+    express.json({ limit: MAX_AUTHENTICATED_BODY_SIZE }),
+    createItemRouter(services),
+    createItemFileRouter(services),
+    createChangeRouter(services, changeFeed),
+    createSpaceRouter(services),
+    createAccountRouter(services),
+    createSignOutRouter(services),
+  );
+
+  app.use(() => {
+    throw new ApiError('not_found', 'Not found.');
+  });
+  app.use(createErrorHandler(services.logger));
+  return app;
+}

@@ -1,0 +1,22 @@
+import type { Item } from '@tuckaway/contract';
+import type { Transaction } from '../db/database';
+import { enqueueItemProcessing } from '../pipeline/jobs';
+import { indexItemKeywords } from '../search/indexing/indexItemKeywords';
+import { updateItemText, type ItemTextEdit } from './editQueries';
+import { requireItem } from './requireItem';
+
+/** Writes a user's text and updates the search indexes. The caller checks the right to edit. */
+export async function editItemText(
+  transaction: Transaction,
+  {
+    userId,
+    itemId,
+    edit,
+  }: { userId: string; itemId: string; edit: ItemTextEdit },
+): Promise<Item> {
+  await updateItemText(transaction, itemId, edit);
+  const item = await requireItem(transaction, userId, itemId);
+  await indexItemKeywords(transaction, item);
+  await enqueueItemProcessing(transaction, item);
+  return item;
+}

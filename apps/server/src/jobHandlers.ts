@@ -1,0 +1,11 @@
+import { createAuthJobHandlers } from './auth/jobHandlers';
+import { createFileJobHandlers } from './files/jobHandlers';
+import type { JobHandler } from './jobs/job';
+import type { Services } from './services';
+
+export function createJobHandlers(services: Services): JobHandler[] {
+  return [
+    ...createAuthJobHandlers(services),
+    ...createFileJobHandlers(services),
+  ];
+}

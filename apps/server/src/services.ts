@@ -1,0 +1,51 @@
+import type { Config } from './config';
+import { createDatabase } from './db/database';
+import { createSmtpEmailSender } from './email/emailSender';
+import { createEncryptedFileStore } from './files/createEncryptedFileStore';
+import { createLogger, type Logger } from './logging/logger';
+import type { Embedder } from './nlp/embedder';
+import { createSentenceEncoder } from './nlp/embedding/createSentenceEncoder';
+import { createPageFetcher } from './pipeline/extraction/pages/createPageFetcher';
+import type { PageFetcher } from './pipeline/extraction/pages/pageFetcher';
+import { systemClock, type Clock } from './time/clock';
+
+/** The services that an entry point can hand in, in place of the production ones. */
+export interface ServiceOverrides {
+  clock?: Clock;
+  logger?: Logger;
+  pageFetcher?: PageFetcher;
+  embedder?: Embedder;
+}
+
+export function createServices(
+  config: Config,
+  overrides: ServiceOverrides = {},
+) {
+  const {
+    clock = systemClock,
+    logger = createLogger(config.logLevel),
+    pageFetcher = createPageFetcher({ allowLoopback: false }),
+    embedder = createSentenceEncoder(),
+  } = overrides;
+
+  return {
+    config,
+    clock,
+    logger,
+    database: createDatabase(config.databaseUrl, logger),
+    fileStore: createEncryptedFileStore(
+      config.fileDirectory,
+      config.encryptionKey,
+    ),
+    emailSender: createSmtpEmailSender(config.smtp),
+    pageFetcher,
+    embedder,
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+export async function closeServices(services: Services): Promise<void> {
+  services.emailSender.close();
+  await Promise.all([services.embedder.close(), services.database.close()]);
+}

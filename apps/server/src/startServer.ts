@@ -1,0 +1,71 @@
+import type { Express } from 'express';
+import { createApp } from './app';
+import { startChangeFeed } from './changes/changeFeed';
+import { migrateDatabase } from './db/migrateDatabase';
+import { startHttpServer } from './http/startHttpServer';
+import { createJobHandlers } from './jobHandlers';
+import { startWorker } from './jobs/startWorker';
+import { exitWithError } from './logging/StartupError';
+import { closeServices, type Services } from './services';
+
+export interface Server {
+  /** Lets running requests and jobs finish, then closes the services. */
+  stop(): Promise<void>;
+}
+
+/** Lets an entry point serve its own routes beside the API's. */
+type WrapApp = (app: Express) => Express;
+
+async function startApi(services: Services, wrapApp: WrapApp): Promise<Server> {
+  const changeFeed = startChangeFeed(
+    services.config.databaseUrl,
+    services.logger,
+  );
+  const httpServer = await startHttpServer(
+    wrapApp(createApp(services, changeFeed)),
+    services.config,
+  );
+  return {
+    async stop() {
+      await Promise.all([httpServer.stop(), changeFeed.stop()]);
+    },
+  };
+}
+
+/** Migrates the database, then starts the API, the worker or both, as `config.role` says. */
+export async function startServer(
+  services: Services,
+  wrapApp: WrapApp = app => app,
+): Promise<Server> {
+  const { config, logger } = services;
+  await migrateDatabase(config.databaseUrl, logger);
+
+  const api =
+    config.role === 'worker' ? undefined : await startApi(services, wrapApp);
+  const worker =
+    config.role === 'api'
+      ? undefined
+      : await startWorker(services, createJobHandlers(services));
+  logger.info(
+    { role: config.role, port: api && config.port },
+    'Server started',
+  );
+
+  return {
+    async stop() {
+      await Promise.all([api?.stop(), worker?.stop()]);
+      await closeServices(services);
+      logger.info('Server stopped');
+    },
+  };
+}
+
+/** Stops `server` at the first SIGINT or SIGTERM, then exits. */
+export function stopOnSignal(server: Server): void {
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      stopping ??= server.stop().then(() => process.exit(0), exitWithError);
+    });
+  }
+}
