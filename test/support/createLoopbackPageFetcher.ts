@@ -1,0 +1,13 @@
+import { createPageFetcher } from '../../apps/server/src/pipeline/extraction/pages/createPageFetcher';
+import type { PageFetcher } from '../../apps/server/src/pipeline/extraction/pages/pageFetcher';
+
+/** The real fetcher for 127.0.0.1. Any other host is unreachable, without a request. */
+export function createLoopbackPageFetcher(): PageFetcher {
+  const pageFetcher = createPageFetcher({ allowLoopback: true });
+  return {
+    fetchUrl: url =>
+      new URL(url).hostname === '127.0.0.1'
+        ? pageFetcher.fetchUrl(url)
+        : Promise.reject(new Error('Tests fetch only from 127.0.0.1.')),
+  };
+}
