@@ -1,0 +1,56 @@
+import type { RequestError } from '../api/requestError';
+import { selectSession } from '../session/session';
+import { showSnackbar } from '../store/snackbar';
+import type { AppThunk } from '../store/types';
+import {
+  addStoredOperations,
+  putOperations,
+  selectOperations,
+  type OperationIdentity,
+  type SaveOperation,
+} from './outbox';
+
+/** Assigns `fields` to the signed-in account and to the end of its outbox. */
+export function createOperation<const Fields>(
+  fields: Fields,
+): AppThunk<OperationIdentity & Fields> {
+  return (_dispatch, getState, { outboxStorage }) => {
+    const session = selectSession(getState());
+    if (!session) throw new Error('An outbox operation requires a session.');
+    return { ...outboxStorage.createIdentity(session.userId), ...fields };
+  };
+}
+
+/** Reads the signed-in account's operations from disk. */
+export function loadOutbox(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { outboxStorage }) => {
+    const session = selectSession(getState());
+    if (!session) return;
+    try {
+      const operations = await outboxStorage.readOperations(session.userId);
+      if (selectSession(getState()) === session)
+        dispatch(addStoredOperations(operations));
+    } catch {
+      dispatch(
+        showSnackbar({
+          text: 'Couldn’t read your queued saves. Restart Tuckaway to send them.',
+        }),
+      );
+    }
+  };
+}
+
+export function retrySave(save: SaveOperation) {
+  return putOperations([{ ...save, failure: null }]);
+}
+
+export function retryFailedSaves(
+  shouldRetry: (failure: RequestError) => boolean,
+): AppThunk {
+  return (dispatch, getState) => {
+    for (const operation of selectOperations(getState())) {
+      if (operation.type !== 'save' || !operation.failure) continue;
+      if (shouldRetry(operation.failure)) dispatch(retrySave(operation));
+    }
+  };
+}

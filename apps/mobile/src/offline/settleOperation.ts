@@ -1,0 +1,96 @@
+import { api } from '../api/baseApi';
+import type { RequestError } from '../api/requestError';
+import { cacheCategoryChange } from '../store/accountCache';
+import {
+  adoptItemId,
+  cacheItemDetail,
+  removeCachedItem,
+} from '../store/itemCache';
+import { showSnackbar } from '../store/snackbar';
+import type { AppThunk, RootState } from '../store/types';
+import { isRefusal } from './isRefusal';
+import {
+  putOperations,
+  removeOperations,
+  selectOperations,
+  type Operation,
+} from './outbox';
+import type { OperationResult } from './sendOperation';
+
+function selectItemOperations(state: RootState, itemId: string): Operation[] {
+  return selectOperations(state).filter(
+    operation => operation.itemId === itemId,
+  );
+}
+
+/**
+ * Points a duplicate save's later likes at the existing item. A deletion keeps
+ * the save's id: the user removed the new save, not the item they already had.
+ */
+function adoptExistingItem(saveId: string, itemId: string): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(adoptItemId({ saveId, itemId }));
+    for (const operation of selectItemOperations(getState(), saveId)) {
+      if (operation.type === 'update')
+        dispatch(putOperations([{ ...operation, itemId }]));
+    }
+  };
+}
+
+/** Moves an operation that the server accepted from the outbox into the cache. */
+export function confirmOperation(
+  operation: Operation,
+  { item, isDuplicate }: OperationResult,
+): AppThunk {
+  return (dispatch, getState) => {
+    const { itemId } = operation;
+    const cachedItem = getState().itemCache.summaries[itemId];
+    if (cachedItem) {
+      dispatch(
+        cacheCategoryChange({
+          fromCategoryId: cachedItem.categoryId,
+          toCategoryId: item?.categoryId ?? null,
+        }),
+      );
+    }
+
+    if (!item) {
+      dispatch(removeCachedItem(itemId));
+      dispatch(removeOperations(selectItemOperations(getState(), itemId)));
+      return;
+    }
+
+    dispatch(cacheItemDetail({ item, requestedAt: performance.now() }));
+    if (item.id !== itemId) dispatch(adoptExistingItem(itemId, item.id));
+    dispatch(removeOperations([operation]));
+    if (isDuplicate) dispatch(showSnackbar({ text: 'Already saved' }));
+  };
+}
+
+/** Keeps a failed save visible with its reason; rolls any other operation back. */
+export function failOperation(
+  operation: Operation,
+  failure: RequestError,
+): AppThunk {
+  return dispatch => {
+    if (operation.type === 'save') {
+      dispatch(putOperations([{ ...operation, failure }]));
+      return;
+    }
+
+    dispatch(removeOperations([operation]));
+    dispatch(api.util.invalidateTags(['items']));
+    const summary =
+      operation.type === 'delete'
+        ? 'Couldn’t delete that.'
+        : 'Couldn’t save that change.';
+    dispatch(
+      showSnackbar({
+        text: `${summary} ${failure.message}`,
+        action: isRefusal(failure)
+          ? undefined
+          : { label: 'Retry', dispatches: putOperations([operation]) },
+      }),
+    );
+  };
+}

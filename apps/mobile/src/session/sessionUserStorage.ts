@@ -1,0 +1,29 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { SessionResponse, User } from '@tuckaway/contract';
+
+// The keychain holds only the token, which the iOS share extension also reads.
+// This storage tells whose token it is when the app starts offline.
+const openStorage = () => createAsyncStorage('session');
+
+/** Enough characters to tell two tokens apart, and too few to use one. */
+const TOKEN_SUFFIX_LENGTH = 8;
+
+function getKey(token: string): string {
+  return `user:${token.slice(-TOKEN_SUFFIX_LENGTH)}`;
+}
+
+export async function readSessionUser(token: string): Promise<User | null> {
+  const json = await openStorage().getItem(getKey(token));
+  return json ? (JSON.parse(json) as User) : null;
+}
+
+export function writeSessionUser({
+  token,
+  user,
+}: SessionResponse): Promise<void> {
+  return openStorage().setItem(getKey(token), JSON.stringify(user));
+}
+
+export function deleteSessionUser(): Promise<void> {
+  return openStorage().clear();
+}

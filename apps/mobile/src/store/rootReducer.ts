@@ -1,0 +1,31 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { api } from '../api/baseApi';
+import { outboxSlice } from '../offline/outbox';
+import { clearSession, sessionSlice } from '../session/session';
+import { accountCacheSlice } from './accountCache';
+import { connectionSlice } from './connection';
+import { itemCacheSlice } from './itemCache';
+import { snackbarSlice } from './snackbar';
+
+/** The slices that survive a restart. The session and the outbox have their own storage. */
+export const PERSISTED_SLICES = [accountCacheSlice, itemCacheSlice] as const;
+
+const combinedReducer = combineSlices(
+  ...PERSISTED_SLICES,
+  api,
+  connectionSlice,
+  outboxSlice,
+  sessionSlice,
+  snackbarSlice,
+);
+
+/** Resets every slice when the session ends. */
+export function rootReducer(
+  state: ReturnType<typeof combinedReducer> | undefined,
+  action: UnknownAction,
+) {
+  return combinedReducer(
+    clearSession.match(action) ? undefined : state,
+    action,
+  );
+}

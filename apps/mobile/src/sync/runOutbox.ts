@@ -1,0 +1,83 @@
+import { createAuthorizationHeaders } from '../api/httpClient';
+import { toRequestError } from '../api/requestError';
+import { isRefusal } from '../offline/isRefusal';
+import type { Operation } from '../offline/outbox';
+import { selectNextOperation } from '../offline/selectNextOperation';
+import { sendOperation } from '../offline/sendOperation';
+import { confirmOperation, failOperation } from '../offline/settleOperation';
+import { selectSession, type Session } from '../session/session';
+import type { AppStore } from '../store/types';
+import { waitForState } from '../store/waitForState';
+import { checkServerHealth } from './connectionActions';
+import { waitBeforeRetry } from './waitBeforeRetry';
+
+/** Long enough to send a 3 MB note over a slow connection. */
+const SEND_TIMEOUT_MS = 60_000;
+
+/** An operation that fails this often on a healthy server stops blocking the rest. */
+const MAX_ATTEMPT_COUNT = 3;
+
+interface OutboxContext {
+  store: AppStore;
+  session: Session;
+  signal: AbortSignal;
+}
+
+function isActive({ store, session, signal }: OutboxContext): boolean {
+  return !signal.aborted && selectSession(store.getState()) === session;
+}
+
+/** Sends `operation` until it is confirmed, has failed or is no longer the next one. */
+async function deliverOperation(
+  context: OutboxContext,
+  operation: Operation,
+): Promise<void> {
+  const { store, session, signal } = context;
+  const config = {
+    headers: createAuthorizationHeaders(session.token),
+    timeout: SEND_TIMEOUT_MS,
+    signal,
+  };
+  let failureCount = 0;
+  let attemptCount = 0;
+
+  while (
+    isActive(context) &&
+    selectNextOperation(store.getState()) === operation
+  ) {
+    try {
+      const result = await store.dispatch(sendOperation(operation, config));
+      if (isActive(context))
+        store.dispatch(confirmOperation(operation, result));
+    } catch (error) {
+      const failure = toRequestError(error);
+      // An outage or a rate limit says nothing about this operation.
+      const isCounted =
+        isRefusal(failure) ||
+        (failure.code !== 'rate_limited' &&
+          (await store.dispatch(checkServerHealth(signal))));
+      if (!isActive(context)) return;
+
+      failureCount++;
+      if (isCounted) attemptCount++;
+      if (isRefusal(failure) || attemptCount === MAX_ATTEMPT_COUNT) {
+        store.dispatch(failOperation(operation, failure));
+        return;
+      }
+      await waitBeforeRetry(store, { failureCount, signal });
+    }
+  }
+}
+
+/** Sends the outbox's operations one at a time, until the session ends or `signal` aborts. */
+export async function runOutbox(context: OutboxContext): Promise<void> {
+  const { store, signal } = context;
+  while (isActive(context)) {
+    await waitForState(store, {
+      until: state => selectNextOperation(state) !== undefined,
+      signal,
+    });
+    const operation = selectNextOperation(store.getState());
+    if (operation) await deliverOperation(context, operation);
+  }
+}
