@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_TARGET, type ColorName } from '../theme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { MIN_TOUCH_TARGET, useColors, type ColorName } from '../theme';
 import Icon, { type Glyph } from './Icon';
 import Touchable from './Touchable';
 
@@ -11,23 +11,31 @@ interface Props {
   color?: ColorName;
   size?: number;
   isFilled?: boolean;
+  isLoading?: boolean;
   isDisabled?: boolean;
 }
 
 export default function IconButton({
   label,
   onPress,
-  isDisabled,
+  isLoading = false,
+  isDisabled = false,
   ...iconProps
 }: Props) {
+  const colors = useColors();
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Icon {...iconProps} />
+      {isLoading ? (
+        <ActivityIndicator color={colors.primary} />
+      ) : (
+        <Icon {...iconProps} />
+      )}
     </Touchable>
   );
 }

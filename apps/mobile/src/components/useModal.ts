@@ -5,8 +5,8 @@ export interface ModalController {
   open: () => void;
   close: () => void;
   /**
-   * Closes the modal and runs `action` once it has been dismissed. iOS cannot
-   * present a modal, a picker or a share sheet before that.
+   * Closes the modal and runs `action` once it has been dismissed, or at once if
+   * it already has. iOS cannot present a modal, a picker or a share sheet earlier.
    */
   closeThen: (action: () => void) => void;
   /** Called by `ModalFrame`. */
@@ -16,18 +16,24 @@ export interface ModalController {
 /** The controller's functions keep their identity across renders. */
 export function useModal(): ModalController {
   const [isVisible, setIsVisible] = useState(false);
+  const isPresentedRef = useRef(false);
   const pendingActionRef = useRef<() => void>(null);
 
   const commands = useMemo(
     () => ({
-      open: () => setIsVisible(true),
+      open: () => {
+        isPresentedRef.current = true;
+        setIsVisible(true);
+      },
       close: () => setIsVisible(false),
       closeThen: (action: () => void) => {
-        pendingActionRef.current = action;
         setIsVisible(false);
+        if (isPresentedRef.current) pendingActionRef.current = action;
+        else action();
       },
       handleDismissed: () => {
         const action = pendingActionRef.current;
+        isPresentedRef.current = false;
         pendingActionRef.current = null;
         action?.();
       },

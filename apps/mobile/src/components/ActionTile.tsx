@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import type { ButtonAction } from './Button';
+import Icon, { type Glyph } from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+import { radii, spacing, useStyles, type Palette } from '../theme';
+
+interface Props extends ButtonAction {
+  icon: Glyph;
+  isDisabled?: boolean;
+}
+
+export default function ActionTile({
+  icon,
+  label,
+  onPress,
+  isDisabled,
+}: Props) {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.tile}
+    >
+      <Icon icon={icon} size={20} color="primary" />
+      <Text variant="captionStrong" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    tile: {
+      flex: 1,
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.md,
+      borderRadius: radii.card,
+      backgroundColor: colors.surface,
+    },
+  });

@@ -1,0 +1,97 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { spacing, useColors } from '../theme';
+import { FAB_CLEARANCE } from './Fab';
+
+// FlashList otherwise keeps the first visible row in place, which scrolls a new save out of view.
+const SCROLL_ANCHORING = { disabled: true };
+
+export interface CardListProps<Row> extends Omit<
+  FlashListProps<Row>,
+  'onRefresh'
+> {
+  header?: ReactNode;
+  empty?: ReactElement;
+  /** The indicator shows until the returned promise settles. */
+  onRefresh: () => unknown;
+  isLoadingMore?: boolean;
+}
+
+function RowSeparator() {
+  return <View style={styles.separator} />;
+}
+
+export default function CardList<Row>({
+  header,
+  empty,
+  onRefresh,
+  isLoadingMore = false,
+  ...listProps
+}: CardListProps<Row>) {
+  const colors = useColors();
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  useScrollToTop(listRef);
+
+  async function refreshRows() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReachedThreshold={1}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={
+        header ? <View style={styles.header}>{header}</View> : null
+      }
+      ListEmptyComponent={empty}
+      ListFooterComponent={
+        isLoadingMore ? (
+          <ActivityIndicator
+            aria-label="Loading more"
+            color={colors.primary}
+            style={styles.footer}
+          />
+        ) : null
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={() => void refreshRows()}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: FAB_CLEARANCE },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  separator: { height: spacing.sm },
+  footer: { padding: spacing.xl },
+});

@@ -1,0 +1,38 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import ConfirmDialog from './ConfirmDialog';
+import { useModal } from './useModal';
+
+interface Props {
+  hasChanges: boolean;
+}
+
+/** Asks before any button or gesture removes a screen with unsaved input. */
+export default function DiscardChangesDialog({ hasChanges }: Props) {
+  const navigation = useNavigation();
+  const dialog = useModal();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    setBlockedAction(data.action);
+    dialog.open();
+  });
+
+  return (
+    <ConfirmDialog
+      modal={dialog}
+      title="Discard changes?"
+      message="What you typed here hasn't been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      isDestructive
+      onConfirm={() => {
+        if (blockedAction) navigation.dispatch(blockedAction);
+      }}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import type { ItemSummary } from '@tuckaway/contract';
+import {
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import MoveSheet from '../categories/MoveSheet';
+import type { ItemListResult } from '../items/useItemList';
+import ConnectionBanner from '../offline/ConnectionBanner';
+import CardList from './CardList';
+import ItemRow from './ItemRow';
+import QueryFallback from './QueryFallback';
+import { useModal } from './useModal';
+
+interface Props {
+  query: ItemListResult;
+  header?: ReactNode;
+  empty: ReactElement;
+  /** Defaults to refetching `query`. */
+  onRefresh?: () => unknown;
+  selectedIds?: ReadonlySet<string>;
+  /** When set, rows are checkboxes. */
+  onToggleSelected?: (item: ItemSummary) => void;
+}
+
+/** A paginated list of items in all its states. A long press moves an item. */
+export default function ItemList({
+  query,
+  header,
+  empty,
+  onRefresh = query.refetch,
+  selectedIds,
+  onToggleSelected,
+}: Props) {
+  const moveSheet = useModal();
+  const [pressedItem, setPressedItem] = useState<ItemSummary>();
+
+  const { open: openMoveSheet } = moveSheet;
+  const startMove = useCallback(
+    (item: ItemSummary) => {
+      setPressedItem(item);
+      openMoveSheet();
+    },
+    [openMoveSheet],
+  );
+
+  return (
+    <>
+      <CardList
+        data={query.data}
+        keyExtractor={item => item.id}
+        renderItem={({ item }) => (
+          <ItemRow
+            item={item}
+            onLongPress={item.canEdit ? startMove : undefined}
+            onToggleSelected={onToggleSelected}
+            isSelected={selectedIds?.has(item.id)}
+          />
+        )}
+        header={
+          query.data && (
+            <>
+              <ConnectionBanner error={query.error} />
+              {header}
+            </>
+          )
+        }
+        empty={query.data ? empty : <QueryFallback query={query} />}
+        onRefresh={onRefresh}
+        onEndReached={query.fetchNextPage}
+        isLoadingMore={query.isFetchingNextPage}
+      />
+      {pressedItem && (
+        <MoveSheet
+          modal={moveSheet}
+          spaceId={pressedItem.spaceId}
+          items={[pressedItem]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ItemSummary } from '@tuckaway/contract';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useLongPressGesture,
+} from 'react-native-gesture-handler';
+import QueuedSaveStatus from '../offline/QueuedSaveStatus';
+import { radii, spacing, useStyles, type Palette } from '../theme';
+import Card from './Card';
+import Icon from './Icon';
+import ItemCaption from './ItemCaption';
+import ItemThumbnail from './ItemThumbnail';
+import LikeButton from './LikeButton';
+import Text from './Text';
+import Touchable from './Touchable';
+
+interface Props {
+  item: ItemSummary;
+  snippet?: ReactNode;
+  /** Replaces the category's name. */
+  caption?: string;
+  onLongPress?: (item: ItemSummary) => void;
+  /** Replaces the default, which opens Item detail. */
+  onPress?: (item: ItemSummary) => void;
+  /** When set, the row is a checkbox and does not open the item. */
+  onToggleSelected?: (item: ItemSummary) => void;
+  isSelected?: boolean;
+}
+
+function ItemRow({
+  item,
+  snippet,
+  caption,
+  onLongPress,
+  onPress,
+  onToggleSelected,
+  isSelected = false,
+}: Props) {
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const isSelectable = onToggleSelected !== undefined;
+  const longPress = useLongPressGesture({
+    enabled: onLongPress !== undefined && !isSelectable,
+    onActivate: () => onLongPress?.(item),
+    disableReanimated: true,
+    testID: `long-press-${item.id}`,
+  });
+
+  const openItem = () => navigation.navigate('Item', { itemId: item.id });
+  const handlePress = onToggleSelected ?? onPress ?? openItem;
+
+  return (
+    <Card isPadded={false} style={isSelected && styles.selected}>
+      <GestureDetector gesture={longPress} touchAction="pan-y">
+        <View style={styles.row}>
+          <Touchable
+            role={isSelectable ? 'checkbox' : 'button'}
+            aria-checked={isSelectable ? isSelected : undefined}
+            onPress={() => handlePress(item)}
+            style={styles.content}
+          >
+            <ItemThumbnail item={item} iconSize={24} style={styles.thumbnail} />
+            <View style={styles.text}>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {item.title}
+              </Text>
+              {snippet}
+              <ItemCaption item={item} caption={caption} />
+            </View>
+            {isSelectable && (
+              <View style={styles.checkbox}>
+                <Icon
+                  icon={isSelected ? CircleCheck : Circle}
+                  color={isSelected ? 'primary' : 'outline'}
+                />
+              </View>
+            )}
+          </Touchable>
+          {!isSelectable && <LikeButton item={item} />}
+        </View>
+      </GestureDetector>
+      {item.status === 'queued' && <QueuedSaveStatus itemId={item.id} />}
+    </Card>
+  );
+}
+
+export default memo(ItemRow);
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    selected: { backgroundColor: colors.primaryContainer },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingRight: spacing.xs,
+    },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingVertical: spacing.md,
+      paddingLeft: spacing.md,
+    },
+    thumbnail: { width: 64, height: 64, borderRadius: radii.thumbnail },
+    text: { flex: 1, gap: spacing.xs, paddingLeft: spacing.md },
+    checkbox: { padding: spacing.md },
+  });
