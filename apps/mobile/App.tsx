@@ -1,0 +1,28 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  DeviceServicesProvider,
+  type DeviceServices,
+} from './src/device/deviceServices';
+import AppNavigation from './src/navigation/AppNavigation';
+import StoreProvider from './src/store/StoreProvider';
+import AccountSync from './src/sync/AccountSync';
+
+interface Props {
+  services: DeviceServices;
+}
+
+export default function App({ services }: Props) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <DeviceServicesProvider value={services}>
+          <StoreProvider>
+            <AccountSync />
+            <AppNavigation />
+          </StoreProvider>
+        </DeviceServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

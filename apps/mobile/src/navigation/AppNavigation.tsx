@@ -1,0 +1,37 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { StatusBar } from 'react-native';
+import { useNavigationTheme } from '../theme';
+import RootNavigator from './RootNavigator';
+import SnackbarHost from './SnackbarHost';
+import type { RootStackParamList } from './types';
+import { useDeepLinks } from './useDeepLinks';
+
+export default function AppNavigation() {
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  const [routeNames, setRouteNames] = useState<string[]>([]);
+  // The stack has the tabs at its base from sign-in on.
+  useDeepLinks(navigation, routeNames.includes('Tabs'));
+
+  function updateRouteNames() {
+    const routes = navigation.getRootState()?.routes ?? [];
+    setRouteNames(routes.map(route => route.name));
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      onReady={updateRouteNames}
+      onStateChange={updateRouteNames}
+    >
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <RootNavigator />
+      <SnackbarHost hasTabBar={routeNames.at(-1) === 'Tabs'} />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type UpgradeReason =
+  | 'saveLimit'
+  | 'categoryLimit'
+  | 'subcategoryLimit'
+  | 'agentLimit'
+  | 'summary'
+  | 'chatReminder';
+
+export type TabParamList = {
+  Home: undefined;
+  Search: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  EmailAddress: undefined;
+  EmailCode: { email: string };
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AllCategories: { spaceId: string };
+  Category: { categoryId: string };
+  EditItem: { itemId: string };
+  FileViewer: { itemId: string };
+  Item: { itemId: string };
+  Plan: undefined;
+  Privacy: undefined;
+  SavedText: { itemId: string };
+  SaveFromChat: undefined;
+  SortingRules: undefined;
+  Upgrade: { reason?: UpgradeReason } | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
