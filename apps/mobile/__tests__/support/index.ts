@@ -1,0 +1,4 @@
+export { faults } from './createFakeNetwork';
+export { createUser, serverApi } from './createUser';
+export { renderApp } from './renderApp';
+export { readEmailCode, signInByEmail, submitEmailAddress } from './signIn';
