@@ -1,0 +1,23 @@
+import X from 'lucide-react-native/icons/x';
+import IconButton from '../../components/IconButton';
+import ScreenHeader from '../../components/ScreenHeader';
+import type { Selection } from './useSelection';
+
+export default function SelectionHeader({
+  selection,
+}: {
+  selection: Selection;
+}) {
+  return (
+    <ScreenHeader
+      title={`${selection.selectedItems.length} selected`}
+      leading={
+        <IconButton
+          icon={X}
+          label="Cancel selection"
+          onPress={selection.endSelection}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { updateItemRequestSchema, type Item } from '@tuckaway/contract';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import DiscardChangesDialog from '../../components/DiscardChangesDialog';
+import FormTextField from '../../components/FormTextField';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { updateItem } from '../../items/itemActions';
+import { useAppDispatch } from '../../store/hooks';
+
+const formSchema = updateItemRequestSchema.pick({ title: true, body: true });
+
+export default function EditItemForm({ item }: { item: Item }) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {
+    control,
+    handleSubmit,
+    formState: { dirtyFields, isDirty, isSubmitSuccessful },
+  } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { title: item.title, body: item.body ?? '' },
+  });
+
+  // Leaving in an effect lets the discard guard switch off first.
+  useEffect(() => {
+    if (isSubmitSuccessful) navigation.goBack();
+  }, [isSubmitSuccessful, navigation]);
+
+  // An unchanged title is not sent, because the pipeline never replaces an edited one.
+  const saveChanges = handleSubmit(({ title, body }) => {
+    dispatch(
+      updateItem(item, {
+        ...(dirtyFields.title && { title }),
+        ...(dirtyFields.body && { body }),
+      }),
+    );
+  });
+
+  const saveButton = (
+    <Button
+      variant="text"
+      label="Save"
+      isDisabled={!isDirty}
+      onPress={() => void saveChanges()}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Edit" actions={saveButton} />}>
+      <FormTextField control={control} name="title" label="Title" />
+      <FormTextField
+        control={control}
+        name="body"
+        label="Note"
+        placeholder="Why is this worth keeping?"
+        hint="You can use Markdown: **bold**, # heading, - list."
+        multiline
+        style={styles.note}
+      />
+      <DiscardChangesDialog hasChanges={isDirty && !isSubmitSuccessful} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // At a fixed height the field scrolls by itself, which keeps the cursor above the keyboard.
+  note: { height: 240 },
+});

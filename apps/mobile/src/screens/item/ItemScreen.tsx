@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import FallbackScreen from '../../components/FallbackScreen';
+import LikeButton from '../../components/LikeButton';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useItem } from '../../items/useItem';
+import type { RootScreenProps } from '../../navigation/types';
+import ConnectionBanner from '../../offline/ConnectionBanner';
+import { spacing } from '../../theme';
+import CategoryCard from './CategoryCard';
+import EditAction from './EditAction';
+import ExtractedTextCard from './ExtractedTextCard';
+import ItemHeading from './ItemHeading';
+import ItemMenu from './ItemMenu';
+import ItemNotice from './ItemNotice';
+import ItemPreview from './ItemPreview';
+import MoveAction from './MoveAction';
+import NoteCard from './NoteCard';
+import OpenOriginalButton from './OpenOriginalButton';
+import SimilarItems from './SimilarItems';
+import SummaryCard from './SummaryCard';
+
+export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
+  const query = useItem(route.params.itemId);
+  const item = query.data;
+
+  if (!item) return <FallbackScreen query={query} />;
+
+  const isNote = item.kind === 'note';
+  const headerActions = (
+    <>
+      <LikeButton item={item} />
+      <ItemMenu item={item} />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader actions={headerActions} />}>
+      <ConnectionBanner error={query.error} />
+      <ItemPreview item={item} />
+      <ItemHeading item={item} />
+      <ItemNotice item={item} />
+      {isNote ? <NoteCard item={item} /> : <OpenOriginalButton item={item} />}
+      <View style={styles.actions}>
+        {item.canEdit && <MoveAction item={item} />}
+        {item.canEdit && <EditAction item={item} />}
+      </View>
+      <SummaryCard item={item} />
+      {!isNote && <NoteCard item={item} title="Note" />}
+      <CategoryCard item={item} />
+      <ExtractedTextCard item={item} field="ocrText" />
+      <ExtractedTextCard item={item} field="pageText" />
+      {item.status === 'ready' && <SimilarItems itemId={item.id} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+});

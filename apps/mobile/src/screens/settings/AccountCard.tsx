@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { AuthProvider, Plan, User } from '@tuckaway/contract';
+import Gauge from 'lucide-react-native/icons/gauge';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Card from '../../components/Card';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+
+const PROVIDER_LABELS: Record<AuthProvider, string> = {
+  apple: 'Apple',
+  google: 'Google',
+  email: 'email',
+};
+
+export const PLAN_LABELS: Record<Plan, string> = {
+  free: 'Free plan',
+  pro: 'Tuckaway Pro',
+};
+
+export default function AccountCard({ user }: { user: User }) {
+  const navigation = useNavigation();
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={<IconTile icon={UserRound} />}
+        title={user.email}
+        subtitle={`Signed in with ${PROVIDER_LABELS[user.authProvider]}`}
+      />
+      <ListRow
+        leading={<IconTile icon={Gauge} tint="yellow" />}
+        title="Plan and usage"
+        subtitle={PLAN_LABELS[user.plan]}
+        onPress={() => navigation.navigate('Plan')}
+      />
+    </Card>
+  );
+}

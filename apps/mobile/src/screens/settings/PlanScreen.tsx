@@ -1,0 +1,69 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useAccount } from '../../api/account';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import FallbackScreen from '../../components/FallbackScreen';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SectionHeader from '../../components/SectionHeader';
+import Text from '../../components/Text';
+import UsageMeter from '../../components/UsageMeter';
+import type { RootScreenProps } from '../../navigation/types';
+import ConnectionBanner from '../../offline/ConnectionBanner';
+import { formatDay } from '../../utils/formatDate';
+import { PLAN_LABELS } from './AccountCard';
+
+const TITLE = 'Plan and usage';
+
+const PLAN_DESCRIPTIONS = {
+  free: 'Automatic sorting and search by meaning are always free.',
+  pro: 'Unlimited saves, summaries and reminders in your chats.',
+};
+
+export default function PlanScreen({ navigation }: RootScreenProps<'Plan'>) {
+  const account = useAccount();
+  if (!account.data) return <FallbackScreen title={TITLE} query={account} />;
+
+  const { plan, proExpiresAt, usage } = account.data;
+  return (
+    <Screen header={<ScreenHeader title={TITLE} />}>
+      <ConnectionBanner error={account.error} />
+      <Card>
+        <Text role="heading" variant="title">
+          {PLAN_LABELS[plan]}
+        </Text>
+        <Text color="textMuted">{PLAN_DESCRIPTIONS[plan]}</Text>
+        {plan === 'pro' && proExpiresAt !== null && (
+          <Text variant="label" color="primary">
+            Active until {formatDay(proExpiresAt)}
+          </Text>
+        )}
+      </Card>
+      {plan === 'free' && (
+        <Button
+          icon={Sparkles}
+          label="Upgrade"
+          onPress={() => navigation.navigate('Upgrade')}
+        />
+      )}
+
+      <SectionHeader title="Usage" />
+      <UsageMeter
+        count={usage.saveCount}
+        limit={usage.saveLimit}
+        unit="saves this month"
+        footnote={
+          usage.saveLimit === null
+            ? 'Pro has no monthly limit.'
+            : `Starts again on ${formatDay(usage.savesResetAt)}.`
+        }
+      />
+      <UsageMeter
+        count={usage.agentMessageCount}
+        limit={usage.agentMessageLimit}
+        unit="chat messages today"
+        footnote="Starts again at midnight."
+      />
+    </Screen>
+  );
+}
