@@ -1,0 +1,63 @@
+import { unescape } from 'node:querystring';
+import {
+  collapseWhitespace,
+  sanitizeText,
+  type Item,
+  type SnippetField,
+} from '@tuckaway/contract';
+import { splitIntoChunks } from '../analysis/splitIntoChunks';
+
+export type IndexableItem = Pick<
+  Item,
+  | 'id'
+  | 'spaceId'
+  | 'title'
+  | 'tags'
+  | 'fileName'
+  | 'url'
+  | 'body'
+  | 'description'
+  | 'pageText'
+  | 'ocrText'
+>;
+
+export interface Chunk {
+  /** Negative for a label, which describes the whole item; from 0 for a part of its text. */
+  chunkIndex: number;
+  field: SnippetField;
+  text: string;
+}
+
+/** Drops the parts that every URL has, and decodes percent-encoded words. */
+function formatUrl(url: string): string {
+  return sanitizeText(unescape(url.replace(/^https?:\/\/(www\.)?/i, '')));
+}
+
+/** The title, tags, file name and URL: one chunk each. */
+export function listLabelChunks(item: IndexableItem): Chunk[] {
+  const chunks: Chunk[] = [
+    { chunkIndex: -1, field: 'title', text: item.title },
+    { chunkIndex: -2, field: 'tags', text: item.tags.join(', ') },
+    { chunkIndex: -3, field: 'fileName', text: item.fileName ?? '' },
+    { chunkIndex: -4, field: 'url', text: formatUrl(item.url ?? '') },
+  ];
+  return chunks.filter(chunk => chunk.text !== '');
+}
+
+/** All of the item's text, the user's own words first. */
+export function listTextChunks(item: IndexableItem): Chunk[] {
+  const texts: [SnippetField, string | null][] = [
+    ['body', item.body],
+    ['pageText', item.description],
+    ['pageText', item.pageText],
+    ['ocrText', item.ocrText],
+  ];
+  return texts
+    .flatMap(([field, fieldText]) =>
+      splitIntoChunks(collapseWhitespace(fieldText ?? '')).map(text => ({
+        field,
+        text,
+      })),
+    )
+    .map((chunk, chunkIndex) => ({ chunkIndex, ...chunk }));
+}
