@@ -8,9 +8,9 @@ export interface OcrLine {
 
 export interface Ocr {
   /**
-   * Returns the confidently recognized lines of an upright PNG or JPEG image,
-   * in reading order.
+   * Returns the confidently recognized lines of an encoded image, in reading
+   * order. The EXIF orientation, if any, says which way is up.
    */
-  recognizeLines(image: Buffer): Promise<OcrLine[]>;
+  recognizeLines(image: Uint8Array): Promise<OcrLine[]>;
   close(): Promise<void>;
 }

@@ -1,0 +1,19 @@
+import { MAX_TEXT_LENGTH } from '@tuckaway/contract';
+import { decodeText } from '../decodeText';
+import { convertHtmlToText } from '../pages/convertHtmlToText';
+
+const MAX_BYTES_PER_CHARACTER = 4;
+
+export interface TextFile {
+  bytes: Uint8Array;
+  name: string;
+  mimeType: string;
+  charset?: string;
+}
+
+export function readPlainText(file: TextFile): string {
+  const maxByteCount = MAX_TEXT_LENGTH * MAX_BYTES_PER_CHARACTER;
+  const text = decodeText(file.bytes.subarray(0, maxByteCount), file.charset);
+  const isHtml = file.mimeType === 'text/html' || /\.html?$/i.test(file.name);
+  return isHtml ? convertHtmlToText(text) : text.replace(/\r\n?/g, '\n');
+}

@@ -1,0 +1,37 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import {
+  getDocument,
+  VerbosityLevel,
+  type PDFDocumentProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+// A4 at 600 dpi is 35 megapixels. PDF.js skips a larger embedded image.
+const MAX_EMBEDDED_IMAGE_PIXELS = 50_000_000;
+
+const packageDirectory = path.dirname(
+  createRequire(import.meta.url).resolve('pdfjs-dist/package.json'),
+);
+
+/** Runs `readPdf` on the opened document. Returns nothing if it is protected or corrupt. */
+export async function withPdf<Result>(
+  bytes: Uint8Array,
+  readPdf: (pdf: PDFDocumentProxy) => Promise<Result>,
+): Promise<Result | undefined> {
+  const loadingTask = getDocument({
+    data: bytes,
+    cMapUrl: `${packageDirectory}/cmaps/`,
+    standardFontDataUrl: `${packageDirectory}/standard_fonts/`,
+    wasmUrl: `${packageDirectory}/wasm/`,
+    maxImageSize: MAX_EMBEDDED_IMAGE_PIXELS,
+    isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
+  });
+  try {
+    return await readPdf(await loadingTask.promise);
+  } catch {
+    return undefined;
+  } finally {
+    await loadingTask.destroy();
+  }
+}

@@ -1,0 +1,34 @@
+import type { FileFormat } from './detectFileFormat';
+import { extractPdf } from './documents/extractPdf';
+import type {
+  Extraction,
+  ExtractionServices,
+  SourceFile,
+} from './extractedContent';
+import { extractImage } from './images/extractImage';
+
+export async function* extractFile(
+  services: ExtractionServices,
+  file: SourceFile,
+  format: FileFormat,
+): Extraction {
+  const { contentParser } = services;
+  switch (format) {
+    case 'image':
+      yield* extractImage(services, file);
+      break;
+    case 'pdf':
+      yield* extractPdf(services, file.bytes);
+      break;
+    case 'office': {
+      const pageText = await contentParser.readOfficeText(file.bytes);
+      yield { pageText, isUnreadable: pageText === undefined };
+      break;
+    }
+    case 'text':
+      yield { pageText: await contentParser.readPlainText(file) };
+      break;
+    case 'other':
+      yield { isVideo: file.mimeType.startsWith('video/') };
+  }
+}

@@ -1,0 +1,46 @@
+import type { Extraction, ExtractionServices } from './extractedContent';
+import { extractUpload } from './extractUpload';
+import { extractLink } from './pages/extractLink';
+import { findExtractionInput, type ExtractionInput } from './queries';
+import {
+  storeExtractedContent,
+  type StorageDependencies,
+} from './storeExtractedContent';
+
+export type ExtractionDependencies = ExtractionServices & StorageDependencies;
+
+async function* extractContent(
+  dependencies: ExtractionDependencies,
+  item: ExtractionInput,
+): Extraction {
+  if (item.kind === 'link' && item.url) {
+    yield* extractLink(dependencies, { ...item, url: item.url });
+    return;
+  }
+  if (!item.fileRef) {
+    throw new Error(`Item of kind ${item.kind} has no file_ref.`);
+  }
+  const file = {
+    bytes: await dependencies.fileStore.readFile(item.fileRef),
+    name: item.fileName ?? '',
+    mimeType: item.fileMimeType ?? '',
+  };
+  yield* extractUpload(dependencies, file, item.kind);
+}
+
+/**
+ * The pipeline's first step: stores the title, text and thumbnail of a link or
+ * file. It can run again, and what it stored before an error stays stored.
+ */
+export async function extractItemContent(
+  dependencies: ExtractionDependencies,
+  itemId: string,
+): Promise<void> {
+  const item = await findExtractionInput(dependencies.database, itemId);
+  if (!item || item.kind === 'note') return;
+
+  for await (const content of extractContent(dependencies, item)) {
+    const isStored = await storeExtractedContent(dependencies, itemId, content);
+    if (!isStored) return;
+  }
+}

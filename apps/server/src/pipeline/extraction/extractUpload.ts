@@ -1,0 +1,31 @@
+import type { ItemKind } from '@tuckaway/contract';
+import { detectFileFormat } from './detectFileFormat';
+import type {
+  Extraction,
+  ExtractionServices,
+  SourceFile,
+} from './extractedContent';
+import { extractFile } from './extractFile';
+
+export async function* extractUpload(
+  services: ExtractionServices,
+  file: SourceFile,
+  savedKind: ItemKind,
+): Extraction {
+  const { format, mimeType } = await detectFileFormat(file);
+  for await (const content of extractFile(
+    services,
+    { ...file, mimeType },
+    format,
+  )) {
+    // A client that says "screenshot" knows where the image came from.
+    const imageKind = savedKind === 'screenshot' ? savedKind : content.kind;
+    yield {
+      ...content,
+      // Users know a file by its name; its embedded title is often a template's.
+      title: undefined,
+      kind: format === 'image' ? imageKind : 'document',
+      fileMimeType: mimeType,
+    };
+  }
+}
