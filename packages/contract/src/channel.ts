@@ -15,3 +15,16 @@ export interface ChannelStatus {
 export interface ChannelListResponse {
   channels: ChannelStatus[];
 }
+
+export const LINK_CODE_LIFETIME_MINUTES = 10;
+
+export const createLinkCodeRequestSchema = z.object({ channel: channelSchema });
+export type CreateLinkCodeRequest = z.input<typeof createLinkCodeRequestSchema>;
+
+export interface LinkCodeResponse {
+  /** Two groups of four characters, such as K7QM-4XPD. */
+  code: string;
+  expiresAt: string;
+  /** Opens the chat with the agent, with the code filled in. */
+  chatUrl: string;
+}
