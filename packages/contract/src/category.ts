@@ -63,6 +63,8 @@ export const createCategoryRequestSchema = z.object({
   name: categoryNameSchema,
   icon: z.enum(CATEGORY_ICONS).default('folder'),
   parentId: idSchema.nullish(),
+  /** An empty category with the same parent, which is deleted to make room. */
+  replacesCategoryId: idSchema.optional(),
 });
 export type CreateCategoryRequest = z.input<typeof createCategoryRequestSchema>;
 
@@ -72,3 +74,16 @@ export const updateCategoryRequestSchema = z.object({
   icon: z.enum(CATEGORY_ICONS).optional(),
 });
 export type UpdateCategoryRequest = z.input<typeof updateCategoryRequestSchema>;
+
+export interface SubcategorySuggestion {
+  id: string;
+  categoryId: string;
+  proposedName: string;
+  /** The number of items that accepting the suggestion moves. */
+  itemCount: number;
+}
+
+/** `GET /v1/categories/:id/suggestions`: the open suggestion, if there is one. */
+export interface SuggestionListResponse {
+  suggestions: SubcategorySuggestion[];
+}

@@ -16,6 +16,8 @@ const STARTING_CATEGORIES = [
   { key: 'other', name: 'Other', icon: 'archive' },
 ] as const satisfies { key: string; name: string; icon: CategoryIcon }[];
 
+export type StartingCategoryKey = (typeof STARTING_CATEGORIES)[number]['key'];
+
 export async function insertStartingCategories(
   queryable: Queryable,
   spaceId: string,

@@ -1,0 +1,59 @@
+import type { ItemSummary } from '@tuckaway/contract';
+import sql from 'sql-template-tag';
+import type { Queryable } from '../db/database';
+
+export interface Move {
+  userId: string;
+  item: ItemSummary;
+  /** The target category. */
+  categoryId: string;
+}
+
+export async function setUserCategory(
+  queryable: Queryable,
+  { item, categoryId }: Move,
+): Promise<void> {
+  await queryable.execute(sql`
+    UPDATE items SET category_id = ${categoryId}, categorized_by = 'user' WHERE id = ${item.id}`);
+}
+
+export async function deleteEarlierMoves(
+  queryable: Queryable,
+  { userId, item }: Move,
+): Promise<void> {
+  await queryable.execute(sql`
+    UPDATE routing_rules SET moved_item_ids = array_remove(moved_item_ids, ${item.id})
+    WHERE user_id = ${userId} AND space_id = ${item.spaceId} AND ${item.id} = ANY(moved_item_ids)`);
+}
+
+/** Counts the move toward the rule of each of the item's tags. Returns the tags whose rule became active. */
+export async function insertMove(
+  queryable: Queryable,
+  { userId, item, categoryId }: Move,
+): Promise<string[]> {
+  // The subquery reads routing_rules as it was before the insert.
+  const rows = await queryable.queryRows<{ tag: string }>(sql`
+    WITH counted AS (
+      INSERT INTO routing_rules (user_id, space_id, source, tag, to_category_id, moved_item_ids)
+      SELECT ${userId}, ${item.spaceId}, ${item.source}, tag, ${categoryId}, ${[item.id]}
+      FROM unnest(${item.tags}::text[]) AS tag
+      ON CONFLICT (space_id, tag, user_id, source, to_category_id) DO UPDATE
+        SET moved_item_ids = routing_rules.moved_item_ids || excluded.moved_item_ids, updated_at = now()
+      RETURNING id, tag, is_active
+    )
+    SELECT tag FROM counted
+    WHERE is_active AND NOT EXISTS (SELECT FROM routing_rules WHERE id = counted.id AND is_active)`);
+  return rows.map(({ tag }) => tag);
+}
+
+/** Deletes the rules that send the same source and `tags` to another category. */
+export async function deleteConflictingRules(
+  queryable: Queryable,
+  { userId, item, categoryId }: Move,
+  tags: string[],
+): Promise<void> {
+  await queryable.execute(sql`
+    DELETE FROM routing_rules
+    WHERE user_id = ${userId} AND space_id = ${item.spaceId} AND source = ${item.source}
+      AND tag = ANY(${tags}) AND to_category_id <> ${categoryId}`);
+}

@@ -1,0 +1,53 @@
+import type { CategoryIcon } from './category';
+import type { Item } from './item';
+import { SOURCE_LABELS, type Source } from './source';
+
+/** The active rules that share a source and a target category. */
+export interface RoutingRule {
+  id: string;
+  spaceId: string;
+  spaceName: string;
+  /** `null` matches every source: the rule comes from an accepted suggestion. */
+  source: Source | null;
+  /** An item matches if it has any of these tags. */
+  tags: string[];
+  toCategoryId: string;
+  toCategoryName: string;
+  toCategoryIcon: CategoryIcon;
+  moveCount: number;
+}
+
+/** `GET /v1/routing-rules` */
+export interface RoutingRuleListResponse {
+  rules: RoutingRule[];
+}
+
+/** `PATCH /v1/items/:id` */
+export interface UpdateItemResponse extends Item {
+  /** Present when this request's move made a rule active. */
+  learnedRule?: RoutingRule;
+}
+
+function describeSaves(source: Source | null): string {
+  if (source === null) return 'Saves';
+  if (source === 'other') return 'Documents';
+  if (source === 'note' || source === 'photos') return SOURCE_LABELS[source];
+  return `${SOURCE_LABELS[source]} saves`;
+}
+
+// Hermes has no Intl.ListFormat.
+function joinAlternatives(words: string[]): string {
+  return [words.slice(0, -1).join(', '), ...words.slice(-1)]
+    .filter(Boolean)
+    .join(' or ');
+}
+
+/** Returns a sentence such as: YouTube saves tagged “workout” go to Fitness */
+export function describeRoutingRule({
+  source,
+  tags,
+  toCategoryName,
+}: RoutingRule): string {
+  const tagList = joinAlternatives(tags.map(tag => `“${tag}”`));
+  return `${describeSaves(source)} tagged ${tagList} go to ${toCategoryName}`;
+}
