@@ -2,3 +2,11 @@ export { faults } from './createFakeNetwork';
 export { createUser, serverApi } from './createUser';
 export { renderApp } from './renderApp';
 export { readEmailCode, signInByEmail, submitEmailAddress } from './signIn';
+export {
+  listServerTitles,
+  pressButton,
+  waitForServerTitles,
+  waitUntilGone,
+  waitUntilStored,
+} from './queries';
+export { isSaveRequest, saveNote } from './saveNote';

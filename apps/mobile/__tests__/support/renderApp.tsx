@@ -1,5 +1,4 @@
 import {
-  act,
   configure,
   render,
   screen,
@@ -70,7 +69,8 @@ export async function renderApp({
     storage: storageControls,
     openUrl,
     setAppState,
-    dispatch: action => act(async () => store.dispatch(action)),
+    dispatch: async action => store.dispatch(action),
+    getState: () => store.getState(),
     async restart(options = {}) {
       killApp();
       await launchApp(options.initialUrl);

@@ -14,8 +14,7 @@ export default function AppNavigation() {
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const [routeNames, setRouteNames] = useState<string[]>([]);
-  // The stack has the tabs at its base from sign-in on.
-  useDeepLinks(navigation, routeNames.includes('Tabs'));
+  useDeepLinks(navigation, routeNames);
 
   function updateRouteNames() {
     const routes = navigation.getRootState()?.routes ?? [];

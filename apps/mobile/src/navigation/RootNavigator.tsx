@@ -1,7 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import AllCategoriesScreen from '../screens/category/AllCategoriesScreen';
+import CategoryScreen from '../screens/category/CategoryScreen';
+import EditItemScreen from '../screens/item/EditItemScreen';
+import FileViewerScreen from '../screens/item/FileViewerScreen';
+import ItemScreen from '../screens/item/ItemScreen';
+import ReaderScreen from '../screens/item/ReaderScreen';
+import PlanScreen from '../screens/settings/PlanScreen';
+import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import EmailAddressScreen from '../screens/signIn/EmailAddressScreen';
 import EmailCodeScreen from '../screens/signIn/EmailCodeScreen';
 import WelcomeScreen from '../screens/signIn/WelcomeScreen';
+import UpgradeScreen from '../screens/upgrade/UpgradeScreen';
 import { selectSession } from '../session/session';
 import { useAppSelector } from '../store/hooks';
 import TabNavigator from './TabNavigator';
@@ -24,6 +33,23 @@ export default function RootNavigator() {
       {session ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="AllCategories" component={AllCategoriesScreen} />
+          <Stack.Screen
+            name="Category"
+            component={CategoryScreen}
+            getId={({ params }) => params.categoryId}
+          />
+          <Stack.Screen name="EditItem" component={EditItemScreen} />
+          <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+          <Stack.Screen
+            name="Item"
+            component={ItemScreen}
+            getId={({ params }) => params.itemId}
+          />
+          <Stack.Screen name="Plan" component={PlanScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Reader" component={ReaderScreen} />
+          <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         </>
       ) : (
         <>

@@ -2,8 +2,12 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
 import type { Glyph } from '../components/Icon';
 import TabBar from '../components/TabBar';
+import HomeScreen from '../screens/home/HomeScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -23,6 +27,17 @@ export default function TabNavigator() {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} />}
-    ></Tab.Navigator>
+    >
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions('Home', House)}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions('Settings', Settings)}
+      />
+    </Tab.Navigator>
   );
 }

@@ -28,7 +28,7 @@ export type RootStackParamList = {
   Item: { itemId: string };
   Plan: undefined;
   Privacy: undefined;
-  SavedText: { itemId: string };
+  Reader: { itemId: string; field: 'body' | 'ocrText' | 'pageText' };
   SaveFromChat: undefined;
   SortingRules: undefined;
   Upgrade: { reason?: UpgradeReason } | undefined;

@@ -18,35 +18,41 @@ const LINK_HANDLERS: Record<
 };
 
 /**
- * Opens the link that launched the app and later ones. A link waits until
- * `canNavigate`; React Navigation's `linking` would drop it before sign-in.
+ * Opens the link that launched the app and later ones. A link waits for
+ * sign-in, before which React Navigation's `linking` option would drop it.
+ * `routeNames` are the screens in the root stack.
  */
 export function useDeepLinks(
   navigation: Navigation,
-  canNavigate: boolean,
+  routeNames: string[],
 ): void {
   const pendingLink = useRef<DeepLink | null>(null);
+  const openedLink = useRef<DeepLink | null>(null);
+  const isSignedIn = routeNames.includes('Tabs');
+  const isOnTabs = routeNames.at(-1) === 'Tabs';
 
-  const openPendingLink = useEffectEvent(() => {
-    const link = pendingLink.current;
-    if (!link || !canNavigate) return;
-    pendingLink.current = null;
-    LINK_HANDLERS[link.target](navigation, link.id);
+  const openLink = useEffectEvent((link: DeepLink | null) => {
+    if (!link) return;
+    pendingLink.current = isSignedIn ? null : link;
+    openedLink.current = isSignedIn ? link : null;
+    if (isSignedIn) LINK_HANDLERS[link.target](navigation, link.id);
   });
 
   useEffect(() => {
-    function handleUrl(url: string | null) {
-      const link = url && parseDeepLink(url);
-      if (!link) return;
-      pendingLink.current = link;
-      openPendingLink();
-    }
-    void Linking.getInitialURL().then(handleUrl);
+    const openUrl = (url: string | null) => openLink(parseDeepLink(url ?? ''));
+    void Linking.getInitialURL().then(openUrl);
     const subscription = Linking.addEventListener('url', ({ url }) =>
-      handleUrl(url),
+      openUrl(url),
     );
     return () => subscription.remove();
   }, []);
 
-  useEffect(() => openPendingLink(), [canNavigate]);
+  useEffect(() => {
+    if (isOnTabs) openedLink.current = null;
+  }, [isOnTabs]);
+
+  // A link whose screen an expired session closes becomes pending again.
+  useEffect(() => {
+    openLink(isSignedIn ? pendingLink.current : openedLink.current);
+  }, [isSignedIn]);
 }
