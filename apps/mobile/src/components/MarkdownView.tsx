@@ -1,8 +1,10 @@
 import { Image } from 'expo-image';
-import MarkdownIt from 'markdown-it';
 import { memo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import Markdown, { type RenderRules } from 'react-native-markdown-display';
+import Markdown, {
+  MarkdownIt,
+  type RenderRules,
+} from 'react-native-markdown-display';
 import { radii, spacing, typography, useStyles, type Palette } from '../theme';
 import { useOpenLink } from './useOpenLink';
 

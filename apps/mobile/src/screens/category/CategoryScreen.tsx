@@ -12,6 +12,7 @@ import CategoryHeader from './CategoryHeader';
 import SelectionActions from './SelectionActions';
 import SelectionHeader from './SelectionHeader';
 import SubcategoryChips from './SubcategoryChips';
+import SuggestionBanner from './SuggestionBanner';
 import { useSelection } from './useSelection';
 
 export default function CategoryScreen({
@@ -58,6 +59,7 @@ export default function CategoryScreen({
                 navigation.push('Category', { categoryId: id })
               }
             />
+            <SuggestionBanner categoryId={categoryId} />
             {items.length > 0 && (
               <SectionHeader
                 title={formatCount(category.itemCount, 'item')}

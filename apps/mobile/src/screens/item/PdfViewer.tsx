@@ -24,8 +24,7 @@ export default function PdfViewer({ item }: { item: Item }) {
   const downloadFile = useFileDownload(item);
   const { openFile } = useFileActions(item);
   const [state, setState] = useState<ViewerState>({ status: 'downloading' });
-  const [pageNumber, setPageNumber] = useState(1);
-  const [pageCount, setPageCount] = useState<number>();
+  const [pageLabel, setPageLabel] = useState('Opening…');
 
   useEffect(() => {
     if (state.status !== 'downloading') return;
@@ -66,8 +65,9 @@ export default function PdfViewer({ item }: { item: Item }) {
         <>
           <PdfView
             uri={state.uri}
-            onLoad={setPageCount}
-            onPageChange={setPageNumber}
+            onPageChange={(pageNumber, pageCount) =>
+              setPageLabel(`Page ${pageNumber} of ${pageCount}`)
+            }
             onError={() => setState({ status: 'unreadable' })}
             style={styles.fill}
           />
@@ -77,7 +77,7 @@ export default function PdfViewer({ item }: { item: Item }) {
             align="center"
             style={styles.pageLabel}
           >
-            {pageCount ? `Page ${pageNumber} of ${pageCount}` : 'Opening…'}
+            {pageLabel}
           </Text>
         </>
       );

@@ -1,0 +1,61 @@
+import Route from 'lucide-react-native/icons/route';
+import { StyleSheet } from 'react-native';
+import { toQueryResult } from '../../api/queryResult';
+import { useListRoutingRulesQuery } from '../../api/routing';
+import CardList from '../../components/CardList';
+import EmptyState from '../../components/EmptyState';
+import FallbackScreen from '../../components/FallbackScreen';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import Text from '../../components/Text';
+import type { RootScreenProps } from '../../navigation/types';
+import ConnectionBanner from '../../offline/ConnectionBanner';
+import { spacing } from '../../theme';
+import SortingRuleRow from './SortingRuleRow';
+
+const TITLE = 'Sorting rules';
+
+export default function SortingRulesScreen({
+  navigation,
+}: RootScreenProps<'SortingRules'>) {
+  const query = useListRoutingRulesQuery(undefined);
+  const rules = toQueryResult(query, query.data?.rules);
+  if (!rules.data) return <FallbackScreen title={TITLE} query={rules} />;
+
+  return (
+    <Screen isScrollable={false} header={<ScreenHeader title={TITLE} />}>
+      <CardList
+        data={rules.data}
+        keyExtractor={rule => rule.id}
+        renderItem={({ item: rule }) => <SortingRuleRow rule={rule} />}
+        header={
+          <>
+            <ConnectionBanner error={rules.error} />
+            {rules.data.length > 0 && (
+              <Text color="textMuted" style={styles.introduction}>
+                Tuckaway learned these from you. Removing one leaves your saves
+                where they are.
+              </Text>
+            )}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={Route}
+            title="No rules yet"
+            message="Move two similar saves to the same category, and the next ones will follow them."
+            action={{
+              label: 'See recent saves',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+            }}
+          />
+        }
+        onRefresh={rules.refetch}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+});
