@@ -66,9 +66,10 @@ export async function createTestUser(
       savedVia: 'manual',
       ...testItem,
     };
-    return testItem.file
-      ? api.postForm<CreateItemResponse>('/v1/items', body)
-      : api.post<CreateItemResponse>('/v1/items', body);
+    return api.post<CreateItemResponse>(
+      '/v1/items',
+      testItem.file ? axios.toFormData(body, new FormData()) : body,
+    );
   }
 
   const saveItem = async (testItem: TestItem) =>
