@@ -5,6 +5,7 @@ export default defineConfig({
     execArgv: ['--import', './dev/registerTypeScript.js'],
     // No test mocks a module, so test files can share the loaded modules.
     isolate: false,
+    reporters: ['dot'],
     maxWorkers: 2,
     testTimeout: 120_000,
     hookTimeout: 300_000,

@@ -3,16 +3,20 @@ import helmet from 'helmet';
 import { createAccountRouter } from './account/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { createEmailSignInRouter, createSignOutRouter } from './auth/routes';
+import { createCategoryRouter } from './categories/routes';
 import type { ChangeFeed } from './changes/changeFeed';
 import { createChangeRouter } from './changes/routes';
 import { ApiError } from './http/ApiError';
 import { createErrorHandler } from './http/errorHandler';
 import { createHealthRouter } from './http/healthRoutes';
 import { createRequestLogger } from './http/requestLogger';
+import { createIncomingShareRouter } from './incomingShares/routes';
 import { createItemFileRouter } from './items/fileRoutes';
 import { createItemRouter } from './items/routes';
+import { createRoutingRouter } from './routing/routes';
 import type { Services } from './services';
 import { createSpaceRouter } from './spaces/routes';
+import { createSuggestionRouter } from './suggestions/routes';
 
 const MAX_ANONYMOUS_BODY_SIZE = '1mb';
 // Fits a body and a page text of the greatest length, with every character escaped.
@@ -44,6 +48,10 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     createItemFileRouter(services),
     createChangeRouter(services, changeFeed),
     createSpaceRouter(services),
+    createIncomingShareRouter(services),
+    createCategoryRouter(services),
+    createSuggestionRouter(services),
+    createRoutingRouter(services),
     createAccountRouter(services),
     createSignOutRouter(services),
   );

@@ -5,6 +5,9 @@ import { createEncryptedFileStore } from './files/createEncryptedFileStore';
 import { createLogger, type Logger } from './logging/logger';
 import type { Embedder } from './nlp/embedder';
 import { createSentenceEncoder } from './nlp/embedding/createSentenceEncoder';
+import { createContentParser } from './pipeline/extraction/contentParser';
+import { createTesseractOcr } from './pipeline/extraction/images/createTesseractOcr';
+import type { Ocr } from './pipeline/extraction/images/ocr';
 import { createPageFetcher } from './pipeline/extraction/pages/createPageFetcher';
 import type { PageFetcher } from './pipeline/extraction/pages/pageFetcher';
 import { systemClock, type Clock } from './time/clock';
@@ -14,6 +17,7 @@ export interface ServiceOverrides {
   clock?: Clock;
   logger?: Logger;
   pageFetcher?: PageFetcher;
+  ocr?: Ocr;
   embedder?: Embedder;
 }
 
@@ -25,6 +29,7 @@ export function createServices(
     clock = systemClock,
     logger = createLogger(config.logLevel),
     pageFetcher = createPageFetcher({ allowLoopback: false }),
+    ocr = createTesseractOcr(),
     embedder = createSentenceEncoder(),
   } = overrides;
 
@@ -39,6 +44,8 @@ export function createServices(
     ),
     emailSender: createSmtpEmailSender(config.smtp),
     pageFetcher,
+    contentParser: createContentParser(),
+    ocr,
     embedder,
   };
 }
@@ -47,5 +54,10 @@ export type Services = ReturnType<typeof createServices>;
 
 export async function closeServices(services: Services): Promise<void> {
   services.emailSender.close();
-  await Promise.all([services.embedder.close(), services.database.close()]);
+  await Promise.all([
+    services.contentParser.close(),
+    services.ocr.close(),
+    services.embedder.close(),
+    services.database.close(),
+  ]);
 }

@@ -33,6 +33,7 @@ export function startChangeFeed(
   async function listenUntilDisconnected(): Promise<void> {
     const client = new pg.Client({
       connectionString: databaseUrl,
+      application_name: 'tuckaway-change-feed',
       keepAlive: true,
     });
     client.on('error', error =>

@@ -45,7 +45,12 @@ function createTypeParsers(): pg.CustomTypesConfig {
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = createPool(
-    { connectionString: databaseUrl, types: createTypeParsers() },
+    {
+      connectionString: databaseUrl,
+      types: createTypeParsers(),
+      // JIT compilation adds hundreds of milliseconds to a search of a large account.
+      options: '-c jit=off',
+    },
     logger,
   );
 

@@ -19,6 +19,7 @@ import type { JobHandler, JobPool } from './job';
 const CONCURRENCY_BY_POOL: Record<JobPool, number> = {
   messaging: 16,
   pipeline: 16,
+  backlog: 4,
   background: 4,
 };
 

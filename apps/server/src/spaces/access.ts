@@ -54,3 +54,17 @@ export async function requireLockedSpace(
   assertSpaceFound(space);
   return space;
 }
+
+/** Covers creating, renaming and deleting categories, and answering suggestions. */
+export function canManageCategories(space: Space): boolean {
+  return space.role === 'owner';
+}
+
+export function assertCanManageCategories(space: Space): void {
+  if (!canManageCategories(space)) {
+    throw new ApiError(
+      'forbidden',
+      'Only the owner of the Space can change its categories.',
+    );
+  }
+}
