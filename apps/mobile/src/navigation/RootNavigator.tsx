@@ -1,12 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import AllCategoriesScreen from '../screens/category/AllCategoriesScreen';
 import CategoryScreen from '../screens/category/CategoryScreen';
+import SaveFromChatScreen from '../screens/channels/SaveFromChatScreen';
 import EditItemScreen from '../screens/item/EditItemScreen';
 import FileViewerScreen from '../screens/item/FileViewerScreen';
 import ItemScreen from '../screens/item/ItemScreen';
 import ReaderScreen from '../screens/item/ReaderScreen';
 import PlanScreen from '../screens/settings/PlanScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
+import SortingRulesScreen from '../screens/settings/SortingRulesScreen';
 import EmailAddressScreen from '../screens/signIn/EmailAddressScreen';
 import EmailCodeScreen from '../screens/signIn/EmailCodeScreen';
 import WelcomeScreen from '../screens/signIn/WelcomeScreen';
@@ -34,21 +36,15 @@ export default function RootNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AllCategories" component={AllCategoriesScreen} />
-          <Stack.Screen
-            name="Category"
-            component={CategoryScreen}
-            getId={({ params }) => params.categoryId}
-          />
+          <Stack.Screen name="Category" component={CategoryScreen} />
           <Stack.Screen name="EditItem" component={EditItemScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
-          <Stack.Screen
-            name="Item"
-            component={ItemScreen}
-            getId={({ params }) => params.itemId}
-          />
+          <Stack.Screen name="Item" component={ItemScreen} />
           <Stack.Screen name="Plan" component={PlanScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Reader" component={ReaderScreen} />
+          <Stack.Screen name="SaveFromChat" component={SaveFromChatScreen} />
+          <Stack.Screen name="SortingRules" component={SortingRulesScreen} />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         </>
       ) : (

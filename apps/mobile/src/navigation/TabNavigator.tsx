@@ -3,10 +3,12 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { Glyph } from '../components/Icon';
 import TabBar from '../components/TabBar';
 import HomeScreen from '../screens/home/HomeScreen';
+import SearchScreen from '../screens/search/SearchScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './types';
 
@@ -32,6 +34,11 @@ export default function TabNavigator() {
         name="Home"
         component={HomeScreen}
         options={createTabOptions('Home', House)}
+      />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={createTabOptions('Search', Search)}
       />
       <Tab.Screen
         name="Settings"

@@ -34,5 +34,12 @@ export type RootStackParamList = {
   Upgrade: { reason?: UpgradeReason } | undefined;
 };
 
+export type RootRoute = {
+  [Name in keyof RootStackParamList]: {
+    name: Name;
+    params: RootStackParamList[Name];
+  };
+}[keyof RootStackParamList];
+
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;

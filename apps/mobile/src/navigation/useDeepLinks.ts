@@ -1,21 +1,30 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import {
+  StackActions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import type { DeepLinkTarget } from '@tuckaway/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Linking } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { parseDeepLink, type DeepLink } from './parseDeepLink';
-import type { RootStackParamList } from './types';
+import type { RootRoute, RootStackParamList } from './types';
 
 type Navigation = NavigationContainerRef<RootStackParamList>;
 
-const LINK_HANDLERS: Record<
-  DeepLinkTarget,
-  (navigation: Navigation, id: string) => void
-> = {
-  item: (navigation, id) =>
-    navigation.navigate('Item', { itemId: id.toLowerCase() }),
-  category: (navigation, id) =>
-    navigation.navigate('Category', { categoryId: id.toLowerCase() }),
+const LINK_ROUTES: Record<DeepLinkTarget, (id: string) => RootRoute> = {
+  item: id => ({ name: 'Item', params: { itemId: id.toLowerCase() } }),
+  category: id => ({
+    name: 'Category',
+    params: { categoryId: id.toLowerCase() },
+  }),
 };
+
+/** `navigate` would replace an open screen of the same name. */
+function pushRoute(navigation: Navigation, { name, params }: RootRoute) {
+  const current = navigation.getCurrentRoute();
+  if (current?.name === name && shallowEqual(current.params, params)) return;
+  navigation.dispatch(StackActions.push(name, params));
+}
 
 /**
  * Opens the link that launched the app and later ones. A link waits for
@@ -35,7 +44,7 @@ export function useDeepLinks(
     if (!link) return;
     pendingLink.current = isSignedIn ? null : link;
     openedLink.current = isSignedIn ? link : null;
-    if (isSignedIn) LINK_HANDLERS[link.target](navigation, link.id);
+    if (isSignedIn) pushRoute(navigation, LINK_ROUTES[link.target](link.id));
   });
 
   useEffect(() => {

@@ -25,7 +25,7 @@ export default function ConnectionBanner({ error }: Props) {
       <Banner
         tone="warning"
         icon={CloudOff}
-        message="Offline. Showing what’s on this phone."
+        message="Offline. Showing what's on this phone."
         actions={actions}
       />
     );
@@ -44,7 +44,7 @@ export default function ConnectionBanner({ error }: Props) {
     return (
       <Banner
         tone="error"
-        message={`Couldn’t refresh. ${error.message}`}
+        message={`Couldn't refresh. ${error.message}`}
         actions={actions}
       />
     );

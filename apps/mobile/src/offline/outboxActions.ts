@@ -33,7 +33,7 @@ export function loadOutbox(): AppThunk<Promise<void>> {
     } catch {
       dispatch(
         showSnackbar({
-          text: 'Couldn’t read your queued saves. Restart Tuckaway to send them.',
+          text: "Couldn't read your queued saves. Restart Tuckaway to send them.",
         }),
       );
     }

@@ -79,7 +79,7 @@ export function saveItem({
     } catch {
       throw new SaveError(
         null,
-        'Couldn’t store this on your phone. Free up some space and try again.',
+        "Couldn't store this on your phone. Free up some space and try again.",
       );
     }
 

@@ -1,4 +1,9 @@
-import type { CreateItemResponse, Item } from '@tuckaway/contract';
+import type {
+  CreateItemResponse,
+  Item,
+  RoutingRule,
+  UpdateItemResponse,
+} from '@tuckaway/contract';
 import type { AxiosRequestConfig } from 'axios';
 import { toRequestError } from '../api/requestError';
 import { createUploadAdapter } from '../api/uploadAdapter';
@@ -10,6 +15,7 @@ export interface OperationResult {
   /** `null` after a deletion. */
   item: Item | null;
   isDuplicate?: boolean;
+  learnedRule?: RoutingRule;
 }
 
 function toFormFields(request: SaveOperation['request']) {
@@ -64,12 +70,13 @@ export function sendOperation(
 
     const path = `/v1/items/${operation.itemId}`;
     if (operation.type === 'update') {
-      const response = await httpClient.patch<Item>(
+      const response = await httpClient.patch<UpdateItemResponse>(
         path,
         operation.changes,
         config,
       );
-      return { item: response.data };
+      const { learnedRule, ...item } = response.data;
+      return { item, learnedRule };
     }
 
     try {

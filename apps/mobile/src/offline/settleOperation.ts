@@ -1,3 +1,4 @@
+import { describeRoutingRule } from '@tuckaway/contract';
 import { api } from '../api/baseApi';
 import type { RequestError } from '../api/requestError';
 import { cacheCategoryChange } from '../store/accountCache';
@@ -40,7 +41,7 @@ function adoptExistingItem(saveId: string, itemId: string): AppThunk {
 /** Moves an operation that the server accepted from the outbox into the cache. */
 export function confirmOperation(
   operation: Operation,
-  { item, isDuplicate }: OperationResult,
+  { item, isDuplicate, learnedRule }: OperationResult,
 ): AppThunk {
   return (dispatch, getState) => {
     const { itemId } = operation;
@@ -64,6 +65,10 @@ export function confirmOperation(
     if (item.id !== itemId) dispatch(adoptExistingItem(itemId, item.id));
     dispatch(removeOperations([operation]));
     if (isDuplicate) dispatch(showSnackbar({ text: 'Already saved' }));
+    if (learnedRule) {
+      const text = `Got it. ${describeRoutingRule(learnedRule)}.`;
+      dispatch(showSnackbar({ text }));
+    }
   };
 }
 
@@ -82,8 +87,8 @@ export function failOperation(
     dispatch(api.util.invalidateTags(['items']));
     const summary =
       operation.type === 'delete'
-        ? 'Couldn’t delete that.'
-        : 'Couldn’t save that change.';
+        ? "Couldn't delete that."
+        : "Couldn't save that change.";
     dispatch(
       showSnackbar({
         text: `${summary} ${failure.message}`,

@@ -5,10 +5,15 @@ import { clearSession, sessionSlice } from '../session/session';
 import { accountCacheSlice } from './accountCache';
 import { connectionSlice } from './connection';
 import { itemCacheSlice } from './itemCache';
+import { recentSearchesSlice } from './recentSearches';
 import { snackbarSlice } from './snackbar';
 
 /** The slices that survive a restart. The session and the outbox have their own storage. */
-export const PERSISTED_SLICES = [accountCacheSlice, itemCacheSlice] as const;
+export const PERSISTED_SLICES = [
+  accountCacheSlice,
+  itemCacheSlice,
+  recentSearchesSlice,
+] as const;
 
 const combinedReducer = combineSlices(
   ...PERSISTED_SLICES,

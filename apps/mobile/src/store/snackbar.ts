@@ -14,23 +14,34 @@ interface SnackbarMessage extends SnackbarContent {
   id: string;
 }
 
-const initialState: { message: SnackbarMessage | null } = { message: null };
+interface SnackbarState {
+  message: SnackbarMessage | null;
+  nextMessage: SnackbarMessage | null;
+}
+
+const initialState: SnackbarState = { message: null, nextMessage: null };
 
 export const snackbarSlice = createSlice({
   name: 'snackbar',
   initialState,
   reducers: {
-    /** Replaces the visible message, if there is one. */
+    /** A message without an action waits for one with an action, such as Undo. */
     showSnackbar: {
       prepare: (content: SnackbarContent, id: string = nanoid()) => ({
         payload: { ...content, id },
       }),
       reducer(state, { payload: message }: PayloadAction<SnackbarMessage>) {
-        state.message = message;
+        if (state.message?.action && !message.action) {
+          state.nextMessage = message;
+        } else {
+          state.message = message;
+        }
       },
     },
     dismissSnackbar(state, { payload: id }: PayloadAction<string>) {
-      if (state.message?.id === id) state.message = null;
+      if (state.message?.id !== id) return;
+      state.message = state.nextMessage;
+      state.nextMessage = null;
     },
   },
   selectors: { selectSnackbar: state => state.message },
