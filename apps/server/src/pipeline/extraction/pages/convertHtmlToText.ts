@@ -1,5 +1,5 @@
-import { Parser } from 'htmlparser2';
 import { normalizeText } from '../normalizeText';
+import { streamHtml } from './streamHtml';
 
 const SKIPPED_TAG =
   /^(title|script|style|noscript|template|svg|nav|footer|button|select)$/;
@@ -16,21 +16,21 @@ export function convertHtmlToText(html: string): string {
   const parts: string[] = [];
   let skippedDepth = 0;
   let preformattedDepth = 0;
-  new Parser({
-    onopentagname(name) {
+  streamHtml(html, {
+    onOpenTag(name) {
       if (SKIPPED_TAG.test(name)) skippedDepth++;
       if (name === 'pre') preformattedDepth++;
       parts.push(name === 'br' ? '\n' : getSeparator(name));
     },
-    ontext(text) {
+    onText(text) {
       if (skippedDepth > 0) return;
       parts.push(preformattedDepth > 0 ? text : text.replaceAll('\n', ' '));
     },
-    onclosetag(name) {
+    onCloseTag(name) {
       if (SKIPPED_TAG.test(name)) skippedDepth--;
       if (name === 'pre') preformattedDepth--;
       parts.push(getSeparator(name));
     },
-  }).end(html);
+  });
   return normalizeText(parts.join(''));
 }

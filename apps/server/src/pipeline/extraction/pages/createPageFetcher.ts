@@ -5,6 +5,7 @@ import { parse as parseContentDisposition } from 'content-disposition';
 import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
+  type RequestFilteringAgentOptions,
 } from 'request-filtering-agent';
 import { isAllowedAddress, type AddressPolicy } from './addressPolicy';
 import type { FetchedResource, PageFetcher } from './pageFetcher';
@@ -72,16 +73,14 @@ function createRequestError(error: unknown): Error {
   );
 }
 
-export function createPageFetcher({
-  allowLoopback,
+/**
+ * The agents check the resolved address of each connection, so `agentOptions`
+ * also cover redirects and host names that resolve to a private address.
+ */
+export function createFilteredPageFetcher(
+  agentOptions: RequestFilteringAgentOptions,
   timeoutMs = DEFAULT_TIMEOUT_MS,
-}: PageFetcherOptions): PageFetcher {
-  // The agents check the resolved address of each connection, so the policy
-  // also covers redirects and host names that resolve to a private address.
-  const agentOptions = {
-    allowPrivateIPAddress: allowLoopback,
-    filter: (address: string) => isAllowedAddress(address, { allowLoopback }),
-  };
+): PageFetcher {
   const client = axios.create({
     httpAgent: new RequestFilteringHttpAgent(agentOptions),
     httpsAgent: new RequestFilteringHttpsAgent(agentOptions),
@@ -122,4 +121,14 @@ export function createPageFetcher({
         throw createRequestError(error);
       }),
   };
+}
+
+export function createPageFetcher(options: PageFetcherOptions): PageFetcher {
+  return createFilteredPageFetcher(
+    {
+      allowPrivateIPAddress: options.allowLoopback,
+      filter: address => isAllowedAddress(address, options),
+    },
+    options.timeoutMs,
+  );
 }

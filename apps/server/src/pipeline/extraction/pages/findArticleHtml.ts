@@ -8,14 +8,18 @@ const MAX_DEPTH = 120;
 
 /**
  * Returns the markup of the page's main content. That is the whole page when
- * it is too large, or omits the `<body>` tag, which linkedom does not imply.
+ * it is too large or malformed: unlike a browser, linkedom repairs no structure.
  */
 export function findArticleHtml(html: string, scan: HtmlScan): string {
   const isTooLarge =
     scan.elementCount > MAX_ELEMENT_COUNT || scan.maxDepth > MAX_DEPTH;
   if (isTooLarge || !scan.hasBodyTag) return html;
 
-  const document = new DOMParser().parseFromString(html, 'text/html');
-  const article = new Readability(document, { disableJSONLD: true }).parse();
-  return article?.content ?? html;
+  try {
+    const document = new DOMParser().parseFromString(html, 'text/html');
+    const article = new Readability(document, { disableJSONLD: true }).parse();
+    return article?.content ?? html;
+  } catch {
+    return html;
+  }
 }

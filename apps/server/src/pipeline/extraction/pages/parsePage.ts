@@ -11,6 +11,7 @@ import { hasReadableBody, unwrapInstagramCaption } from './socialPages';
 
 // With a delay of 10 seconds or more, the page is meant to be read.
 const REFRESH_TARGET = /^\d\s*[;,]\s*url\s*=\s*['"]?([^'"]+)/i;
+const MAX_STUB_TEXT_LENGTH = 400;
 const SITE_NAME_SEPARATORS = ['|', '-', '–', '—', '·', '•'];
 const MAX_DETAIL_COUNT = 300;
 
@@ -21,10 +22,13 @@ export interface PageInput {
 }
 
 /** Text that the page does not have is empty. */
-export interface ParsedPage {
+interface PageContent {
   title: string;
   description: string;
   text: string;
+}
+
+export interface ParsedPage extends PageContent {
   /** Candidates for the thumbnail, best first. */
   imageUrls: string[];
   isVideo: boolean;
@@ -73,13 +77,13 @@ function addEntityText(bodyText: string, entity: JsonLdEntity): string {
   return [text, ...missingDetails].join('\n\n').trim();
 }
 
-function getRedirectUrl(scan: HtmlScan, url: string): string | undefined {
-  const refresh = REFRESH_TARGET.exec(scan.metaValues.get('refresh') ?? '');
-  const redirectUrl = resolveHttpUrl(refresh?.[1] ?? scan.externalLinkUrl, url);
-  // A refresh to the same path reloads the page, or loads its no-script variant.
-  return redirectUrl?.split('?')[0] === url.split('?')[0]
-    ? undefined
-    : redirectUrl;
+function getRefreshTarget({ metaValues }: HtmlScan, content: PageContent) {
+  // A page with content of its own refreshes to reload, or to a no-script variant.
+  const isStub =
+    !content.description && content.text.length <= MAX_STUB_TEXT_LENGTH;
+  return isStub
+    ? REFRESH_TARGET.exec(metaValues.get('refresh') ?? '')?.[1]
+    : undefined;
 }
 
 export function parsePage({ url, bytes, charset }: PageInput): ParsedPage {
@@ -109,6 +113,9 @@ export function parsePage({ url, bytes, charset }: PageInput): ParsedPage {
     isVideo:
       entity.isVideo || (metaValues.get('og:type') ?? '').startsWith('video'),
     isInterstitial: isInterstitial({ ...content, url, hasPasswordField }),
-    redirectUrl: getRedirectUrl(scan, url),
+    redirectUrl: resolveHttpUrl(
+      scan.externalLinkUrl ?? getRefreshTarget(scan, content),
+      url,
+    ),
   };
 }

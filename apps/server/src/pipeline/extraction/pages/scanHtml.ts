@@ -1,4 +1,4 @@
-import { Parser } from 'htmlparser2';
+import { streamHtml } from './streamHtml';
 
 type Attributes = Partial<Record<string, string>>;
 
@@ -62,28 +62,25 @@ export function scanHtml(html: string): HtmlScan {
     elementCount: 0,
     maxDepth: 0,
   };
-  let depth = 0;
   let capture: { depth: number; text: string; list: string[] } | undefined;
 
-  new Parser({
-    onopentag(name, attributes) {
-      depth++;
+  streamHtml(html, {
+    onOpenTag(name, attributes, depth) {
       scan.elementCount++;
       scan.maxDepth = Math.max(scan.maxDepth, depth);
       recordTag(scan, name, attributes);
       const list = getTextList(scan, name, attributes);
       if (list) capture ??= { depth, text: '', list };
     },
-    ontext(text) {
+    onText(text) {
       if (capture) capture.text += text;
     },
-    onclosetag() {
+    onCloseTag(_name, depth) {
       if (capture?.depth === depth) {
         capture.list.push(capture.text);
         capture = undefined;
       }
-      depth--;
     },
-  }).end(html);
+  });
   return scan;
 }
