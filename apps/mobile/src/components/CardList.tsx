@@ -4,7 +4,13 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   ActivityIndicator,
   RefreshControl,
@@ -26,6 +32,8 @@ export interface CardListProps<Row> extends Omit<
   /** The indicator shows until the returned promise settles. */
   onRefresh: () => unknown;
   isLoadingMore?: boolean;
+  /** The list scrolls to its start when this changes. */
+  scrollResetKey?: unknown;
 }
 
 function RowSeparator() {
@@ -37,12 +45,17 @@ export default function CardList<Row>({
   empty,
   onRefresh,
   isLoadingMore = false,
+  scrollResetKey,
   ...listProps
 }: CardListProps<Row>) {
   const colors = useColors();
   const listRef = useRef<FlashListRef<Row>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   async function refreshRows() {
     setIsRefreshing(true);

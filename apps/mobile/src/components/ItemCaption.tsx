@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { selectQueuedSave } from '../offline/outbox';
 import { useAppSelector } from '../store/hooks';
 import { spacing } from '../theme';
-import { formatElapsedTime } from '../utils/formatDate';
 import Icon from './Icon';
 import { sourceGlyphs } from './sourceGlyphs';
 import Text from './Text';
+import { useElapsedTime } from './useElapsedTime';
 
 const STATUS_CAPTIONS = {
   queued: { label: 'Queued', color: 'onWarningContainer' },
@@ -30,6 +30,7 @@ export default function ItemCaption({ item, caption }: Props) {
   const isRefused = useAppSelector(state =>
     Boolean(selectQueuedSave(state, item.id)?.failure),
   );
+  const elapsedTime = useElapsedTime(item.savedAt);
   const status = isRefused ? 'refused' : item.status;
 
   return (
@@ -41,7 +42,7 @@ export default function ItemCaption({ item, caption }: Props) {
       />
       {status === 'ready' ? (
         <Text variant="caption" color="textMuted" style={styles.text}>
-          {[caption ?? item.categoryName, formatElapsedTime(item.savedAt)]
+          {[caption ?? item.categoryName, elapsedTime]
             .filter(Boolean)
             .join(' · ')}
         </Text>

@@ -20,6 +20,8 @@ import Touchable from './Touchable';
 
 interface Props {
   item: ItemSummary;
+  /** Replaces the plain title. */
+  title?: ReactNode;
   snippet?: ReactNode;
   /** Replaces the category's name. */
   caption?: string;
@@ -33,6 +35,7 @@ interface Props {
 
 function ItemRow({
   item,
+  title = item.title,
   snippet,
   caption,
   onLongPress,
@@ -66,7 +69,7 @@ function ItemRow({
             <ItemThumbnail item={item} iconSize={24} style={styles.thumbnail} />
             <View style={styles.text}>
               <Text variant="bodyStrong" numberOfLines={2}>
-                {item.title}
+                {title}
               </Text>
               {snippet}
               <ItemCaption item={item} caption={caption} />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import {
   radii,
+  spacing,
   useColors,
   useStyles,
   type ColorName,
@@ -13,6 +14,11 @@ interface Props {
   value: number;
   max: number;
   color?: ColorName;
+  segmentCount?: number;
+}
+
+function toPercentage(fraction: number): number {
+  return Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
 }
 
 export default function ProgressBar({
@@ -20,11 +26,14 @@ export default function ProgressBar({
   value,
   max,
   color = 'primary',
+  segmentCount = 1,
 }: Props) {
-  const colors = useColors();
+  const backgroundColor = useColors()[color];
   const styles = useStyles(createStyles);
-  const percentage =
-    max > 0 ? Math.min(100, Math.round((value / max) * 100)) : 0;
+  const fraction = max > 0 ? value / max : 0;
+  const segmentPercentages = Array.from({ length: segmentCount }, (_, index) =>
+    toPercentage(fraction * segmentCount - index),
+  );
 
   return (
     <View
@@ -33,22 +42,25 @@ export default function ProgressBar({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={styles.track}
+      aria-valuenow={toPercentage(fraction)}
+      style={styles.bar}
     >
-      <View
-        style={[
-          styles.fill,
-          { width: `${percentage}%`, backgroundColor: colors[color] },
-        ]}
-      />
+      {segmentPercentages.map((percentage, index) => (
+        <View key={index} style={styles.segment}>
+          <View
+            style={[styles.fill, { width: `${percentage}%`, backgroundColor }]}
+          />
+        </View>
+      ))}
     </View>
   );
 }
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    track: {
+    bar: { flexDirection: 'row', gap: spacing.xs },
+    segment: {
+      flex: 1,
       height: 6,
       borderRadius: radii.full,
       backgroundColor: colors.surfaceVariant,

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -26,7 +26,7 @@ export default function Screen({
 }: Props) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = use(TabBarLayoutContext) !== undefined;
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,

@@ -5,6 +5,8 @@ import Card from './Card';
 import ProgressBar from './ProgressBar';
 import Text from './Text';
 
+const MAX_SEGMENT_COUNT = 10;
+
 interface Props {
   count: number;
   /** `null` means unlimited, which has no bar. */
@@ -40,6 +42,7 @@ export default function UsageMeter({
             label={unit}
             value={count}
             max={limit}
+            segmentCount={limit <= MAX_SEGMENT_COUNT ? limit : 1}
             color={count >= limit ? 'error' : 'primary'}
           />
         )}

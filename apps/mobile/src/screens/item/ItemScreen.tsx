@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Banner from '../../components/Banner';
 import FallbackScreen from '../../components/FallbackScreen';
 import LikeButton from '../../components/LikeButton';
 import Screen from '../../components/Screen';
@@ -45,6 +46,9 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
         {item.canEdit && <MoveAction item={item} />}
         {item.canEdit && <EditAction item={item} />}
       </View>
+      {query.isPartial && query.error && (
+        <Banner message="The rest of this save will load when Tuckaway can connect." />
+      )}
       <SummaryCard item={item} />
       {!isNote && <NoteCard item={item} title="Note" />}
       <CategoryCard item={item} />

@@ -10,11 +10,19 @@ interface Props {
   title?: string;
 }
 
-export default function NoteCard({ item, title }: Props) {
-  // A one-line note is also the item's title.
-  if (!item.body || item.body === item.title) return null;
+/** An item saved without a title has its body's first line as one. */
+function getBodyWithoutTitle({ body, title }: Item): string {
+  if (!body) return '';
+  const [firstLine = ''] = body.split('\n', 1);
+  const isTitle = firstLine.replace(/^#+ /, '').trim() === title;
+  return isTitle ? body.slice(firstLine.length).trim() : body;
+}
 
-  const excerpt = getFirstBlock(item.body);
+export default function NoteCard({ item, title }: Props) {
+  const body = getBodyWithoutTitle(item);
+  if (!body) return null;
+
+  const excerpt = getFirstBlock(body);
   return (
     <Card>
       {title ? (
@@ -23,7 +31,7 @@ export default function NoteCard({ item, title }: Props) {
         </Text>
       ) : null}
       <MarkdownView markdown={excerpt} />
-      {excerpt !== item.body && <ReadAllButton itemId={item.id} field="body" />}
+      {excerpt !== body && <ReadAllButton itemId={item.id} field="body" />}
     </Card>
   );
 }

@@ -27,7 +27,9 @@ export default function SortingRulesScreen({
       <CardList
         data={rules.data}
         keyExtractor={rule => rule.id}
-        renderItem={({ item: rule }) => <SortingRuleRow rule={rule} />}
+        renderItem={({ item: rule }) => (
+          <SortingRuleRow key={rule.id} rule={rule} />
+        )}
         header={
           <>
             <ConnectionBanner error={rules.error} />
