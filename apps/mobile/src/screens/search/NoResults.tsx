@@ -1,0 +1,31 @@
+import FunnelX from 'lucide-react-native/icons/funnel-x';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ButtonAction } from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import { formatCount } from '../../utils/formatCount';
+
+interface Props {
+  unfilteredCount: number | null;
+  clearAction: ButtonAction | undefined;
+}
+
+export default function NoResults({ unfilteredCount, clearAction }: Props) {
+  if (!unfilteredCount) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        message="Nothing matched. Try describing it differently."
+        action={clearAction}
+      />
+    );
+  }
+
+  return (
+    <EmptyState
+      icon={FunnelX}
+      title="Nothing with these filters"
+      message={`${formatCount(unfilteredCount, 'save matches', 'saves match')} without them.`}
+      action={clearAction}
+    />
+  );
+}
