@@ -1,0 +1,114 @@
+import sql from 'sql-template-tag';
+import type { Queryable, Transaction } from '../db/database';
+import { enqueueJob, type Job } from '../jobs/job';
+import { getChatKey, type Chat } from './channelAdapter';
+
+// A FIFO queue for each chat. Only the oldest entry of a chat has a job, and
+// completing it enqueues the job of the next one. Chats thus run concurrently
+// without graphile-worker's named queues, which slow every pool when there are
+// many and let later jobs overtake one that is retried.
+
+export interface ChatQueueJobPayload {
+  entryId: number;
+  retryCount: number;
+}
+
+export interface QueueEntry<Payload> extends Chat {
+  id: number;
+  payload: Payload;
+}
+
+export function createChatQueue<Payload>(job: Job<ChatQueueJobPayload>) {
+  const selectEntries = sql`SELECT id, channel, external_id, payload FROM agent_queue_entries`;
+  const matchChat = ({ channel, externalId }: Chat) =>
+    sql`external_id = ${externalId} AND channel = ${channel} AND job_name = ${job.name}`;
+
+  /** Take it after every row lock, so that it is held only until the commit. */
+  async function lockQueue(transaction: Transaction, chat: Chat) {
+    const lockKey = `${job.name}:${getChatKey(chat)}`;
+    await transaction.execute(
+      sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`,
+    );
+  }
+
+  function scheduleEntry(
+    queryable: Queryable,
+    payload: ChatQueueJobPayload,
+    runAt?: Date,
+  ) {
+    return enqueueJob(queryable, job, payload, {
+      runAt,
+      jobKey: `agent_queue_entry:${payload.entryId}`,
+    });
+  }
+
+  return {
+    scheduleEntry,
+
+    async appendEntry(
+      transaction: Transaction,
+      { chat, payload, runAt }: { chat: Chat; payload: Payload; runAt?: Date },
+    ): Promise<void> {
+      await lockQueue(transaction, chat);
+      const { id, isFirst } = await transaction.queryOneRow<{
+        id: number;
+        isFirst: boolean;
+      }>(sql`
+        INSERT INTO agent_queue_entries (job_name, channel, external_id, payload, run_at)
+        VALUES (${job.name}, ${chat.channel}, ${chat.externalId}, ${JSON.stringify(payload)}, ${runAt})
+        RETURNING id, NOT EXISTS (SELECT FROM agent_queue_entries WHERE ${matchChat(chat)}) AS is_first`);
+      if (isFirst)
+        await scheduleEntry(transaction, { entryId: id, retryCount: 0 }, runAt);
+    },
+
+    findEntry(
+      queryable: Queryable,
+      entryId: number,
+    ): Promise<QueueEntry<Payload> | undefined> {
+      return queryable.queryFirstRow(
+        sql`${selectEntries} WHERE id = ${entryId}`,
+      );
+    },
+
+    listEntries(
+      queryable: Queryable,
+      chat: Chat,
+      limit: number,
+    ): Promise<QueueEntry<Payload>[]> {
+      return queryable.queryRows(
+        sql`${selectEntries} WHERE ${matchChat(chat)} ORDER BY id LIMIT ${limit}`,
+      );
+    },
+
+    /** Throws, and thus rolls `transaction` back, if another worker has completed an entry. */
+    async completeEntries(
+      transaction: Transaction,
+      chat: Chat,
+      entryIds: number[],
+    ): Promise<void> {
+      await lockQueue(transaction, chat);
+      const deletedCount = await transaction.execute(
+        sql`DELETE FROM agent_queue_entries WHERE id = ANY (${entryIds})`,
+      );
+      if (deletedCount < entryIds.length) {
+        throw new Error(
+          `Queue entries ${entryIds.join(', ')} are already completed`,
+        );
+      }
+
+      const next = await transaction.queryFirstRow<{
+        id: number;
+        runAt: string;
+      }>(sql`
+        SELECT id, coalesce(run_at, now()) AS run_at FROM agent_queue_entries
+        WHERE ${matchChat(chat)} ORDER BY id LIMIT 1`);
+      if (next) {
+        await scheduleEntry(
+          transaction,
+          { entryId: next.id, retryCount: 0 },
+          new Date(next.runAt),
+        );
+      }
+    },
+  };
+}

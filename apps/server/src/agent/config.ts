@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { StartupError } from '../logging/StartupError';
+
+const apiUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .overwrite(url => url.replace(/\/$/, ''));
+
+/** docs/messaging-agent.md describes each variable. */
+export const agentEnvironmentSchema = z.object({
+  AGENT_INBOUND_SECRET: z.string().optional(),
+  TELEGRAM_BOT_TOKEN: z.string().optional(),
+  TELEGRAM_WEBHOOK_SECRET: z
+    .string()
+    .regex(/^[\w-]{1,256}$/, 'Expected letters, digits, "_" and "-" only')
+    .optional(),
+  TELEGRAM_API_URL: apiUrlSchema.default('https://api.telegram.org'),
+  WHATSAPP_ACCESS_TOKEN: z.string().optional(),
+  WHATSAPP_APP_SECRET: z.string().optional(),
+  WHATSAPP_VERIFY_TOKEN: z.string().optional(),
+  WHATSAPP_PHONE_NUMBER_ID: z
+    .string()
+    .regex(/^\d+$/, 'Expected digits only')
+    .optional(),
+  WHATSAPP_PHONE_NUMBER: z
+    .e164('Expected a number such as +12025550100')
+    .optional(),
+  WHATSAPP_API_URL: apiUrlSchema.default('https://graph.facebook.com/v25.0'),
+});
+type AgentVariables = z.output<typeof agentEnvironmentSchema>;
+
+export interface TelegramConfig {
+  apiUrl: string;
+  botToken: string;
+  webhookSecret: string;
+}
+
+export interface WhatsAppConfig {
+  apiUrl: string;
+  accessToken: string;
+  appSecret: string;
+  verifyToken: string;
+  phoneNumberId: string;
+  phoneNumber: string;
+}
+
+/** A channel, like `POST /agent/inbound`, is disabled without its configuration. */
+export interface AgentConfig {
+  inboundSecret?: string;
+  telegram?: TelegramConfig;
+  whatsapp?: WhatsAppConfig;
+}
+
+export function buildAgentConfig(variables: AgentVariables): AgentConfig {
+  function requireVariable(name: keyof AgentVariables): string {
+    const value = variables[name];
+    if (!value) {
+      throw new StartupError(
+        `${name} is required when that channel's token is set.`,
+      );
+    }
+    return value;
+  }
+
+  const config: AgentConfig = { inboundSecret: variables.AGENT_INBOUND_SECRET };
+  if (variables.TELEGRAM_BOT_TOKEN) {
+    config.telegram = {
+      apiUrl: variables.TELEGRAM_API_URL,
+      botToken: variables.TELEGRAM_BOT_TOKEN,
+      webhookSecret: requireVariable('TELEGRAM_WEBHOOK_SECRET'),
+    };
+  }
+  if (variables.WHATSAPP_ACCESS_TOKEN) {
+    config.whatsapp = {
+      apiUrl: variables.WHATSAPP_API_URL,
+      accessToken: variables.WHATSAPP_ACCESS_TOKEN,
+      appSecret: requireVariable('WHATSAPP_APP_SECRET'),
+      verifyToken: requireVariable('WHATSAPP_VERIFY_TOKEN'),
+      phoneNumberId: requireVariable('WHATSAPP_PHONE_NUMBER_ID'),
+      phoneNumber: requireVariable('WHATSAPP_PHONE_NUMBER'),
+    };
+  }
+  return config;
+}

@@ -1,0 +1,25 @@
+import { defineJob } from '../jobs/job';
+import type { ChatQueueJobPayload } from './chatQueue';
+
+// The handlers give up on an entry long before this. A job that ran out of
+// attempts would block its chat's queue.
+const MAX_QUEUE_JOB_ATTEMPTS = 25;
+
+export const handleInboundEventJob = defineJob<ChatQueueJobPayload>({
+  name: 'handle_agent_event',
+  pool: 'messaging',
+  maxAttempts: MAX_QUEUE_JOB_ATTEMPTS,
+});
+
+export const sendReplyJob = defineJob<ChatQueueJobPayload>({
+  name: 'send_agent_reply',
+  pool: 'messaging',
+  maxAttempts: MAX_QUEUE_JOB_ATTEMPTS,
+});
+
+export const deleteExpiredAgentDataJob = defineJob({
+  name: 'delete_expired_agent_data',
+  pool: 'background',
+  maxAttempts: 3,
+  schedule: '10 * * * *',
+});

@@ -1,0 +1,29 @@
+import { randomInt } from 'node:crypto';
+
+// Without 0, 1, I, L and O, which are easily confused.
+const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const GROUP_LENGTH = 4;
+
+// Wider than a real code, so that a mistyped one is recognized as an attempt.
+const CODE_CANDIDATE = /^(?=\D*\d)[A-Z\d]{6,12}$/;
+
+function generateGroup(): string {
+  return Array.from({ length: GROUP_LENGTH }, () =>
+    ALPHABET.charAt(randomInt(ALPHABET.length)),
+  ).join('');
+}
+
+/** Returns a code such as K7QM-4XPD. It always has a digit, so it never spells a word. */
+export function generateLinkCode(): string {
+  const code = `${generateGroup()}-${generateGroup()}`;
+  return /\d/.test(code) ? code : generateLinkCode();
+}
+
+/** Removes case, spacing, punctuation and invisible formatting characters. */
+export function normalizeLinkCode(text: string): string {
+  return text.replace(/[\s\p{P}\p{Cf}]/gu, '').toUpperCase();
+}
+
+export function isLinkCodeCandidate(text: string): boolean {
+  return CODE_CANDIDATE.test(normalizeLinkCode(text));
+}
