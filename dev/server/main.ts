@@ -5,6 +5,7 @@ import { exitWithError } from '../../apps/server/src/logging/StartupError';
 import { createPageFetcher } from '../../apps/server/src/pipeline/extraction/pages/createPageFetcher';
 import type { PageFetcher } from '../../apps/server/src/pipeline/extraction/pages/pageFetcher';
 import { stopOnSignal } from '../../apps/server/src/startServer';
+import { startTelegramPolling } from '../chat/startTelegramPolling';
 import { createSampleAccounts } from '../samples/createSampleAccounts';
 import { findSampleLink, serveSampleLinks } from '../samples/serveSampleLinks';
 import { createFakeSites } from '../sites/createFakeSites';
@@ -48,7 +49,17 @@ try {
       pageFetcher: await startPageFetcher(),
     },
   );
-  stopOnSignal(server);
+  const { telegram } = server.services.config.agent;
+  const polling =
+    process.env.TELEGRAM_BOT_TOKEN && telegram
+      ? await startTelegramPolling(server.services, telegram)
+      : undefined;
+  stopOnSignal({
+    async stop() {
+      await polling?.stop();
+      await server.stop();
+    },
+  });
   await createSampleAccounts(server.services);
 
   console.log(`

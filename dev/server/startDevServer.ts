@@ -17,7 +17,7 @@ export async function startDevServer(
   variables: Environment,
   overrides: ServiceOverrides,
 ) {
-  const standIns = await startStandIns();
+  const standIns = await startStandIns(variables);
   const environment = {
     ...DEFAULT_ENVIRONMENT,
     ...standIns.environment,

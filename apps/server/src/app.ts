@@ -1,6 +1,8 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './account/routes';
+import { createInboundRouter } from './agent/inbound/routes';
+import { createChannelRouter } from './agent/linking/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { createEmailSignInRouter, createSignOutRouter } from './auth/routes';
 import { createCategoryRouter } from './categories/routes';
@@ -33,6 +35,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
   });
 
   app.use(createHealthRouter(services));
+  app.use(createInboundRouter(services));
 
   app.use(
     '/v1/auth',
@@ -52,6 +55,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     createCategoryRouter(services),
     createSuggestionRouter(services),
     createRoutingRouter(services),
+    createChannelRouter(services),
     createAccountRouter(services),
     createSignOutRouter(services),
   );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { agentEnvironmentSchema, buildAgentConfig } from './agent/config';
 import { StartupError } from './logging/StartupError';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
@@ -28,6 +29,7 @@ const environmentSchema = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
+  ...agentEnvironmentSchema.shape,
 });
 
 export type Environment = Record<string, string | undefined>;
@@ -67,6 +69,7 @@ export function loadConfig(environment: Environment) {
     },
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     logLevel: variables.LOG_LEVEL,
+    agent: buildAgentConfig(variables),
   };
 }
 

@@ -1,3 +1,4 @@
+import { createChannelServices } from './agent/enabledChannels';
 import type { Config } from './config';
 import { createDatabase } from './db/database';
 import { createSmtpEmailSender } from './email/emailSender';
@@ -43,6 +44,7 @@ export function createServices(
       config.encryptionKey,
     ),
     emailSender: createSmtpEmailSender(config.smtp),
+    ...createChannelServices(config),
     pageFetcher,
     contentParser: createContentParser(),
     ocr,

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 import { MAX_FILE_BYTES } from '@tuckaway/contract';
+import sharp from 'sharp';
 import { beforeEach, expect, it } from 'vitest';
 import { listStoredFiles } from '../../../../test/support/listStoredFiles';
 import { useTestServer } from '../../../../test/support/useTestServer';
@@ -66,6 +67,25 @@ it('refuses a file past the size limit, and keeps none of it', async () => {
     message: expect.stringContaining('50 MB'),
   });
   expect(await listFileRefs()).toEqual(expectedRefs);
+});
+
+it('refuses an image past the pixel limit', async () => {
+  const create = {
+    width: 20_000,
+    height: 10_001,
+    channels: 3,
+    background: 'white',
+  };
+  const image = await sharp({ create }).png({ compressionLevel: 1 }).toBuffer();
+
+  const response = await user.postItem({
+    file: new File([image], 'large.png', { type: 'image/png' }),
+  });
+
+  expect(response.data.error).toEqual({
+    code: 'payload_too_large',
+    message: expect.stringContaining('200 megapixels'),
+  });
 });
 
 it('keeps no file of a refused save', async () => {

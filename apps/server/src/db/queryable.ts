@@ -2,9 +2,14 @@ import { createHash } from 'node:crypto';
 import type pg from 'pg';
 import type { Sql } from 'sql-template-tag';
 
+interface QueryOptions {
+  /** False plans the statement anew with its values, for a plan that depends on an account's size. */
+  isPrepared?: boolean;
+}
+
 /** Runs SQL on the pool or in a transaction. Column names become camelCase. */
 export interface Queryable {
-  queryRows<Row>(statement: Sql): Promise<Row[]>;
+  queryRows<Row>(statement: Sql, options?: QueryOptions): Promise<Row[]>;
   queryFirstRow<Row>(statement: Sql): Promise<Row | undefined>;
   /** Throws if the statement returns no row. */
   queryOneRow<Row>(statement: Sql): Promise<Row>;
@@ -21,13 +26,21 @@ function convertToCamelCase(columnName: string): string {
 export function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
   // A named statement is prepared once per connection. Pass lists as array
   // parameters, so that the number of distinct statements stays bounded.
-  function runStatement({ text, values }: Sql) {
-    const name = createHash('sha1').update(text).digest('base64');
+  function runStatement(
+    { text, values }: Sql,
+    { isPrepared = true }: QueryOptions = {},
+  ) {
+    const name = isPrepared
+      ? createHash('sha1').update(text).digest('base64')
+      : undefined;
     return client.query<unknown[]>({ name, text, values, rowMode: 'array' });
   }
 
-  async function queryRows<Row>(statement: Sql): Promise<Row[]> {
-    const { fields, rows } = await runStatement(statement);
+  async function queryRows<Row>(
+    statement: Sql,
+    options?: QueryOptions,
+  ): Promise<Row[]> {
+    const { fields, rows } = await runStatement(statement, options);
     const keys = fields.map(field => convertToCamelCase(field.name));
     return rows.map(
       values =>

@@ -5,6 +5,7 @@ import type { FileStore } from '../files/fileStore';
 import { ApiError } from '../http/ApiError';
 import type { UploadedFile } from '../http/receiveUpload';
 import type { Clock } from '../time/clock';
+import { assertImageWithinLimit } from './assertImageWithinLimit';
 import { createItem, type CreateItemResult } from './createItem';
 
 export interface SaveItemDependencies {
@@ -24,6 +25,9 @@ export async function saveItem(
 ): Promise<CreateItemResult> {
   try {
     const newItem = { ...createItemRequestSchema.parse(fields), file };
+    if (file?.mimeType.startsWith('image/')) {
+      await assertImageWithinLimit(await fileStore.readFile(file.ref));
+    }
     const result = await database.runTransaction(transaction =>
       createItem(transaction, { userId, newItem, now: clock.getCurrentTime() }),
     );
