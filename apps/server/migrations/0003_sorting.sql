@@ -49,6 +49,9 @@ CREATE TRIGGER count_deleted_items AFTER DELETE ON items
   REFERENCING OLD TABLE AS old_items
   FOR EACH STATEMENT EXECUTE FUNCTION update_item_counts();
 
+-- Lets a job detect that a user edited the item while the job ran.
+ALTER TABLE items ADD COLUMN edit_count integer NOT NULL DEFAULT 0;
+
 CREATE INDEX items_processing_index ON items (creator_id, (saved_via = 'import'))
   WHERE status = 'processing';
 CREATE INDEX items_user_categorized_index ON items (category_id, saved_at DESC)

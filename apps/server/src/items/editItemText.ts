@@ -1,6 +1,7 @@
 import type { Item } from '@tuckaway/contract';
 import type { Transaction } from '../db/database';
-import { enqueueItemProcessing } from '../pipeline/jobs';
+import { enqueueItemRefresh } from '../pipeline/jobs';
+import { incrementEditCount } from '../pipeline/queries';
 import { indexItemKeywords } from '../search/indexing/indexItemKeywords';
 import { updateItemText, type ItemTextEdit } from './editQueries';
 import { requireItem } from './requireItem';
@@ -15,8 +16,9 @@ export async function editItemText(
   }: { userId: string; itemId: string; edit: ItemTextEdit },
 ): Promise<Item> {
   await updateItemText(transaction, itemId, edit);
+  await incrementEditCount(transaction, itemId);
   const item = await requireItem(transaction, userId, itemId);
   await indexItemKeywords(transaction, item);
-  await enqueueItemProcessing(transaction, item);
+  await enqueueItemRefresh(transaction, itemId);
   return item;
 }

@@ -1,6 +1,7 @@
-import type { Item, UpdateItemRequest } from '@tuckaway/contract';
+import type { UpdateItemRequest, UpdateItemResponse } from '@tuckaway/contract';
 import type { Transaction } from '../db/database';
-import { assertCanEditItem } from '../spaces/access';
+import { moveItem } from '../routing/moveItem';
+import { assertCanEditItem, requireLockedSpace } from '../spaces/access';
 import { editItemText } from './editItemText';
 import { setItemLike } from './editQueries';
 import { requireItem, requireLockedItem } from './requireItem';
@@ -13,16 +14,26 @@ export async function updateItem(
     itemId,
     changes,
   }: { userId: string; itemId: string; changes: UpdateItemRequest },
-): Promise<Item> {
-  const item = await requireLockedItem(transaction, userId, itemId);
+): Promise<UpdateItemResponse> {
   const { liked, categoryId, ...edit } = changes;
+  const hasTextEdit = Object.keys(edit).length > 0;
 
-  if (Object.keys(edit).length > 0) {
-    assertCanEditItem(item);
-    await editItemText(transaction, { userId, itemId, edit });
+  if (categoryId) {
+    // A move needs the Space's lock, which precedes the item's in the lock order.
+    const { spaceId } = await requireItem(transaction, userId, itemId);
+    await requireLockedSpace(transaction, userId, spaceId);
   }
+  const storedItem = await requireLockedItem(transaction, userId, itemId);
+  if (hasTextEdit || categoryId) assertCanEditItem(storedItem);
+
+  const item = hasTextEdit
+    ? await editItemText(transaction, { userId, itemId, edit })
+    : storedItem;
+  const learnedRule = categoryId
+    ? await moveItem(transaction, { userId, item, categoryId })
+    : undefined;
   if (liked !== undefined)
     await setItemLike(transaction, { userId, itemId, liked });
 
-  return requireItem(transaction, userId, itemId);
+  return { ...(await requireItem(transaction, userId, itemId)), learnedRule };
 }

@@ -1,0 +1,23 @@
+import { runSteps } from './runSteps';
+import {
+  embedStep,
+  suggestStep,
+  summarizeStep,
+  tagStep,
+  type PipelineDependencies,
+} from './steps';
+
+/** Updates what derives from an edited item's text. Its category and status stay. */
+export async function refreshItem(
+  dependencies: PipelineDependencies,
+  itemId: string,
+): Promise<void> {
+  const hasSucceeded = await runSteps(dependencies, itemId, [
+    tagStep,
+    embedStep,
+    summarizeStep,
+    suggestStep,
+  ]);
+  if (!hasSucceeded)
+    throw new Error(`A refresh step failed for item ${itemId}.`);
+}

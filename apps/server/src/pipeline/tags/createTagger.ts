@@ -1,0 +1,15 @@
+import { createThreadPool } from '../extraction/createThreadPool';
+import type { Tagger } from './tagger';
+
+const TASK_TIMEOUT_MS = 45_000;
+
+export function createTagger(): Tagger {
+  const pool = createThreadPool({
+    workerUrl: new URL('./tagger.worker.js', import.meta.url),
+    taskTimeoutMs: TASK_TIMEOUT_MS,
+  });
+  return {
+    generateTags: input => pool.runTask('generateTags', input),
+    close: () => pool.close(),
+  };
+}

@@ -1,0 +1,72 @@
+import { normalizeTag } from '@tuckaway/contract';
+import type { Excerpt } from '../excerpt';
+import { findTerms, matchTerms, type TermMatch } from '../topics/matchTerms';
+import {
+  predictSubject,
+  type SubjectProbabilities,
+} from '../topics/predictSubject';
+import { findKeyPhrases } from './findKeyPhrases';
+import { findTopicTags } from './findTopicTags';
+import { isGenericWord } from './genericWords';
+import { selectTags, type ScoredTag } from './selectTags';
+import type { TaggerInput } from './tagger';
+
+const HASHTAG = /(?<=^|\s)#\p{L}[\p{L}\p{M}\p{N}]{2,}/gu;
+const NON_PROSE_TOKEN = /(?:https?:\/\/|www\.|[#@](?=\p{L}))\S+/gu;
+// The parser reads only Latin script. Shorter words are mostly particles.
+const NON_LATIN_WORD =
+  /^(?:[\p{sc=Han}\p{sc=Katakana}\p{sc=Hangul}]{2}|(?:(?!\p{sc=Latin})[\p{L}\p{M}]){4})/u;
+
+const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
+
+/** A keyword of an unlikely subject probably has another meaning here. */
+function scoreKeywords(
+  matches: TermMatch[],
+  subjects: SubjectProbabilities,
+): ScoredTag[] {
+  return matches
+    .filter(({ list }) => list === 'keywords')
+    .map(({ text, topic, weight }) => ({
+      tag: text,
+      score: weight * (0.6 + 0.6 * (subjects.get(topic.subject) ?? 0)),
+    }));
+}
+
+/** The lexicon's terms are left to `scoreKeywords`, which spells them with spaces. */
+function findHashtags({ title, text }: Excerpt): string[] {
+  const hashtags = `${title} ${text}`.match(HASHTAG) ?? [];
+  return hashtags.filter(hashtag => findTerms(hashtag).length === 0);
+}
+
+function findNonLatinWords(title: string): string[] {
+  return Array.from(
+    wordSegmenter.segment(title),
+    ({ segment }) => segment,
+  ).filter(word => NON_LATIN_WORD.test(word));
+}
+
+export function generateTags({ spaceTags, ...excerpt }: TaggerInput): string[] {
+  const matches = matchTerms(excerpt);
+  const subjects = predictSubject(matches);
+  const keyPhrases = findKeyPhrases({
+    title: excerpt.title.replace(NON_PROSE_TOKEN, '\n'),
+    text: excerpt.text.replace(NON_PROSE_TOKEN, '\n'),
+  });
+  const literalTags = [
+    ...findHashtags(excerpt),
+    ...findNonLatinWords(excerpt.title),
+  ]
+    .map(normalizeTag)
+    .filter(tag => !isGenericWord(tag))
+    .map(tag => ({ tag, score: 1 }));
+
+  return selectTags({
+    topicTags: findTopicTags(matches, subjects),
+    candidates: [
+      ...scoreKeywords(matches, subjects),
+      ...keyPhrases,
+      ...literalTags,
+    ],
+    spaceTags,
+  });
+}

@@ -1,0 +1,1 @@
+export { generateTags } from './generateTags';
