@@ -12,6 +12,7 @@ import {
   updateTimezone,
 } from '../../apps/server/src/account/queries';
 import { createSession } from '../../apps/server/src/auth/sessions';
+import { enqueueSummaryBackfill } from '../../apps/server/src/pipeline/jobs';
 import type { Services } from '../../apps/server/src/services';
 
 export const testLoginSchema = z.object({
@@ -36,6 +37,7 @@ export function createTestLogin(
       await transaction.execute(
         sql`UPDATE users SET plan = ${plan}, pro_expires_at = NULL WHERE id = ${id}`,
       );
+    if (plan === 'pro') await enqueueSummaryBackfill(transaction, id);
     return createSession(
       transaction,
       await getUserByEmail(transaction, email),

@@ -1,11 +1,13 @@
 import { createAuthJobHandlers } from './auth/jobHandlers';
 import { createFileJobHandlers } from './files/jobHandlers';
 import type { JobHandler } from './jobs/job';
+import { createPipelineJobHandlers } from './pipeline/jobHandlers';
 import type { Services } from './services';
 
 export function createJobHandlers(services: Services): JobHandler[] {
   return [
     ...createAuthJobHandlers(services),
     ...createFileJobHandlers(services),
+    ...createPipelineJobHandlers(services),
   ];
 }

@@ -6,11 +6,17 @@ import { createEncryptedFileStore } from './files/createEncryptedFileStore';
 import { createLogger, type Logger } from './logging/logger';
 import type { Embedder } from './nlp/embedder';
 import { createSentenceEncoder } from './nlp/embedding/createSentenceEncoder';
+import type { Classifier } from './pipeline/classification/classifier';
+import { createClassifier } from './pipeline/classification/createClassifier';
 import { createContentParser } from './pipeline/extraction/contentParser';
 import { createTesseractOcr } from './pipeline/extraction/images/createTesseractOcr';
 import type { Ocr } from './pipeline/extraction/images/ocr';
 import { createPageFetcher } from './pipeline/extraction/pages/createPageFetcher';
 import type { PageFetcher } from './pipeline/extraction/pages/pageFetcher';
+import { createSummarizer } from './pipeline/summaries/createSummarizer';
+import type { Summarizer } from './pipeline/summaries/summarizer';
+import { createTagger } from './pipeline/tags/createTagger';
+import type { Tagger } from './pipeline/tags/tagger';
 import { systemClock, type Clock } from './time/clock';
 
 /** The services that an entry point can hand in, in place of the production ones. */
@@ -20,6 +26,9 @@ export interface ServiceOverrides {
   pageFetcher?: PageFetcher;
   ocr?: Ocr;
   embedder?: Embedder;
+  tagger?: Tagger;
+  classifier?: Classifier;
+  summarizer?: Summarizer;
 }
 
 export function createServices(
@@ -32,6 +41,9 @@ export function createServices(
     pageFetcher = createPageFetcher({ allowLoopback: false }),
     ocr = createTesseractOcr(),
     embedder = createSentenceEncoder(),
+    tagger = createTagger(),
+    classifier = createClassifier(embedder),
+    summarizer = createSummarizer(),
   } = overrides;
 
   return {
@@ -49,6 +61,9 @@ export function createServices(
     contentParser: createContentParser(),
     ocr,
     embedder,
+    tagger,
+    classifier,
+    summarizer,
   };
 }
 
@@ -60,6 +75,8 @@ export async function closeServices(services: Services): Promise<void> {
     services.contentParser.close(),
     services.ocr.close(),
     services.embedder.close(),
+    services.tagger.close(),
+    services.summarizer.close(),
     services.database.close(),
   ]);
 }
