@@ -2,7 +2,7 @@ import { createJobHandler, type JobHandler } from '../jobs/job';
 import {
   createCachingEmbedder,
   createLowPriorityEmbedder,
-} from '../nlp/embedderDecorators';
+} from '../nlp/decorateEmbedder';
 import { suggestSubcategoryJob } from '../suggestions/jobs';
 import { suggestSubcategory } from '../suggestions/suggestSubcategory';
 import { backfillSummaries } from './backfillSummaries';
