@@ -2,6 +2,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import { createErrorHandler } from '../../apps/server/src/http/errorHandler';
 import type { Services } from '../../apps/server/src/services';
+import { createConsoleRouter } from './createConsoleRouter';
 import { createTestLogin, testLoginSchema } from './createTestLogin';
 import type { StandIns } from './startStandIns';
 
@@ -27,10 +28,12 @@ export function createDevApp(
 
   app.get('/dev/sent-messages', (_request, response) => {
     response.json({
+      replies: standIns.chat.transcript.listReplies(),
       emails: standIns.smtpCapture.emails,
     });
   });
 
+  app.use('/dev', createConsoleRouter(services.config.publicUrl, standIns));
   app.use('/dev', createErrorHandler(services.logger));
   return app.use(api);
 }

@@ -1,17 +1,22 @@
+import type { Environment } from '../../apps/server/src/config';
+import { startFakeChatProviders } from '../chat/startFakeChatProviders';
 import { startSmtpCapture } from './startSmtpCapture';
 
 /** Starts the local stand-ins for outside services. */
-export async function startStandIns() {
+export async function startStandIns(variables: Environment = {}) {
   const smtpCapture = await startSmtpCapture();
+  const chat = await startFakeChatProviders(variables);
 
   return {
     smtpCapture,
+    chat,
     /** The variables that point the server at the stand-ins. */
     environment: {
       SMTP_URL: smtpCapture.url,
+      ...chat.environment,
     },
     async stop() {
-      await Promise.all([smtpCapture.stop()]);
+      await Promise.all([smtpCapture.stop(), chat.stop()]);
     },
   };
 }

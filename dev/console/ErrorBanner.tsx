@@ -1,0 +1,9 @@
+export default function ErrorBanner({ message }: { message?: string }) {
+  return (
+    message && (
+      <p className="error" role="alert">
+        {message}
+      </p>
+    )
+  );
+}
