@@ -1,5 +1,5 @@
 import type { ItemSummary } from '@tuckaway/contract';
-import sql from 'sql-template-tag';
+import { listCategories } from '../../categories/queries';
 import type { Queryable } from '../../db/database';
 
 // Every category of the free plan: 12, with 3 sub-categories each.
@@ -30,15 +30,22 @@ export function buildItemCard({
 }
 
 /** Lists the other categories of the item's Space, top-level ones first. */
-export function listMoveTargets(
+export async function listMoveTargets(
   queryable: Queryable,
-  { spaceId, categoryId }: ItemSummary,
+  item: ItemSummary,
 ): Promise<MoveTarget[]> {
-  return queryable.queryRows(sql`
-    SELECT category.id AS category_id, concat_ws(' › ', parent.name, category.name) AS label
-    FROM categories AS category
-    LEFT JOIN categories AS parent ON parent.id = category.parent_id
-    WHERE category.space_id = ${spaceId} AND category.id IS DISTINCT FROM ${categoryId}
-    ORDER BY parent.sequence_number NULLS FIRST, category.sequence_number
-    LIMIT ${MAX_MOVE_TARGET_COUNT}`);
+  const categories = await listCategories(queryable, item.spaceId);
+  return categories
+    .filter(({ id }) => id !== item.categoryId)
+    .toSorted(
+      (a, b) => Number(a.parentId !== null) - Number(b.parentId !== null),
+    )
+    .slice(0, MAX_MOVE_TARGET_COUNT)
+    .map(({ id, parentId, name }) => {
+      const parent = categories.find(category => category.id === parentId);
+      return {
+        categoryId: id,
+        label: parent ? `${parent.name} › ${name}` : name,
+      };
+    });
 }

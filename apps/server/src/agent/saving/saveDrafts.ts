@@ -3,7 +3,7 @@ import { createItemRequestSchema, type Channel } from '@tuckaway/contract';
 import type { Transaction } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { createItem } from '../../items/createItem';
-import type { ItemDraft } from './buildItemDrafts';
+import type { ItemDraft } from './itemDrafts';
 
 export type SaveOutcome =
   | { type: 'created'; itemId: string }

@@ -6,14 +6,9 @@ import { completeWithNotice } from '../replies/notices';
 import { enqueueReply } from '../replies/replyQueue';
 import { REPLY_TEXTS } from '../replies/replyTexts';
 import { findCountedAlbum, insertCountedAlbum } from './albums';
-import {
-  buildPendingFileDraft,
-  buildTextDrafts,
-  downloadFileDraft,
-  getFullText,
-  type ItemDraft,
-} from './buildItemDrafts';
 import { buildSaveReply, isSaved } from './buildSaveReply';
+import { buildPendingFileDraft, downloadFileDraft } from './fileDrafts';
+import { buildTextDrafts, getFullText, type ItemDraft } from './itemDrafts';
 import { saveDrafts, type SaveOutcome } from './saveDrafts';
 
 interface SaveRequest {
