@@ -16,6 +16,7 @@ import { createIncomingShareRouter } from './incomingShares/routes';
 import { createItemFileRouter } from './items/fileRoutes';
 import { createItemRouter } from './items/routes';
 import { createRoutingRouter } from './routing/routes';
+import { createSearchRouter } from './search/routes';
 import type { Services } from './services';
 import { createSpaceRouter } from './spaces/routes';
 import { createSuggestionRouter } from './suggestions/routes';
@@ -56,6 +57,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     createSuggestionRouter(services),
     createRoutingRouter(services),
     createChannelRouter(services),
+    createSearchRouter(services),
     createAccountRouter(services),
     createSignOutRouter(services),
   );

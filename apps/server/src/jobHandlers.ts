@@ -1,3 +1,4 @@
+import { createAgentJobHandlers } from './agent/jobHandlers';
 import { createAuthJobHandlers } from './auth/jobHandlers';
 import { createFileJobHandlers } from './files/jobHandlers';
 import type { JobHandler } from './jobs/job';
@@ -8,6 +9,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
   return [
     ...createAuthJobHandlers(services),
     ...createFileJobHandlers(services),
+    ...createAgentJobHandlers(services),
     ...createPipelineJobHandlers(services),
   ];
 }
