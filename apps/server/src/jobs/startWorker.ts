@@ -59,7 +59,7 @@ function createCronItems(handlers: JobHandler[]) {
 function createQueueLogger(logger: Logger): QueueLogger {
   return new QueueLogger(() => (level: string, message) => {
     if (level === 'error') logger.error(message);
-    if (level === 'warning') logger.warn(message);
+    else logger.debug(message);
   });
 }
 
