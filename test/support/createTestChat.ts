@@ -22,15 +22,19 @@ export function createTestChat(
     channel,
     externalId,
   });
+  const { messages } = standIns.chat.transcript;
+  const startIndex = messages.length;
   let readReplyCount = 0;
 
   const listMessages = (type: ChatMessage['type']) =>
-    standIns.chat.transcript.messages.filter(
-      message =>
-        message.type === type &&
-        message.channel === channel &&
-        message.externalId === externalId,
-    );
+    messages
+      .slice(startIndex)
+      .filter(
+        message =>
+          message.type === type &&
+          message.channel === channel &&
+          message.externalId === externalId,
+      );
 
   /** Waits for the oldest unread reply, and returns its text. */
   async function readReply(): Promise<string> {
@@ -48,6 +52,7 @@ export function createTestChat(
     channel,
     externalId,
     listMessages,
+    listReplyTexts: () => listMessages('reply').map(reply => reply.text),
     readReply,
     requestReply,
     linkTo: async (user: TestUser) =>
