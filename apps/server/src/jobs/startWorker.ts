@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Logger as QueueLogger,
   parseCronItems,
@@ -107,6 +108,8 @@ export async function startWorker(
     async stop() {
       await Promise.all(runners.map(runner => runner.stop()));
       clearInterval(heartbeatTimer);
+      // A stopped runner may still wait for a connection to record a finished job.
+      while (pgPool.waitingCount > 0) await sleep(10);
       await pgPool.end();
     },
   };
