@@ -18,6 +18,15 @@ const STARTING_CATEGORIES = [
 
 export type StartingCategoryKey = (typeof STARTING_CATEGORIES)[number]['key'];
 
+export function hasStartingName(category: {
+  systemKey: StartingCategoryKey | null;
+  name: string;
+}): boolean {
+  return STARTING_CATEGORIES.some(
+    ({ key, name }) => key === category.systemKey && name === category.name,
+  );
+}
+
 export async function insertStartingCategories(
   queryable: Queryable,
   spaceId: string,

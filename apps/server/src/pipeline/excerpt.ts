@@ -1,15 +1,10 @@
-import {
-  collapseWhitespace,
-  deriveTitle,
-  truncateText,
-} from '@tuckaway/contract';
+import { deriveTitle, getDisplayHost, truncateText } from '@tuckaway/contract';
 import pTimeout from 'p-timeout';
 import type { Embedder } from '../nlp/embedder';
+import { selectEmbeddedChunks } from '../search/indexing/selectEmbeddedChunks';
 import type { PipelineItem } from './queries';
 
 const MAX_EXCERPT_LENGTH = 4000;
-// The embedder reads about 90 words.
-const MAX_EMBEDDED_LENGTH = 800;
 const EMBEDDING_TIMEOUT_MS = 30_000;
 
 /** The part of an item that tags and classification read. Its size bounds their cost. */
@@ -20,7 +15,26 @@ export interface Excerpt {
   embedding?: Float32Array;
 }
 
-function getExcerptText({
+function truncateField(text: string | null): string {
+  return truncateText(text ?? '', MAX_EXCERPT_LENGTH);
+}
+
+function truncateItem(item: PipelineItem): PipelineItem {
+  return {
+    ...item,
+    body: truncateField(item.body),
+    description: truncateField(item.description),
+    pageText: truncateField(item.pageText),
+    ocrText: truncateField(item.ocrText),
+  };
+}
+
+/** A title such as "Photo" or "youtube.com" says nothing about the topic. */
+function hasPlaceholderTitle({ title, kind, url }: PipelineItem): boolean {
+  return title === (url ? getDisplayHost(url) : deriveTitle({ kind }));
+}
+
+function joinTextFields({
   title,
   body,
   description,
@@ -28,32 +42,32 @@ function getExcerptText({
   ocrText,
 }: PipelineItem): string {
   const text = [body, description, pageText, ocrText]
-    .flatMap(part => (part ? truncateText(part, MAX_EXCERPT_LENGTH) : []))
+    .filter(Boolean)
     .join('\n');
   const hasTitleLine = `${text}\n`.startsWith(`${title}\n`);
-  return truncateText(
-    hasTitleLine ? text.slice(title.length) : text,
-    MAX_EXCERPT_LENGTH,
-  );
+  return truncateField(hasTitleLine ? text.slice(title.length) : text);
+}
+
+/** Embeds the same text as the search index, so the embed step finds it cached. That step reports a failure. */
+async function embedMainChunk(
+  embedder: Embedder,
+  item: PipelineItem,
+): Promise<Float32Array | undefined> {
+  const texts = selectEmbeddedChunks(item).map(chunk => chunk.text);
+  const [embedding] = await pTimeout(embedder.embedTexts(texts.slice(0, 1)), {
+    milliseconds: EMBEDDING_TIMEOUT_MS,
+  }).catch(() => []);
+  return embedding;
 }
 
 export async function createExcerpt(
   embedder: Embedder,
-  item: PipelineItem,
+  fullItem: PipelineItem,
 ): Promise<Excerpt> {
-  // A placeholder such as "Photo" says nothing about the topic.
-  const title =
-    item.title === deriveTitle({ kind: item.kind }) ? '' : item.title;
-  const text = getExcerptText(item);
-  const embeddedText = truncateText(
-    [title, collapseWhitespace(text)].filter(Boolean).join('. '),
-    MAX_EMBEDDED_LENGTH,
-  );
-  if (embeddedText === '') return { title, text };
-
-  // The embed step reports the embedder's failure.
-  const [embedding] = await pTimeout(embedder.embedTexts([embeddedText]), {
-    milliseconds: EMBEDDING_TIMEOUT_MS,
-  }).catch(() => []);
+  const item = truncateItem(fullItem);
+  const title = hasPlaceholderTitle(item) ? '' : item.title;
+  const text = joinTextFields(item);
+  const embedding =
+    title || text ? await embedMainChunk(embedder, item) : undefined;
   return { title, text, embedding };
 }

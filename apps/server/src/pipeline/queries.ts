@@ -19,17 +19,14 @@ export interface PipelineItem
   editCount: number;
 }
 
-export const PIPELINE_ITEM_COLUMNS = sql`
-  id, space_id, creator_id, kind, source, status, agent_channel, categorized_by,
-  has_user_tags, edit_count, title, tags, file_name, url, body, description, page_text, ocr_text`;
-
 export function findPipelineItem(
   queryable: Queryable,
   itemId: string,
 ): Promise<PipelineItem | undefined> {
-  return queryable.queryFirstRow(
-    sql`SELECT ${PIPELINE_ITEM_COLUMNS} FROM items WHERE id = ${itemId}`,
-  );
+  return queryable.queryFirstRow(sql`
+    SELECT id, space_id, creator_id, kind, source, status, agent_channel, categorized_by,
+      has_user_tags, edit_count, title, tags, file_name, url, body, description, page_text, ocr_text
+    FROM items WHERE id = ${itemId}`);
 }
 
 /** Counts either the user's imported items or the others, and stops at `limit`. */

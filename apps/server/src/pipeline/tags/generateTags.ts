@@ -1,10 +1,7 @@
 import { normalizeTag } from '@tuckaway/contract';
 import type { Excerpt } from '../excerpt';
-import { findTerms, matchTerms, type TermMatch } from '../topics/matchTerms';
-import {
-  predictSubject,
-  type SubjectProbabilities,
-} from '../topics/predictSubject';
+import { analyzeTopics, type TopicAnalysis } from '../topics/analyzeTopics';
+import { findTerms } from '../topics/matchTerms';
 import { findKeyPhrases } from './findKeyPhrases';
 import { findTopicTags } from './findTopicTags';
 import { isGenericWord } from './genericWords';
@@ -19,16 +16,13 @@ const NON_LATIN_WORD =
 
 const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 
-/** A keyword of an unlikely subject probably has another meaning here. */
-function scoreKeywords(
-  matches: TermMatch[],
-  subjects: SubjectProbabilities,
-): ScoredTag[] {
+/** A keyword of another subject may have another meaning here, so one mention is not enough. */
+function scoreKeywords({ subject, matches }: TopicAnalysis): ScoredTag[] {
   return matches
     .filter(({ list }) => list === 'keywords')
     .map(({ text, topic, weight }) => ({
       tag: text,
-      score: weight * (0.6 + 0.6 * (subjects.get(topic.subject) ?? 0)),
+      score: weight * (topic.subject === subject ? 1.1 : 0.65),
     }));
 }
 
@@ -46,8 +40,7 @@ function findNonLatinWords(title: string): string[] {
 }
 
 export function generateTags({ spaceTags, ...excerpt }: TaggerInput): string[] {
-  const matches = matchTerms(excerpt);
-  const subjects = predictSubject(matches);
+  const analysis = analyzeTopics(excerpt);
   const keyPhrases = findKeyPhrases({
     title: excerpt.title.replace(NON_PROSE_TOKEN, '\n'),
     text: excerpt.text.replace(NON_PROSE_TOKEN, '\n'),
@@ -61,12 +54,8 @@ export function generateTags({ spaceTags, ...excerpt }: TaggerInput): string[] {
     .map(tag => ({ tag, score: 1 }));
 
   return selectTags({
-    topicTags: findTopicTags(matches, subjects),
-    candidates: [
-      ...scoreKeywords(matches, subjects),
-      ...keyPhrases,
-      ...literalTags,
-    ],
+    topicTags: findTopicTags(analysis),
+    candidates: [...scoreKeywords(analysis), ...keyPhrases, ...literalTags],
     spaceTags,
   });
 }

@@ -39,7 +39,7 @@ const MODIFIERS = `
   amazing awesome bad beautiful best better big cheap classic complete cool cute easy fast
   favorite favourite first free fresh full fun good great hard hello high huge important last
   lazy little long love low new next nice old perfect please quick real right short simple
-  small special tiny ultimate worth wrong`;
+  small special tiny ultimate worth wrong a for in my of our the to`;
 
 const GENERIC_KEYS = new Set(
   [

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/database';
-import { PIPELINE_ITEM_COLUMNS, type PipelineItem } from '../queries';
+import type { PipelineItem } from '../queries';
 
 // Keeps the cost independent of the Space's size.
 const RECENT_ITEM_COUNT = 1000;
@@ -28,9 +28,9 @@ export function setGeneratedTags(
   queryable: Queryable,
   itemId: string,
   tags: string[],
-): Promise<PipelineItem | undefined> {
+): Promise<Pick<PipelineItem, 'id' | 'spaceId' | 'tags'> | undefined> {
   return queryable.queryFirstRow(sql`
     UPDATE items SET tags = ${tags}
     WHERE id = ${itemId} AND NOT has_user_tags AND tags <> ${tags}
-    RETURNING ${PIPELINE_ITEM_COLUMNS}`);
+    RETURNING id, space_id, tags`);
 }

@@ -1,7 +1,7 @@
 import { getDisplayHost, MAX_TAG_LENGTH } from '@tuckaway/contract';
 import type { Database } from '../../db/database';
 import type { Embedder } from '../../nlp/embedder';
-import { indexItemKeywords } from '../../search/indexing/indexItemKeywords';
+import { indexItemTags } from '../../search/indexing/indexItemKeywords';
 import { createExcerpt } from '../excerpt';
 import type { PipelineItem } from '../queries';
 import { listSpaceTags, setGeneratedTags } from './queries';
@@ -38,6 +38,6 @@ export async function tagItem(
 
   await database.runTransaction(async transaction => {
     const changedItem = await setGeneratedTags(transaction, item.id, tags);
-    if (changedItem) await indexItemKeywords(transaction, changedItem);
+    if (changedItem) await indexItemTags(transaction, changedItem);
   });
 }

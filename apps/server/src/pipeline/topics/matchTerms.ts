@@ -81,7 +81,3 @@ export function matchTerms({ title, text }: Excerpt): TermMatch[] {
       (1 + Math.log(count) / 2),
   }));
 }
-
-export function sumWeights(matches: TermMatch[]): number {
-  return matches.reduce((sum, { weight }) => sum + weight, 0);
-}

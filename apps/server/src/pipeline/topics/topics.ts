@@ -15,8 +15,10 @@ export type Subject = Exclude<StartingCategoryKey, 'videos'>;
 
 /** The term lists are comma-separated. */
 interface LexiconEntry {
-  /** The tag that the topic's items share, however they are worded. */
-  tag?: string;
+  /** Also the tag that the topic's items share, however they are worded. */
+  name: string;
+  /** Set when the name is too broad or too loose a fit to be a tag. */
+  isUntagged?: boolean;
   /** A tag shared with related topics, such as "workout" for yoga. */
   broaderTag?: string;
   /** Terms that imply the topic and are good tags themselves. */

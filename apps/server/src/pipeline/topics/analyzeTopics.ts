@@ -1,0 +1,78 @@
+import type { Excerpt } from '../excerpt';
+import { computeTopicSimilarity } from './centroids';
+import { matchTerms, type TermMatch } from './matchTerms';
+import { SUBJECTS, TOPICS, type Subject, type Topic } from './topics';
+
+// One unambiguous term is worth about 0.09 of similarity. Accuracy is flat from 0.1 to 0.15.
+const LEXICAL_WEIGHT = 0.125;
+// Texts with no topic, and texts in other languages, reach about this similarity by chance.
+const CHANCE_SIMILARITY = 0.35;
+const MIN_SUBJECT_SCORE = 0.42;
+
+export interface ScoredTopic {
+  topic: Topic;
+  similarity: number;
+  /** The total weight of the topic's terms in the excerpt. */
+  termWeight: number;
+  score: number;
+}
+
+export interface TopicAnalysis {
+  /** `other` also when no subject is confident. */
+  subject: Subject;
+  /** Every topic, the best first. */
+  topics: ScoredTopic[];
+  matches: TermMatch[];
+}
+
+function combineEvidence(similarity: number, termWeight: number): number {
+  return (
+    Math.max(similarity, CHANCE_SIMILARITY) +
+    LEXICAL_WEIGHT * Math.log1p(termWeight)
+  );
+}
+
+function scoreTopic(
+  topic: Topic,
+  { embedding }: Excerpt,
+  matches: TermMatch[],
+): ScoredTopic {
+  const similarity = computeTopicSimilarity(topic, embedding);
+  const termWeight = matches
+    .filter(match => match.topic === topic)
+    .reduce((sum, { weight }) => sum + weight, 0);
+  return {
+    topic,
+    similarity,
+    termWeight,
+    score: combineEvidence(similarity, termWeight),
+  };
+}
+
+/** A subject has the similarity of its nearest topic, and the terms of all its topics. */
+function scoreSubject(subject: Subject, topics: ScoredTopic[]): number {
+  const subjectTopics = topics.filter(({ topic }) => topic.subject === subject);
+  return combineEvidence(
+    Math.max(...subjectTopics.map(({ similarity }) => similarity)),
+    subjectTopics.reduce((sum, { termWeight }) => sum + termWeight, 0),
+  );
+}
+
+function chooseSubject(topics: ScoredTopic[]): Subject {
+  const [best] = SUBJECTS.map(subject => ({
+    subject,
+    score: scoreSubject(subject, topics),
+  }))
+    .filter(({ score }) => score >= MIN_SUBJECT_SCORE)
+    .sort((left, right) => right.score - left.score);
+  return best?.subject ?? 'other';
+}
+
+/** Combines the excerpt's embedding with the lexicon terms that it contains. */
+export function analyzeTopics(excerpt: Excerpt): TopicAnalysis {
+  const matches = matchTerms(excerpt);
+  const topics = TOPICS.map(topic => scoreTopic(topic, excerpt, matches)).sort(
+    (left, right) => right.score - left.score,
+  );
+  return { subject: chooseSubject(topics), topics, matches };
+}
