@@ -3,7 +3,7 @@ import { collapseWhitespace, sanitizeText, truncateText } from './text';
 
 const MAX_DERIVED_TITLE_LENGTH = 100;
 
-const DEFAULT_TITLES: Record<ItemKind, string> = {
+export const ITEM_KIND_LABELS: Record<ItemKind, string> = {
   link: 'Link',
   note: 'Note',
   image: 'Photo',
@@ -70,7 +70,7 @@ export function deriveTitle({
     kind === 'document' ? fileName : null,
   ];
   return truncateText(
-    candidates.find(Boolean) ?? DEFAULT_TITLES[kind],
+    candidates.find(Boolean) ?? ITEM_KIND_LABELS[kind],
     MAX_DERIVED_TITLE_LENGTH,
   );
 }
