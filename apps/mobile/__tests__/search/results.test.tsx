@@ -1,0 +1,124 @@
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DEFAULT_PAGE_SIZE } from '@tuckaway/contract';
+import { createUser, waitUntilGone } from '../support';
+import {
+  enterQuery,
+  getSearchField,
+  getSearchScreen,
+  openSearch,
+  pressControl,
+  waitForResults,
+} from './searchScreen';
+
+let user;
+
+beforeAll(async () => {
+  user = await createUser();
+  await user.createItem({
+    title: 'Sourdough starter guide',
+    body: 'Feed it rye flour every morning.',
+  });
+  await user.createItem({
+    title: 'Boiler service',
+    body: 'The engineer comes in the autumn.',
+  });
+});
+
+function listRows() {
+  return getSearchScreen().UNSAFE_getByType(FlashList).props.data;
+}
+
+test('results follow the typing, without a submit', async () => {
+  await openSearch(user);
+
+  enterQuery('sourd');
+  await waitForResults(['Sourdough starter guide']);
+
+  enterQuery('boiler');
+  await waitForResults(['Boiler service']);
+});
+
+test('a result highlights the matching word and says where it is', async () => {
+  await openSearch(user);
+
+  enterQuery('every morning');
+
+  expect(await screen.findByText(/^In the note · /)).toBeOnTheScreen();
+  expect(screen.getAllByTestId('highlight').at(-1)).toHaveTextContent(
+    /morning$/,
+  );
+});
+
+test('a weak match is under "Closest saves"', async () => {
+  await openSearch(user);
+
+  enterQuery('heating repair appointment');
+
+  await waitForResults(['Boiler service']);
+  expect(screen.getByText('Closest saves')).toBeOnTheScreen();
+});
+
+test('gibberish gets the empty message', async () => {
+  await openSearch(user);
+
+  enterQuery('xqzvk wjfhg');
+
+  expect(
+    await screen.findByText('Nothing matched. Try describing it differently.'),
+  ).toBeOnTheScreen();
+});
+
+test('an impossible date gives a notice, and the other words are still searched', async () => {
+  await openSearch(user);
+
+  enterQuery('boiler before 31 February');
+
+  await waitForResults(['Boiler service']);
+  expect(screen.getByText(/February has no day 31/)).toBeOnTheScreen();
+});
+
+test('clearing the field brings the suggestions back', async () => {
+  await openSearch(user);
+  enterQuery('boiler');
+  await waitUntilGone('Try searching for');
+
+  await pressControl('Clear search');
+
+  expect(await screen.findByText('Try searching for')).toBeOnTheScreen();
+});
+
+test('pressing an example fills the field', async () => {
+  await openSearch(user);
+
+  fireEvent.press(screen.getByText('“last week”'));
+
+  expect(getSearchField()).toHaveDisplayValue('last week');
+});
+
+test('a save made elsewhere joins the results by itself', async () => {
+  const saver = await createUser();
+  await openSearch(saver);
+  enterQuery('kayak');
+  await screen.findByText(/^Nothing matched/);
+
+  await saver.createItem({ title: 'Kayak rental' });
+
+  await waitForResults(['Kayak rental']);
+});
+
+test('the end of the list loads the next page, newest first', async () => {
+  const saver = await createUser();
+  const titles = [];
+  for (let index = 0; index < DEFAULT_PAGE_SIZE + 3; index++) {
+    titles.unshift((await saver.saveItem({ title: `Note ${index}` })).title);
+  }
+  await openSearch(saver);
+  enterQuery('past 2 days');
+  await screen.findByText('23 results');
+
+  await waitFor(() => {
+    fireEvent(getSearchScreen().UNSAFE_getByType(FlashList), 'endReached');
+    expect(listRows().flatMap(row => row.item?.title ?? [])).toEqual(titles);
+  });
+});
