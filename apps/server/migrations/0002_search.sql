@@ -22,9 +22,11 @@ CREATE INDEX item_chunks_terms_index ON item_chunks
 
 -- Terms that an item does not contain but implies, such as "avocado" for guacamole.
 CREATE TABLE item_related_terms (
-  item_id uuid PRIMARY KEY REFERENCES items ON DELETE CASCADE,
+  item_id uuid NOT NULL REFERENCES items ON DELETE CASCADE,
   space_id uuid NOT NULL,
-  terms tsvector NOT NULL
+  weight real NOT NULL,
+  terms tsvector NOT NULL,
+  PRIMARY KEY (item_id, weight)
 );
 
 CREATE INDEX item_related_terms_terms_index ON item_related_terms

@@ -78,6 +78,8 @@ export interface SearchResponse {
   totalCount: number;
   /** Matches without any filter; set only when the filters leave no result. */
   unfilteredCount: number | null;
+  /** `q` without the words that became filters. */
+  searchText: string;
   dateRange: DateRange | null;
   queryFilters: QueryFilter[];
   facets: SearchFacets;

@@ -1,10 +1,17 @@
+import { LRUCache } from 'lru-cache';
 import { Piscina } from 'piscina';
 import type { Embedder } from '../embedder';
 
+/** Changing a filter or loading a page repeats the query. 2 MB in all. */
+const CACHED_QUERY_COUNT = 1000;
+
 /** Starts its thread on the first task, then keeps the model loaded. */
-function createEncoderThread(): Piscina<string, Float32Array> {
+function createEncoderThread(
+  name: 'embedDocument' | 'embedQuery',
+): Piscina<string, Float32Array> {
   return new Piscina({
     filename: new URL('./sentenceEncoder.worker.js', import.meta.url).href,
+    name,
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: Infinity,
@@ -12,14 +19,18 @@ function createEncoderThread(): Piscina<string, Float32Array> {
 }
 
 export function createSentenceEncoder(): Embedder {
-  const documentThread = createEncoderThread();
-  const queryThread = createEncoderThread();
+  const documentThread = createEncoderThread('embedDocument');
+  const queryThread = createEncoderThread('embedQuery');
+  const queryCache = new LRUCache<string, Float32Array>({
+    max: CACHED_QUERY_COUNT,
+    fetchMethod: text => queryThread.run(text),
+  });
 
   return {
-    modelId: 'universal-sentence-encoder-lite-1',
+    modelId: 'use-lite-1',
     embedTexts: texts =>
       Promise.all(texts.map(text => documentThread.run(text))),
-    embedQuery: text => queryThread.run(text),
+    embedQuery: text => queryCache.forceFetch(text),
     async close() {
       await Promise.all([documentThread.destroy(), queryThread.destroy()]);
     },

@@ -41,5 +41,11 @@ export function findLemma(
     .map(
       ([suffix, replacement]) => word.slice(0, -suffix.length) + replacement,
     );
-  return [word, ...baseForms].find(form => hasLemma(form, partOfSpeech));
+  // "stopped" and "bigger" double the last consonant.
+  const undoubledForms = baseForms
+    .filter(form => /([^aeiou])\1$/.test(form))
+    .map(form => form.slice(0, -1));
+  return [word, ...baseForms, ...undoubledForms].find(form =>
+    hasLemma(form, partOfSpeech),
+  );
 }

@@ -1,14 +1,9 @@
 import { splitCompoundToken } from '../analysis/splitCompoundToken';
 import { tokenizeText } from '../analysis/tokenizeText';
-import {
-  listLabelChunks,
-  listTextChunks,
-  type Chunk,
-  type IndexableItem,
-} from './listItemChunks';
+import type { Chunk } from './listItemChunks';
 
 /** Shorter words are never the result of a completion or a correction. */
-const MIN_VOCABULARY_WORD_LENGTH = 3;
+const MIN_VOCABULARY_WORD_LENGTH = 2;
 
 export interface KeywordRows {
   /** `terms` is the text form of a `tsvector`. */
@@ -16,22 +11,26 @@ export interface KeywordRows {
   words: string[];
 }
 
-export function buildKeywordRows(item: IndexableItem): KeywordRows {
+export function buildKeywordRows(chunks: Chunk[]): KeywordRows {
   const words = new Set<string>();
-  const chunks = [...listLabelChunks(item), ...listTextChunks(item)].map(
-    chunk => {
-      const lexemes: string[] = [];
-      tokenizeText(chunk.text).forEach((token, index) => {
-        for (const { word, term } of [
-          token,
-          ...splitCompoundToken(chunk.text, token),
-        ]) {
-          lexemes.push(`'${term}':${index + 1}`);
-          if (word.length >= MIN_VOCABULARY_WORD_LENGTH) words.add(word);
-        }
-      });
-      return { ...chunk, terms: lexemes.join(' ') };
-    },
-  );
-  return { chunks, words: [...words] };
+
+  function formatTerms(text: string): string {
+    const lexemes: string[] = [];
+    tokenizeText(text).forEach((token, index) => {
+      for (const { word, term } of [
+        token,
+        ...splitCompoundToken(text, token),
+      ]) {
+        lexemes.push(`'${term}':${index + 1}`);
+        if (word.length >= MIN_VOCABULARY_WORD_LENGTH) words.add(word);
+      }
+    });
+    return lexemes.join(' ');
+  }
+
+  const chunkRows = chunks.map(chunk => ({
+    ...chunk,
+    terms: formatTerms(chunk.text),
+  }));
+  return { chunks: chunkRows, words: [...words] };
 }

@@ -1,7 +1,8 @@
 import type { Queryable } from '../../db/database';
 import type { Embedder } from '../../nlp/embedder';
+import { buildRelatedTermRows } from './buildRelatedTermRows';
 import type { IndexableItem } from './listItemChunks';
-import { replaceEmbeddings } from './queries';
+import { replaceEmbeddings, replaceRelatedTerms } from './queries';
 import { selectEmbeddedChunks } from './selectEmbeddedChunks';
 
 /** The pipeline's part of indexing. Returns the item's main vector. */
@@ -10,7 +11,14 @@ export async function indexItemMeaning(
   item: IndexableItem,
 ): Promise<Float32Array> {
   const chunks = selectEmbeddedChunks(item);
-  const embeddings = await embedder.embedTexts(chunks.map(chunk => chunk.text));
+  const texts = chunks.map(chunk => chunk.text);
+  await replaceRelatedTerms(
+    database,
+    item.id,
+    await buildRelatedTermRows(texts.join(' ')),
+  );
+
+  const embeddings = await embedder.embedTexts(texts);
   const [mainEmbedding] = embeddings;
   if (!mainEmbedding) throw new Error('embedTexts returned no embedding.');
 

@@ -28,16 +28,22 @@ export interface Chunk {
   text: string;
 }
 
+export const TITLE_CHUNK_INDEX = -1;
+
 /** Drops the parts that every URL has, and decodes percent-encoded words. */
 function formatUrl(url: string): string {
   return sanitizeText(unescape(url.replace(/^https?:\/\/(www\.)?/i, '')));
 }
 
+export function createTagsChunk(tags: string[]): Chunk {
+  return { chunkIndex: -2, field: 'tags', text: tags.join(', ') };
+}
+
 /** The title, tags, file name and URL: one chunk each. */
 export function listLabelChunks(item: IndexableItem): Chunk[] {
   const chunks: Chunk[] = [
-    { chunkIndex: -1, field: 'title', text: item.title },
-    { chunkIndex: -2, field: 'tags', text: item.tags.join(', ') },
+    { chunkIndex: TITLE_CHUNK_INDEX, field: 'title', text: item.title },
+    createTagsChunk(item.tags),
     { chunkIndex: -3, field: 'fileName', text: item.fileName ?? '' },
     { chunkIndex: -4, field: 'url', text: formatUrl(item.url ?? '') },
   ];

@@ -2,34 +2,29 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/database';
 import { formatVector } from '../formatVector';
 import type { KeywordRows } from './buildKeywordRows';
+import type { RelatedTermRows } from './buildRelatedTermRows';
 
-/** One statement, because it is part of every save. It rewrites only changed chunks. */
-export async function replaceKeywordRows(
-  queryable: Queryable,
-  { id, spaceId }: { id: string; spaceId: string },
-  { chunks, words }: KeywordRows,
-): Promise<void> {
-  const chunkIndexes = chunks.map(chunk => chunk.chunkIndex);
-  await queryable.execute(sql`
-    WITH deleted_chunks AS (
-      DELETE FROM item_chunks
-      WHERE item_id = ${id} AND chunk_index <> ALL (${chunkIndexes}::integer[])
-    ), moved_embeddings AS (
-      UPDATE item_embeddings SET space_id = ${spaceId}
-      WHERE item_id = ${id} AND space_id <> ${spaceId}
-    ), moved_related_terms AS (
-      UPDATE item_related_terms SET space_id = ${spaceId}
-      WHERE item_id = ${id} AND space_id <> ${spaceId}
-    ), new_words AS (
-      INSERT INTO space_words (space_id, word)
-      SELECT ${spaceId}::uuid, unnest(${words}::text[])
-      EXCEPT
-      SELECT space_id, word FROM space_words
-      WHERE space_id = ${spaceId} AND word = ANY (${words}::text[])
-    )
+interface ItemKey {
+  id: string;
+  spaceId: string;
+}
+
+/** Adds `words` to the vocabulary of the Space of the statement's `item` row. */
+function insertNewWords(words: string[]): Sql {
+  return sql`
+    INSERT INTO space_words (space_id, word)
+    SELECT space_id, unnest(${words}::text[]) FROM item
+    EXCEPT
+    SELECT space_id, word FROM space_words
+    WHERE space_id = (SELECT space_id FROM item) AND word = ANY (${words}::text[])`;
+}
+
+/** Writes the chunks of the statement's `item` row, skipping unchanged ones. */
+function upsertChunks(chunks: KeywordRows['chunks']): Sql {
+  return sql`
     INSERT INTO item_chunks AS stored (item_id, space_id, chunk_index, field, terms, text)
-    SELECT ${id}, ${spaceId}, * FROM unnest(
-      ${chunkIndexes}::integer[],
+    SELECT * FROM item, unnest(
+      ${chunks.map(chunk => chunk.chunkIndex)}::integer[],
       ${chunks.map(chunk => chunk.field)}::text[],
       ${chunks.map(chunk => chunk.terms)}::tsvector[],
       ${chunks.map(chunk => chunk.text)}::text[]
@@ -38,7 +33,41 @@ export async function replaceKeywordRows(
     SET space_id = excluded.space_id, field = excluded.field,
       terms = excluded.terms, text = excluded.text
     WHERE (stored.space_id, stored.field, stored.text)
-      <> (excluded.space_id, excluded.field, excluded.text)`);
+      <> (excluded.space_id, excluded.field, excluded.text)`;
+}
+
+/** One statement, because it is part of every save. */
+export async function replaceKeywordRows(
+  queryable: Queryable,
+  { id, spaceId }: ItemKey,
+  { chunks, words }: KeywordRows,
+): Promise<void> {
+  const chunkIndexes = chunks.map(chunk => chunk.chunkIndex);
+  await queryable.execute(sql`
+    WITH item (id, space_id) AS (VALUES (${id}::uuid, ${spaceId}::uuid)),
+    deleted_chunks AS (
+      DELETE FROM item_chunks
+      WHERE item_id = ${id} AND chunk_index <> ALL (${chunkIndexes}::integer[])
+    ), moved_embeddings AS (
+      UPDATE item_embeddings SET space_id = ${spaceId}
+      WHERE item_id = ${id} AND space_id <> ${spaceId}
+    ), moved_related_terms AS (
+      UPDATE item_related_terms SET space_id = ${spaceId}
+      WHERE item_id = ${id} AND space_id <> ${spaceId}
+    ), new_words AS (${insertNewWords(words)})
+    ${upsertChunks(chunks)}`);
+}
+
+/** Leaves the item's other chunks as they are. */
+export async function updateKeywordRows(
+  queryable: Queryable,
+  { id, spaceId }: ItemKey,
+  { chunks, words }: KeywordRows,
+): Promise<void> {
+  await queryable.execute(sql`
+    WITH item (id, space_id) AS (VALUES (${id}::uuid, ${spaceId}::uuid)),
+    new_words AS (${insertNewWords(words)})
+    ${upsertChunks(chunks)}`);
 }
 
 /** No row for a deleted item; the lock keeps the item in its Space until the write commits. */
@@ -49,15 +78,20 @@ function selectLockedItem(itemId: string): Sql {
 export async function replaceRelatedTerms(
   queryable: Queryable,
   itemId: string,
-  terms: string,
+  { groups, words }: RelatedTermRows,
 ): Promise<void> {
+  const weights = groups.map(group => group.weight);
   await queryable.execute(sql`
-    INSERT INTO item_related_terms (item_id, space_id, terms)
-    SELECT id, space_id, ${terms}::tsvector FROM (${selectLockedItem(itemId)}) AS item
-    ON CONFLICT (item_id) DO UPDATE SET terms = excluded.terms`);
+    WITH item AS (${selectLockedItem(itemId)}), deleted_groups AS (
+      DELETE FROM item_related_terms
+      WHERE item_id = (SELECT id FROM item) AND weight <> ALL (${weights}::real[])
+    ), new_words AS (${insertNewWords(words)})
+    INSERT INTO item_related_terms (item_id, space_id, weight, terms)
+    SELECT * FROM item, unnest(${weights}::real[], ${groups.map(group => group.terms)}::tsvector[])
+    ON CONFLICT (item_id, weight) DO UPDATE SET terms = excluded.terms`);
 }
 
-export interface ChunkEmbeddings {
+interface ChunkEmbeddings {
   modelId: string;
   chunkIndexes: number[];
   embeddings: Float32Array[];
@@ -73,12 +107,11 @@ export async function replaceEmbeddings(
       DELETE FROM item_embeddings
       WHERE item_id = (SELECT id FROM item) AND chunk_index <> ALL (${chunkIndexes}::integer[])
     )
-    INSERT INTO item_embeddings (item_id, space_id, model_id, chunk_index, embedding)
-    SELECT item.id, item.space_id, ${modelId}, chunk.*
-    FROM item, unnest(
+    INSERT INTO item_embeddings (model_id, item_id, space_id, chunk_index, embedding)
+    SELECT ${modelId}, * FROM item, unnest(
       ${chunkIndexes}::integer[],
       ${embeddings.map(formatVector)}::halfvec[]
-    ) AS chunk
+    )
     ON CONFLICT (item_id, chunk_index) DO UPDATE
     SET model_id = excluded.model_id, embedding = excluded.embedding`);
 }
