@@ -1,20 +1,23 @@
-import { isUtf8 } from 'node:buffer';
+import { isAscii, isUtf8 } from 'node:buffer';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { detect as detectEncoding } from 'chardet';
-import { decodeBuffer } from 'encoding-sniffer';
+import { getEncoding } from 'encoding-sniffer';
 
-const SAMPLE_BYTE_COUNT = 256 * 1024;
+const SAMPLE_BYTE_COUNT = 64 * 1024;
 
 /**
- * Decodes as a browser does: by the byte order mark, else `charset`, else a
- * `<meta>` declaration, else the encoding that the bytes resemble.
+ * Decodes by the byte order mark, else `charset`, else a `<meta>` declaration,
+ * else the encoding that the bytes resemble.
  */
 export function decodeText(bytes: Uint8Array, charset?: string): string {
-  const likelyEncoding = isUtf8(bytes)
-    ? 'utf-8'
-    : detectEncoding(bytes.subarray(0, SAMPLE_BYTE_COUNT));
-  return decodeBuffer(Buffer.from(bytes), {
+  // Other encodings almost never form valid UTF-8, but declarations go stale.
+  if (isUtf8(bytes) && !isAscii(bytes)) return legacyHookDecode(bytes, 'utf-8');
+
+  const sample = bytes.subarray(0, SAMPLE_BYTE_COUNT);
+  const encoding = getEncoding(sample, {
     maxBytes: SAMPLE_BYTE_COUNT,
     transportLayerEncodingLabel: charset,
-    defaultEncoding: likelyEncoding ?? undefined,
+    defaultEncoding: detectEncoding(sample) ?? undefined,
   });
+  return legacyHookDecode(bytes, encoding.toLowerCase());
 }

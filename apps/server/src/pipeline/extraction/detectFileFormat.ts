@@ -21,7 +21,13 @@ const FORMATS = [
   },
 ] as const;
 
-export type FileFormat = (typeof FORMATS)[number]['format'] | 'other';
+type FileFormat = (typeof FORMATS)[number]['format'] | 'other';
+
+export interface DetectedFile extends SourceFile {
+  format: FileFormat;
+  /** The usual extension for the file's signature, without the dot. */
+  extension?: string;
+}
 
 function findFormat(mimeType: string, fileName = ''): FileFormat | undefined {
   const match =
@@ -31,19 +37,15 @@ function findFormat(mimeType: string, fileName = ''): FileFormat | undefined {
 }
 
 /** The file's signature decides. Without one, the claimed type and name do. */
-export async function detectFileFormat({
-  bytes,
-  name,
-  mimeType,
-}: SourceFile): Promise<{ format: FileFormat; mimeType: string }> {
-  const claimedFormat = findFormat(mimeType, name) ?? 'other';
+export async function detectFileFormat(
+  file: SourceFile,
+): Promise<DetectedFile> {
+  const claimedFormat = findFormat(file.mimeType, file.name) ?? 'other';
   // Text can begin like a signature: "GIFT IDEAS" does.
-  if (claimedFormat === 'text' && isUtf8(bytes)) {
-    return { format: 'text', mimeType };
-  }
-  const detectedMimeType = (await fileTypeFromBuffer(bytes))?.mime ?? '';
-  const detectedFormat = findFormat(detectedMimeType);
-  return detectedFormat
-    ? { format: detectedFormat, mimeType: detectedMimeType }
-    : { format: claimedFormat, mimeType };
+  const isText = claimedFormat === 'text' && isUtf8(file.bytes);
+  const fileType = isText ? undefined : await fileTypeFromBuffer(file.bytes);
+  const format = fileType && findFormat(fileType.mime);
+  return format
+    ? { ...file, format, mimeType: fileType.mime, extension: fileType.ext }
+    : { ...file, format: claimedFormat };
 }

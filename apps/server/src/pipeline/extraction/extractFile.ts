@@ -1,19 +1,14 @@
-import type { FileFormat } from './detectFileFormat';
+import type { DetectedFile } from './detectFileFormat';
 import { extractPdf } from './documents/extractPdf';
-import type {
-  Extraction,
-  ExtractionServices,
-  SourceFile,
-} from './extractedContent';
+import type { Extraction, ExtractionServices } from './extractedContent';
 import { extractImage } from './images/extractImage';
 
 export async function* extractFile(
   services: ExtractionServices,
-  file: SourceFile,
-  format: FileFormat,
+  file: DetectedFile,
 ): Extraction {
   const { contentParser } = services;
-  switch (format) {
+  switch (file.format) {
     case 'image':
       yield* extractImage(services, file);
       break;

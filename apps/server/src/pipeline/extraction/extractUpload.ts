@@ -9,23 +9,19 @@ import { extractFile } from './extractFile';
 
 export async function* extractUpload(
   services: ExtractionServices,
-  file: SourceFile,
+  upload: SourceFile,
   savedKind: ItemKind,
 ): Extraction {
-  const { format, mimeType } = await detectFileFormat(file);
-  for await (const content of extractFile(
-    services,
-    { ...file, mimeType },
-    format,
-  )) {
+  const file = await detectFileFormat(upload);
+  for await (const content of extractFile(services, file)) {
     // A client that says "screenshot" knows where the image came from.
     const imageKind = savedKind === 'screenshot' ? savedKind : content.kind;
     yield {
       ...content,
       // Users know a file by its name; its embedded title is often a template's.
       title: undefined,
-      kind: format === 'image' ? imageKind : 'document',
-      fileMimeType: mimeType,
+      kind: file.format === 'image' ? imageKind : 'document',
+      fileMimeType: file.mimeType,
     };
   }
 }

@@ -1,16 +1,26 @@
-import { createCanvas } from '@napi-rs/canvas';
 import { withPdf } from './withPdf';
 
 // About 200 dpi on A4, which OCR needs for 10-point text.
 const LONG_SIDE = 2260;
 const JPEG_QUALITY = 92;
 
+/** PDF.js leaves its factory untyped. On Node it creates @napi-rs/canvas canvases. */
+interface CanvasFactory {
+  create(
+    width: number,
+    height: number,
+  ): {
+    canvas: { encodeSync(format: 'jpeg', quality: number): Buffer };
+    context: unknown;
+  };
+}
+
 export interface PdfPageInput {
   bytes: Uint8Array;
   pageNumber: number;
 }
 
-/** Returns the page as a JPEG image, or nothing if it is corrupt. */
+/** Returns the page as a JPEG image. */
 export function renderPdfPage({
   bytes,
   pageNumber,
@@ -20,12 +30,12 @@ export function renderPdfPage({
     const { width, height } = page.getViewport({ scale: 1 });
     const scale = LONG_SIDE / Math.max(width, height);
     const viewport = page.getViewport({ scale });
-    const canvas = createCanvas(
+    const { canvas, context } = (pdf.canvasFactory as CanvasFactory).create(
       Math.ceil(viewport.width),
       Math.ceil(viewport.height),
     );
-    const canvasContext = canvas.getContext('2d');
-    await page.render({ canvas: null, canvasContext, viewport }).promise;
+    await page.render({ canvas: null, canvasContext: context, viewport })
+      .promise;
     return canvas.encodeSync('jpeg', JPEG_QUALITY);
   });
 }

@@ -28,9 +28,8 @@ export async function withPdf<Result>(
     verbosity: VerbosityLevel.ERRORS,
   });
   try {
-    return await readPdf(await loadingTask.promise);
-  } catch {
-    return undefined;
+    const pdf = await loadingTask.promise.catch(() => undefined);
+    return pdf && (await readPdf(pdf));
   } finally {
     await loadingTask.destroy();
   }

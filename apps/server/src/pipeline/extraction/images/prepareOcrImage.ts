@@ -72,8 +72,10 @@ export function downscaleImage(
 
 async function estimateBackground(image: GrayscaleImage): Promise<Buffer> {
   const downscaled = await downscaleImage(image, BACKGROUND_DOWNSCALE);
+  const { width, height } = downscaled;
+  const medianSize = Math.min(BACKGROUND_MEDIAN_SIZE, width, height);
   const filtered = await readGrayscale(
-    openGrayscale(downscaled).median(BACKGROUND_MEDIAN_SIZE),
+    openGrayscale(downscaled).median(medianSize),
   );
   const { pixels } = await readGrayscale(
     openGrayscale(filtered).resize(image.width, image.height, { fit: 'fill' }),

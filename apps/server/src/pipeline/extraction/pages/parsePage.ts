@@ -40,7 +40,9 @@ export interface ParsedPage extends PageContent {
 
 function selectText(candidates: (string | undefined)[]): string {
   const text = candidates.find(candidate => candidate?.trim()) ?? '';
-  return unwrapInstagramCaption(collapseWhitespace(text));
+  // Many sites escape their metadata twice. A `<` in it is text, not a tag.
+  const decodedText = convertHtmlToText(text.replaceAll('<', '&lt;'));
+  return unwrapInstagramCaption(collapseWhitespace(decodedText));
 }
 
 function getTitle(scan: HtmlScan, entity: JsonLdEntity): string {
