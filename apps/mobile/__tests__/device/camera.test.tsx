@@ -56,13 +56,16 @@ it('lists each position once, with the back camera first', async () => {
   expect(await camera.listPositions()).toEqual(['back', 'front']);
 });
 
-it('reports that it is ready when the session starts', () => {
-  const { onReady } = renderCameraView({ hasFlash: true });
+it.each(['started', 'configured'])(
+  'reports that it is ready when the session is %s',
+  eventName => {
+    const { onReady } = renderCameraView({ hasFlash: true });
 
-  fireEvent(screen.root, 'started');
+    fireEvent(screen.root, eventName);
 
-  expect(onReady).toHaveBeenCalledWith({ hasFlash: true });
-});
+    expect(onReady).toHaveBeenCalledWith({ hasFlash: true });
+  },
+);
 
 it('returns a captured photo as a local file', async () => {
   const { ref, uri } = renderCameraView({ hasFlash: true });

@@ -19,6 +19,7 @@ export default function CameraView({
   const device = useCameraDevice(position);
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
   const hasFlash = device?.hasFlash ?? false;
+  const reportReady = () => onReady({ hasFlash });
 
   useImperativeHandle(ref, () => ({
     async takePhoto({ isFlashOn }) {
@@ -44,7 +45,9 @@ export default function CameraView({
       isActive={isActive}
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
-      onStarted={() => onReady({ hasFlash })}
+      onStarted={reportReady}
+      // A change of position reconfigures the session without restarting it.
+      onConfigured={reportReady}
       onError={onError}
     />
   );
