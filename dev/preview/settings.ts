@@ -18,7 +18,7 @@ export function applyQueryParameters(): void {
 export function readApiUrl(): string {
   return (
     sessionStorage.getItem('apiUrl') ??
-    process.env.EXPO_PUBLIC_API_URL ??
+    (process.env.EXPO_PUBLIC_API_URL as string | undefined) ??
     DEFAULT_API_URL
   );
 }

@@ -60,4 +60,4 @@ export default function BrowserDateTimePicker({
   );
 }
 
-const controlStyle = { minHeight: 48, font: '16px system-ui' };
+const controlStyle = { minHeight: 48, font: '16px Roboto, system-ui' };

@@ -12,7 +12,9 @@
         align-items: start;
         gap: 32px;
         margin: 24px;
-        font: 16px system-ui;
+        font:
+          16px Roboto,
+          system-ui;
       }
       iframe {
         width: 390px;
