@@ -18,29 +18,22 @@ export interface ParsedToken {
   isStopWord: boolean;
 }
 
-export interface ParsedSentence {
-  text: string;
-  tokens: ParsedToken[];
-}
-
-export function parseSentences(text: string): ParsedSentence[] {
+/** Returns the tokens of each sentence. */
+export function parseSentences(text: string): ParsedToken[][] {
   if (text.trim() === '') return [];
   const boundedText = text.replace(/\S+/g, run =>
     run.length > MAX_RUN_LENGTH ? '…' : run,
   );
   const sentences = parser.readDoc(boundedText).sentences();
 
-  return sentences.out().map((sentenceText, sentenceIndex) => {
+  return sentences.out().map((_, sentenceIndex) => {
     const tokens = sentences.itemAt(sentenceIndex).tokens();
     const partsOfSpeech = tokens.out(properties.pos);
     const stopWordFlags = tokens.out(properties.stopWordFlag);
-    return {
-      text: sentenceText,
-      tokens: tokens.out().map((tokenText, index) => ({
-        text: tokenText,
-        partOfSpeech: partsOfSpeech[index] ?? 'X',
-        isStopWord: stopWordFlags[index] === true,
-      })),
-    };
+    return tokens.out().map((tokenText, index) => ({
+      text: tokenText,
+      partOfSpeech: partsOfSpeech[index] ?? 'X',
+      isStopWord: stopWordFlags[index] === true,
+    }));
   });
 }

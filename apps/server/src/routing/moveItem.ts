@@ -1,28 +1,54 @@
-import type { RoutingRule } from '@tuckaway/contract';
+import type { Category, RoutingRule } from '@tuckaway/contract';
 import { listCategories } from '../categories/queries';
 import { requireCategory } from '../categories/requireCategory';
 import type { Transaction } from '../db/database';
 import { enqueueJob } from '../jobs/job';
+import { getPhraseKey } from '../nlp/getPhraseKey';
 import { suggestSubcategoryJob } from '../suggestions/jobs';
 import {
-  deleteConflictingRules,
   deleteEarlierMoves,
+  deleteRules,
   insertMove,
   setUserCategory,
   type Move,
 } from './moveQueries';
 import { listRoutingRules } from './queries';
 
+/**
+ * Two moves tagged "japan" and "travel" must not redirect all of Travel. A tag
+ * that names another category is too broad if a narrower tag explains the moves.
+ */
+function findBroadTags(tags: string[], otherCategories: Category[]): string[] {
+  const nameKeys = new Set(
+    otherCategories.map(({ name }) => getPhraseKey(name)),
+  );
+  const broadTags = tags.filter(tag => nameKeys.has(getPhraseKey(tag)));
+  return broadTags.length < tags.length ? broadTags : [];
+}
+
 /** Only an item's latest move counts, so a corrected mistake teaches nothing. */
 async function learnFromMove(
   transaction: Transaction,
   move: Move,
+  categories: Category[],
 ): Promise<RoutingRule | undefined> {
   await deleteEarlierMoves(transaction, move);
-  const activatedTags = await insertMove(transaction, move);
-  if (activatedTags.length === 0) return undefined;
+  const activeRules = await insertMove(transaction, move);
+  const broadTags = findBroadTags(
+    activeRules.map(({ tag }) => tag),
+    categories.filter(({ id }) => id !== move.categoryId),
+  );
+  const newTags = activeRules
+    .filter(({ wasActive }) => !wasActive)
+    .map(({ tag }) => tag);
+  await deleteRules(
+    transaction,
+    move,
+    newTags.filter(tag => broadTags.includes(tag)),
+  );
 
-  await deleteConflictingRules(transaction, move, activatedTags);
+  const activatedTags = newTags.filter(tag => !broadTags.includes(tag));
+  if (activatedTags.length === 0) return undefined;
   const rules = await listRoutingRules(transaction, move.userId);
   const rule = rules.find(
     ({ source, toCategoryId }) =>
@@ -40,10 +66,11 @@ export async function moveItem(
   move: Move,
 ): Promise<RoutingRule | undefined> {
   const { item, categoryId } = move;
-  requireCategory(await listCategories(transaction, item.spaceId), categoryId);
+  const categories = await listCategories(transaction, item.spaceId);
+  requireCategory(categories, categoryId);
   await setUserCategory(transaction, move);
   if (categoryId === item.categoryId) return undefined;
 
   await enqueueJob(transaction, suggestSubcategoryJob, { itemId: item.id });
-  return learnFromMove(transaction, move);
+  return learnFromMove(transaction, move, categories);
 }

@@ -26,13 +26,18 @@ export async function deleteEarlierMoves(
     WHERE user_id = ${userId} AND space_id = ${item.spaceId} AND ${item.id} = ANY(moved_item_ids)`);
 }
 
-/** Counts the move toward the rule of each of the item's tags. Returns the tags whose rule became active. */
-export async function insertMove(
+export interface ActiveRule {
+  tag: string;
+  wasActive: boolean;
+}
+
+/** Counts the move toward the rule of each of the item's tags. Returns those that are active. */
+export function insertMove(
   queryable: Queryable,
   { userId, item, categoryId }: Move,
-): Promise<string[]> {
+): Promise<ActiveRule[]> {
   // The subquery reads routing_rules as it was before the insert.
-  const rows = await queryable.queryRows<{ tag: string }>(sql`
+  return queryable.queryRows(sql`
     WITH counted AS (
       INSERT INTO routing_rules (user_id, space_id, source, tag, to_category_id, moved_item_ids)
       SELECT ${userId}, ${item.spaceId}, ${item.source}, tag, ${categoryId}, ${[item.id]}
@@ -41,19 +46,17 @@ export async function insertMove(
         SET moved_item_ids = routing_rules.moved_item_ids || excluded.moved_item_ids, updated_at = now()
       RETURNING id, tag, is_active
     )
-    SELECT tag FROM counted
-    WHERE is_active AND NOT EXISTS (SELECT FROM routing_rules WHERE id = counted.id AND is_active)`);
-  return rows.map(({ tag }) => tag);
+    SELECT tag, EXISTS (SELECT FROM routing_rules WHERE id = counted.id AND is_active) AS was_active
+    FROM counted WHERE is_active`);
 }
 
-/** Deletes the rules that send the same source and `tags` to another category. */
-export async function deleteConflictingRules(
+export async function deleteRules(
   queryable: Queryable,
   { userId, item, categoryId }: Move,
   tags: string[],
 ): Promise<void> {
   await queryable.execute(sql`
     DELETE FROM routing_rules
-    WHERE user_id = ${userId} AND space_id = ${item.spaceId} AND source = ${item.source}
-      AND tag = ANY(${tags}) AND to_category_id <> ${categoryId}`);
+    WHERE user_id = ${userId} AND source = ${item.source}
+      AND tag = ANY(${tags}) AND to_category_id = ${categoryId}`);
 }

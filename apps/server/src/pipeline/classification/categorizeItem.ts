@@ -8,6 +8,7 @@ import type { Classifier } from './classifier';
 import {
   assignCategory,
   listCandidateCategories,
+  listNeighbors,
   type CategoryChoice,
 } from './queries';
 
@@ -25,15 +26,17 @@ async function chooseCategory(
   if (ruleTarget) return { ...ruleTarget, categorizedBy: 'rule' };
 
   const excerpt = await createExcerpt(embedder, item);
-  const categories = await listCandidateCategories(database, {
-    spaceId: item.spaceId,
-    modelId: embedder.modelId,
-    embedding: excerpt.embedding,
-  });
+  const { embedding } = excerpt;
   const categoryId = await classifier.classifyItem({
     ...excerpt,
     tags: item.tags,
-    categories,
+    categories: await listCandidateCategories(database, item.spaceId),
+    neighbors: embedding
+      ? await listNeighbors(database, item, {
+          modelId: embedder.modelId,
+          embedding,
+        })
+      : [],
   });
   return { categoryId, categorizedBy: 'classifier' };
 }

@@ -4,11 +4,15 @@ import type { Excerpt } from '../excerpt';
 
 export const NEIGHBOR_COUNT = 3;
 
-/** An item that a user has put in a category. */
+/** One of a category's members that are most similar to the item being classified. */
 export interface Neighbor {
-  /** The cosine similarity to the item that is being classified. */
+  categoryId: string;
+  /** 1 if a user put it in the category, and less otherwise. */
+  weight: number;
   similarity: number;
+  title: string;
   tags: string[];
+  embedding: number[];
 }
 
 export interface CandidateCategory extends Pick<
@@ -16,13 +20,13 @@ export interface CandidateCategory extends Pick<
   'id' | 'parentId' | 'name'
 > {
   systemKey: StartingCategoryKey | null;
-  /** The most similar members, at most `NEIGHBOR_COUNT`. */
-  neighbors: Neighbor[];
 }
 
 export interface ClassifierInput extends Excerpt {
   tags: string[];
   categories: CandidateCategory[];
+  /** At most `NEIGHBOR_COUNT` per category. */
+  neighbors: Neighbor[];
 }
 
 export interface Classifier {

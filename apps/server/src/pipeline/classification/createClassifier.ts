@@ -1,33 +1,30 @@
+import { hasStartingName } from '../../categories/startingCategories';
 import { createCachingEmbedder } from '../../nlp/decorateEmbedder';
 import type { Embedder } from '../../nlp/embedder';
-import { getWordKeys } from '../../nlp/getPhraseKey';
-import { computeDotProduct } from '../../nlp/vectors';
-import { hasStartingName } from '../../categories/startingCategories';
 import { analyzeTopics } from '../topics/analyzeTopics';
 import type {
   CandidateCategory,
   Classifier,
   ClassifierInput,
 } from './classifier';
-import { computeAffinity, type ItemFeatures } from './computeAffinity';
+import { scoreMembers } from './scoreMembers';
+import { createNameScorer } from './scoreName';
 
-/** The affinity that a category needs, by what it competes with. */
+/** The affinity that a category needs, on the scale of a cosine similarity. */
 const MIN_AFFINITY = {
   /** No starting category fits the item. */
   uncontested: 0.5,
-  /** The starting category that fits the item, which may be its own parent. */
-  contested: 0.6,
-  /** The same, for a sub-category of another starting category. */
-  foreignSubcategory: 0.85,
+  /** A starting category fits the item. */
+  contested: 0.58,
+  /** A starting category fits the item, and this is a sub-category of another. */
+  otherParent: 0.85,
 };
 
-function findStartingCategory(
-  input: ClassifierInput,
-): CandidateCategory | undefined {
-  const { subject } = analyzeTopics(input);
-  return subject === 'other'
-    ? undefined
-    : input.categories.find(({ systemKey }) => systemKey === subject);
+// When both the name and the members fit, the weaker evidence adds this share.
+const WEAKER_EVIDENCE_WEIGHT = 0.25;
+
+function combineScores(...scores: [number, number]): number {
+  return Math.max(...scores) + WEAKER_EVIDENCE_WEIGHT * Math.min(...scores);
 }
 
 function getMinAffinity(
@@ -36,57 +33,55 @@ function getMinAffinity(
 ): number {
   if (!startingCategory) return MIN_AFFINITY.uncontested;
   return parent?.systemKey && parent !== startingCategory
-    ? MIN_AFFINITY.foreignSubcategory
+    ? MIN_AFFINITY.otherParent
     : MIN_AFFINITY.contested;
 }
 
-function extractFeatures({ title, text, tags }: ClassifierInput): ItemFeatures {
-  return {
+async function classifyItem(
+  embedder: Embedder,
+  input: ClassifierInput,
+): Promise<string | undefined> {
+  const { categories, neighbors, tags } = input;
+  const analysis = analyzeTopics(input);
+  const hasSubject = analysis.subject !== 'other';
+  const topLevelCategories = categories.filter(({ parentId }) => !parentId);
+  const startingCategory = topLevelCategories.find(
+    ({ systemKey }) => hasSubject && systemKey === analysis.subject,
+  );
+  const item = {
     tags,
-    labelKeys: new Set([title, ...tags].flatMap(getWordKeys)),
-    textKeys: new Set(getWordKeys(text)),
+    analysis,
+    isSubjectUnassigned: hasSubject && !startingCategory,
   };
+  const scoreName = createNameScorer(embedder, input, analysis.subject);
+
+  let best = { category: startingCategory, affinity: 0 };
+  for (const category of categories) {
+    // The subject already stands for a starting category's name.
+    const nameScore = hasStartingName(category)
+      ? 0
+      : await scoreName(category.name);
+    const members = neighbors.filter(
+      ({ categoryId }) => categoryId === category.id,
+    );
+    const affinity = combineScores(nameScore, scoreMembers(members, item));
+    const parent = topLevelCategories.find(
+      ({ id }) => id === category.parentId,
+    );
+    if (
+      affinity >
+      Math.max(best.affinity, getMinAffinity(parent, startingCategory))
+    )
+      best = { category, affinity };
+  }
+  return best.category?.id;
 }
 
 /**
- * The item's subject chooses a starting category. A category that the user has
- * named or filled takes precedence when the item fits it well enough.
+ * The item's subject chooses a starting category. A category whose name or
+ * members fit the item well enough takes precedence.
  */
 export function createClassifier(embedder: Embedder): Classifier {
   const nameEmbedder = createCachingEmbedder(embedder);
-
-  async function computeNameSimilarity(
-    category: CandidateCategory,
-    { embedding }: ClassifierInput,
-  ): Promise<number> {
-    if (!embedding || hasStartingName(category)) return 0;
-    const [nameEmbedding] = await nameEmbedder.embedTexts([category.name]);
-    return nameEmbedding ? computeDotProduct(nameEmbedding, embedding) : 0;
-  }
-
-  return {
-    async classifyItem(input) {
-      const startingCategory = findStartingCategory(input);
-      const features = extractFeatures(input);
-      const categoryById = new Map<string | null, CandidateCategory>(
-        input.categories.map(category => [category.id, category]),
-      );
-
-      let best = { category: startingCategory, affinity: 0 };
-      for (const category of input.categories) {
-        const affinity = computeAffinity(
-          category,
-          features,
-          await computeNameSimilarity(category, input),
-        );
-        const minAffinity = getMinAffinity(
-          categoryById.get(category.parentId),
-          startingCategory,
-        );
-        if (affinity >= minAffinity && affinity > best.affinity)
-          best = { category, affinity };
-      }
-      return best.category?.id;
-    },
-  };
+  return { classifyItem: input => classifyItem(nameEmbedder, input) };
 }

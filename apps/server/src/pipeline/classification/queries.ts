@@ -2,35 +2,61 @@ import sql from 'sql-template-tag';
 import type { Queryable, Transaction } from '../../db/database';
 import { formatVector } from '../../search/formatVector';
 import type { PipelineItem } from '../queries';
-import { NEIGHBOR_COUNT, type CandidateCategory } from './classifier';
+import {
+  NEIGHBOR_COUNT,
+  type CandidateCategory,
+  type Neighbor,
+} from './classifier';
 
-// Keeps the cost independent of a category's size.
-const RECENT_MEMBER_COUNT = 50;
+// These keep the cost independent of the number of items.
+const RECENT_MEMBER_COUNT = 30;
+const MAX_NEIGHBOR_CATEGORY_COUNT = 5;
+// Keeps the classifier's own mistakes from attracting more of their kind.
+const AUTOMATIC_MEMBER_WEIGHT = 0.7;
 
 export function listCandidateCategories(
   queryable: Queryable,
-  {
-    spaceId,
-    modelId,
-    embedding,
-  }: { spaceId: string; modelId: string; embedding?: Float32Array },
+  spaceId: string,
 ): Promise<CandidateCategory[]> {
-  const vector = embedding && formatVector(embedding);
   return queryable.queryRows(sql`
-    SELECT id, parent_id, name, system_key, (
-      SELECT coalesce(json_agg(neighbors), '[]') FROM (
-        SELECT tags, coalesce(inner_product(embedding, ${vector}::halfvec), 0) AS similarity
-        FROM (
-          SELECT id, tags FROM items WHERE category_id = categories.id AND categorized_by = 'user'
-          ORDER BY saved_at DESC LIMIT ${RECENT_MEMBER_COUNT}
-        ) AS members
-        JOIN item_embeddings ON item_id = members.id AND chunk_index = 0 AND model_id = ${modelId}
-        ORDER BY similarity DESC LIMIT ${NEIGHBOR_COUNT}
-      ) AS neighbors
-    ) AS neighbors
+    SELECT id, parent_id, name, system_key FROM categories
+    WHERE space_id = ${spaceId} ORDER BY sequence_number`);
+}
+
+/** Items that merely fell back to Videos or Other say nothing about those categories. */
+const SELECT_RECENT_MEMBERS = sql`
+  (
+    SELECT id, title, tags, categorized_by FROM items
+    WHERE category_id = categories.id AND categorized_by = 'user'
+    ORDER BY saved_at DESC LIMIT ${RECENT_MEMBER_COUNT}
+  ) UNION (
+    SELECT id, title, tags, categorized_by FROM items
+    WHERE category_id = categories.id AND coalesce(system_key, '') NOT IN ('videos', 'other')
+    ORDER BY saved_at DESC LIMIT ${RECENT_MEMBER_COUNT}
+  )`;
+
+/** Returns the nearest members of the categories whose members are nearest to `embedding`. */
+export function listNeighbors(
+  queryable: Queryable,
+  { id, spaceId }: PipelineItem,
+  { modelId, embedding }: { modelId: string; embedding: Float32Array },
+): Promise<Neighbor[]> {
+  return queryable.queryRows(sql`
+    SELECT categories.id AS category_id, weight, similarity, title, tags, embedding::real[]
     FROM categories
-    WHERE space_id = ${spaceId}
-    ORDER BY sequence_number`);
+    CROSS JOIN LATERAL (
+      SELECT * FROM (${SELECT_RECENT_MEMBERS}) AS members
+      JOIN item_embeddings ON item_id = members.id AND chunk_index = 0 AND model_id = ${modelId}
+      CROSS JOIN LATERAL (
+        SELECT inner_product(embedding, ${formatVector(embedding)}::halfvec) AS similarity,
+          CASE categorized_by WHEN 'user' THEN 1 ELSE ${AUTOMATIC_MEMBER_WEIGHT}::real END AS weight
+      ) AS scores
+      WHERE members.id <> ${id}
+      ORDER BY similarity * weight DESC LIMIT ${NEIGHBOR_COUNT}
+    ) AS neighbors
+    WHERE categories.space_id = ${spaceId}
+    ORDER BY sum(similarity * weight) OVER (PARTITION BY categories.id) DESC
+    LIMIT ${MAX_NEIGHBOR_CATEGORY_COUNT * NEIGHBOR_COUNT}`);
 }
 
 export interface CategoryChoice {

@@ -48,7 +48,6 @@ export function isWholeSentence({ text }: ArticleSentence): boolean {
     wordCount <= MAX_WORD_COUNT &&
     /^["“]?[\p{Lu}\p{Lo}]/u.test(text) &&
     /[.!?。！？।]["”]?$/.test(text) &&
-    !/\b(?:e\.g|i\.e|vs|al)\.$/.test(text) &&
     isBalanced(text)
   );
 }

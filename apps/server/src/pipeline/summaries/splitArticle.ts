@@ -1,6 +1,5 @@
 import { collapseWhitespace, sanitizeText } from '@tuckaway/contract';
 import removeMarkdown from 'remove-markdown';
-import { parseSentences, type ParsedSentence } from '../../nlp/parseEnglish';
 
 // A longer text is read in evenly spaced windows, which bounds the cost.
 const WINDOW_COUNT = 20;
@@ -14,7 +13,16 @@ const LIST_MARKER = /^ {0,8}(?:[-*+•]|\d{1,3}\.) /gm;
 const BACK_MATTER_HEADING =
   /^[#\d. ]{0,8}(?:references|bibliography|footnotes|acknowledge?ments?|see also|further reading|licen[sc]e|contributing|about the author|comments)$/im;
 
-export interface ArticleSentence extends ParsedSentence {
+const ABBREVIATION = String.raw`\b(?:\p{Lu}|Mrs?|Ms|Dr|Prof|St|Mt|Jr|Sen|Rep|Gov|Gen|Inc|Corp|Fig|vs|e\.g|i\.e)\.`;
+// A boundary needs a space and a capital, so "package.json" and "3.5" stay whole.
+const SENTENCE_BOUNDARY = new RegExp(
+  String.raw`(?<=[.!?।]["”’)]?)(?<!${ABBREVIATION}) (?=["“‘(]?[\p{Lu}\p{Lo}])|(?<=[。！？])`,
+  'u',
+);
+const CITATION_MARKER = /\[\d{1,3}\]/g;
+
+export interface ArticleSentence {
+  text: string;
   isParagraphStart: boolean;
 }
 
@@ -63,15 +71,13 @@ function splitParagraphs(text: string): string[] {
 export function splitArticle(text: string): ArticleSentence[] {
   const prose = sampleText(removeBackMatter(removeCodeBlocks(text)))
     .replace(HEADING_OR_TABLE_ROW, '')
+    .replace(CITATION_MARKER, '')
     .replace(LIST_MARKER, '\n');
 
   return splitParagraphs(prose).flatMap(paragraph =>
-    paragraph
-      .split(/(?<=[。！？])/)
-      .flatMap(parseSentences)
-      .map((sentence, index) => ({
-        ...sentence,
-        isParagraphStart: index === 0,
-      })),
+    paragraph.split(SENTENCE_BOUNDARY).map((sentence, index) => ({
+      text: sentence,
+      isParagraphStart: index === 0,
+    })),
   );
 }

@@ -1,4 +1,5 @@
 import { collapseWhitespace, truncateText } from '@tuckaway/contract';
+import { parseSentences } from '../../nlp/parseEnglish';
 import { tokenizeText } from '../../search/analysis/tokenizeText';
 import { isWholeSentence, rateSentence } from './rateSentence';
 import { splitArticle, type ArticleSentence } from './splitArticle';
@@ -26,7 +27,8 @@ interface Candidate {
 type TermWeights = Map<string, number>;
 
 function createCandidate(sentence: ArticleSentence, index: number): Candidate {
-  const contentWords = sentence.tokens
+  const contentWords = parseSentences(sentence.text)
+    .flat()
     .filter(token => !token.isStopWord)
     .map(token => token.text);
   // An article usually states its subject in its first sentences.

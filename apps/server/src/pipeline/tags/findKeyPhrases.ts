@@ -1,15 +1,18 @@
-import pluralize from 'pluralize';
 import { parseSentences, type ParsedToken } from '../../nlp/parseEnglish';
-import { findSynsets, hasLemma } from '../../nlp/wordnet/wordNet';
-import { findLemma } from '../../nlp/wordnet/findLemma';
+import { hasLemma } from '../../nlp/wordnet/wordNet';
 import type { Excerpt } from '../excerpt';
 import { isGenericWord } from './genericWords';
 import type { ScoredTag } from './selectTags';
+import {
+  getBaseForm,
+  isCapitalized,
+  isKnownName,
+  isMostlyNoun,
+  isVagueNoun,
+} from './wordProperties';
 
 const TITLE_MENTION_WEIGHT = 2.5;
-// A word with more senses than this, such as "stock", says little alone.
-const MAX_SPECIFIC_SENSE_COUNT = 4;
-const SPECIFICITY = { name: 1.2, compound: 1.1, noun: 0.9, ambiguousNoun: 0.6 };
+const SPECIFICITY = { name: 1.2, compound: 1.1, noun: 0.9, vagueNoun: 0.64 };
 
 interface Noun {
   word: string;
@@ -21,40 +24,10 @@ interface Mention {
   specificity: number;
 }
 
-function isCapitalized(word: string): boolean {
-  return /^\p{Lu}/u.test(word);
-}
-
 /** The parser takes every capitalized word for a name, so a headline's capitals must go. */
 function removeTitleCase(line: string): string {
   const words = line.match(/\p{L}{4,}/gu) ?? [];
   return words.every(isCapitalized) ? line.toLowerCase() : line;
-}
-
-function countSenses(
-  word: string,
-  partOfSpeech: 'noun' | 'verb' | 'adjective' | 'adverb',
-): number {
-  return findSynsets(findLemma(word, partOfSpeech) ?? '', partOfSpeech).length;
-}
-
-/** Corrects the parser, which mistakes verbs and adjectives in terse text for nouns. */
-function isMostlyNoun(word: string): boolean {
-  const nounSenseCount = countSenses(word, 'noun');
-  return (
-    nounSenseCount >= countSenses(word, 'verb') &&
-    nounSenseCount >=
-      2 * (countSenses(word, 'adjective') + countSenses(word, 'adverb'))
-  );
-}
-
-function isKnownName(word: string): boolean {
-  const [mainSense] = findSynsets(word, 'noun');
-  return (
-    mainSense?.words.some(
-      name => isCapitalized(name) && name.toLowerCase() === word,
-    ) ?? false
-  );
 }
 
 function parseNoun(
@@ -85,25 +58,13 @@ function listNounRuns(tokens: ParsedToken[]): Noun[][] {
   return runs;
 }
 
-/** Keeps a plural that has its own meaning, such as "glasses". */
-function getBaseForm(word: string): string {
-  const singular = pluralize.singular(word);
-  return !hasLemma(word, 'noun') && hasLemma(singular, 'noun')
-    ? singular
-    : word;
-}
-
 function describeNoun({ word, isName }: Noun): Mention {
   const tag = getBaseForm(word);
-  const senseCount = countSenses(tag, 'noun');
-  if (isName && (senseCount === 0 || isKnownName(word)))
+  if (isName && (!hasLemma(tag, 'noun') || isKnownName(word)))
     return { tag: word, specificity: SPECIFICITY.name };
   return {
     tag,
-    specificity:
-      senseCount > MAX_SPECIFIC_SENSE_COUNT
-        ? SPECIFICITY.ambiguousNoun
-        : SPECIFICITY.noun,
+    specificity: isVagueNoun(tag) ? SPECIFICITY.vagueNoun : SPECIFICITY.noun,
   };
 }
 
@@ -129,7 +90,7 @@ function listMentions(text: string): Mention[] {
     .flatMap(line =>
       parseSentences(removeTitleCase(line.replace(/^\P{L}+/u, ''))),
     )
-    .flatMap(sentence => listNounRuns(sentence.tokens))
+    .flatMap(listNounRuns)
     .flatMap(describeRun);
 }
 

@@ -2,6 +2,7 @@ import { normalizeTag } from '@tuckaway/contract';
 import type { Excerpt } from '../excerpt';
 import { analyzeTopics, type TopicAnalysis } from '../topics/analyzeTopics';
 import { findTerms } from '../topics/matchTerms';
+import { findCountry } from './findCountry';
 import { findKeyPhrases } from './findKeyPhrases';
 import { findTopicTags } from './findTopicTags';
 import { isGenericWord } from './genericWords';
@@ -14,6 +15,9 @@ const NON_PROSE_TOKEN = /(?:https?:\/\/|www\.|[#@](?=\p{L}))\S+/gu;
 const NON_LATIN_WORD =
   /^(?:[\p{sc=Han}\p{sc=Katakana}\p{sc=Hangul}]{2}|(?:(?!\p{sc=Latin})[\p{L}\p{M}]){4})/u;
 
+const KEYWORD_FACTOR = { sameSubject: 1.1, otherSubject: 0.65 };
+const PLACE_FACTOR = 1.3;
+
 const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 
 /** A keyword of another subject may have another meaning here, so one mention is not enough. */
@@ -22,7 +26,11 @@ function scoreKeywords({ subject, matches }: TopicAnalysis): ScoredTag[] {
     .filter(({ list }) => list === 'keywords')
     .map(({ text, topic, weight }) => ({
       tag: text,
-      score: weight * (topic.subject === subject ? 1.1 : 0.65),
+      score:
+        weight *
+        (topic.subject === subject
+          ? KEYWORD_FACTOR.sameSubject
+          : KEYWORD_FACTOR.otherSubject),
     }));
 }
 
@@ -37,6 +45,16 @@ function findNonLatinWords(title: string): string[] {
     wordSegmenter.segment(title),
     ({ segment }) => segment,
   ).filter(word => NON_LATIN_WORD.test(word));
+}
+
+/** Gives the saves of one trip a shared tag: Kyoto and Osaka both add "japan". */
+function scoreCountries(keyPhrases: ScoredTag[]): ScoredTag[] {
+  return keyPhrases.flatMap(({ tag, score }) => {
+    const country = findCountry(tag);
+    return country
+      ? [tag, country].map(name => ({ tag: name, score: score * PLACE_FACTOR }))
+      : [];
+  });
 }
 
 export function generateTags({ spaceTags, ...excerpt }: TaggerInput): string[] {
@@ -55,7 +73,12 @@ export function generateTags({ spaceTags, ...excerpt }: TaggerInput): string[] {
 
   return selectTags({
     topicTags: findTopicTags(analysis),
-    candidates: [...scoreKeywords(analysis), ...keyPhrases, ...literalTags],
+    candidates: [
+      ...scoreKeywords(analysis),
+      ...keyPhrases,
+      ...(analysis.subject === 'travel' ? scoreCountries(keyPhrases) : []),
+      ...literalTags,
+    ],
     spaceTags,
   });
 }

@@ -16,7 +16,7 @@ const FORMAT_WORDS = `
   advice alternative answer approach basics beginner benefit breakdown cheat checklist
   comparison confirmation cons detail difference essentials example explainer fact faq guide
   hack idea info information instructions intro introduction lesson list method mistake
-  option overview pick plan pros question reason recap recommendation reminder review roundup
+  option overview pick plan pros question reason rec recap recommendation reminder review roundup
   routine rule secret session sheet sign step story summary technique thought tip trick
   tutorial walkthrough way`;
 
@@ -39,7 +39,9 @@ const MODIFIERS = `
   amazing awesome bad beautiful best better big cheap classic complete cool cute easy fast
   favorite favourite first free fresh full fun good great hard hello high huge important last
   lazy little long love low new next nice old perfect please quick real right short simple
-  small special tiny ultimate worth wrong a for in my of our the to`;
+  small special tiny ultimate worth wrong`;
+
+const FUNCTION_WORDS = 'a for gonna gotta in my of our the to wanna';
 
 const GENERIC_KEYS = new Set(
   [
@@ -49,6 +51,7 @@ const GENERIC_KEYS = new Set(
     TIME_WORDS,
     VAGUE_NOUNS,
     MODIFIERS,
+    FUNCTION_WORDS,
   ].flatMap(getWordKeys),
 );
 

@@ -4,7 +4,10 @@ import { getPhraseKey, splitWords } from '../../nlp/getPhraseKey';
 import { MAX_GENERATED_TAG_COUNT } from './tagger';
 
 const MIN_SCORE = 0.95;
-const SPACE_TAG_BONUS = 0.2;
+// An item with few tags also takes weaker candidates, such as a name that occurs once.
+const FEW_TAGS_COUNT = 3;
+const MIN_SCORE_WITH_FEW_TAGS = 0.81;
+const SPACE_TAG_BONUS = 0.15;
 
 export interface ScoredTag {
   tag: string;
@@ -18,6 +21,13 @@ function areOverlapping(left: string, right: string): boolean {
     getPhraseKey(left) === getPhraseKey(right) ||
     splitWords(right).some(word => leftStems.includes(stem(word)))
   );
+}
+
+function getMinScore(selectedTagCount: number): number {
+  if (selectedTagCount === 0) return 0;
+  return selectedTagCount < FEW_TAGS_COUNT
+    ? MIN_SCORE_WITH_FEW_TAGS
+    : MIN_SCORE;
 }
 
 /** Returns the topic tags, then the best candidates, each in the form that the Space already uses. */
@@ -41,17 +51,14 @@ export function selectTags({
         score + (spaceTagByKey.has(getPhraseKey(tag)) ? SPACE_TAG_BONUS : 0),
     }))
     .sort((left, right) => right.score - left.score);
-  // A weak candidate is still better than no tag.
-  const phraseTags = rankedCandidates
-    .filter(
-      ({ score }, index) =>
-        score >= MIN_SCORE || index + topicTags.length === 0,
-    )
-    .map(({ tag }) => tag);
 
-  const tags: string[] = [];
-  for (const tag of [...topicTags, ...phraseTags]) {
-    if (tags.length === MAX_GENERATED_TAG_COUNT) break;
+  const tags = [...topicTags];
+  for (const { tag, score } of rankedCandidates) {
+    if (
+      tags.length === MAX_GENERATED_TAG_COUNT ||
+      score < getMinScore(tags.length)
+    )
+      break;
     if (!tags.some(selectedTag => areOverlapping(selectedTag, tag)))
       tags.push(tag);
   }

@@ -7,7 +7,8 @@ import { SUBJECTS, TOPICS, type Subject, type Topic } from './topics';
 const LEXICAL_WEIGHT = 0.125;
 // Texts with no topic, and texts in other languages, reach about this similarity by chance.
 const CHANCE_SIMILARITY = 0.35;
-const MIN_SUBJECT_SCORE = 0.42;
+const MIN_SCORE_WITH_TERMS = 0.42;
+const MIN_SCORE_WITHOUT_TERMS = 0.54;
 
 export interface ScoredTopic {
   topic: Topic;
@@ -50,22 +51,24 @@ function scoreTopic(
 }
 
 /** A subject has the similarity of its nearest topic, and the terms of all its topics. */
-function scoreSubject(subject: Subject, topics: ScoredTopic[]): number {
+function scoreSubject(subject: Subject, topics: ScoredTopic[]) {
   const subjectTopics = topics.filter(({ topic }) => topic.subject === subject);
-  return combineEvidence(
-    Math.max(...subjectTopics.map(({ similarity }) => similarity)),
-    subjectTopics.reduce((sum, { termWeight }) => sum + termWeight, 0),
+  const similarity = Math.max(...subjectTopics.map(entry => entry.similarity));
+  const termWeight = subjectTopics.reduce(
+    (sum, entry) => sum + entry.termWeight,
+    0,
   );
+  const score = combineEvidence(similarity, termWeight);
+  const minScore =
+    termWeight > 0 ? MIN_SCORE_WITH_TERMS : MIN_SCORE_WITHOUT_TERMS;
+  return { subject, score, isConfident: score >= minScore };
 }
 
 function chooseSubject(topics: ScoredTopic[]): Subject {
-  const [best] = SUBJECTS.map(subject => ({
-    subject,
-    score: scoreSubject(subject, topics),
-  }))
-    .filter(({ score }) => score >= MIN_SUBJECT_SCORE)
-    .sort((left, right) => right.score - left.score);
-  return best?.subject ?? 'other';
+  const [best] = SUBJECTS.map(subject => scoreSubject(subject, topics)).sort(
+    (left, right) => right.score - left.score,
+  );
+  return best?.isConfident ? best.subject : 'other';
 }
 
 /** Combines the excerpt's embedding with the lexicon terms that it contains. */
