@@ -1,0 +1,74 @@
+import { buildAppLink, idSchema } from '@tuckaway/contract';
+import { Router } from 'express';
+import { renderTemplate } from '../http/renderTemplate';
+import {
+  buildAndroidAssociation,
+  buildAppleAssociation,
+} from './associationFiles';
+import type { AppLinkConfig } from './config';
+
+const LINK_PAGES = [
+  { target: 'item', title: 'This save opens in the app' },
+  { target: 'category', title: 'This category opens in the app' },
+] as const;
+
+const LINK_PAGE_DESCRIPTION =
+  'Open this link on your phone. Only you and the people you share its Space with can see what’s inside.';
+
+const INCOMPLETE_LINK_PAGE = {
+  title: 'This link is incomplete',
+  description: 'Check that you copied all of it.',
+};
+
+/** The link pages read no data, so they do not reveal whether an id exists. */
+export function createAppLinkRouter({
+  config,
+}: {
+  config: { appLinks: AppLinkConfig };
+}): Router {
+  const { appleTeamId, androidFingerprints, installLinks } = config.appLinks;
+  const router = Router();
+
+  if (appleTeamId) {
+    router.get(
+      '/.well-known/apple-app-site-association',
+      (_request, response) => {
+        response.json(buildAppleAssociation(appleTeamId));
+      },
+    );
+  }
+
+  if (androidFingerprints) {
+    router.get('/.well-known/assetlinks.json', (_request, response) => {
+      response.json(buildAndroidAssociation(androidFingerprints));
+    });
+  }
+
+  for (const { target, title } of LINK_PAGES) {
+    router.get(`/${target}/:id`, (request, response) => {
+      const { data: id } = idSchema.safeParse(request.params.id);
+      if (!id) {
+        response
+          .status(404)
+          .send(
+            renderTemplate('pages/notice', {
+              ...INCOMPLETE_LINK_PAGE,
+              installLinks,
+            }),
+          );
+        return;
+      }
+      response.send(
+        renderTemplate('pages/openInApp', {
+          title,
+          description: LINK_PAGE_DESCRIPTION,
+          // Safari keeps a link to the page's own host, so this one uses the app's scheme.
+          appLink: buildAppLink(target, id),
+          installLinks,
+        }),
+      );
+    });
+  }
+
+  return router;
+}
