@@ -59,6 +59,7 @@ export default function Banner({
             key={action.label}
             variant="text"
             labelColor={color}
+            style={styles.action}
             {...action}
           />
         ))}
@@ -73,7 +74,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.field,
   },
   // The actions wrap below the message when it would be narrower than flexBasis.
@@ -84,8 +85,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.xs,
   },
   message: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.xs },
+  // The touch target extends into the banner's padding.
+  action: { marginVertical: -spacing.sm },
 });

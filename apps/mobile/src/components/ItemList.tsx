@@ -19,6 +19,7 @@ interface Props {
   empty: ReactElement;
   /** Defaults to refetching `query`. */
   onRefresh?: () => unknown;
+  getCaption?: (item: ItemSummary) => string;
   selectedIds?: ReadonlySet<string>;
   /** When set, rows are checkboxes. */
   onToggleSelected?: (item: ItemSummary) => void;
@@ -30,6 +31,7 @@ export default function ItemList({
   header,
   empty,
   onRefresh = query.refetch,
+  getCaption,
   selectedIds,
   onToggleSelected,
 }: Props) {
@@ -53,7 +55,10 @@ export default function ItemList({
         renderItem={({ item }) => (
           <ItemRow
             item={item}
-            onLongPress={item.canEdit ? startMove : undefined}
+            caption={getCaption?.(item)}
+            onLongPress={
+              item.canEdit && !onToggleSelected ? startMove : undefined
+            }
             onToggleSelected={onToggleSelected}
             isSelected={selectedIds?.has(item.id)}
           />

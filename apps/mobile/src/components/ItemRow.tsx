@@ -4,19 +4,15 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useLongPressGesture,
-} from 'react-native-gesture-handler';
+import { Touchable } from 'react-native-gesture-handler';
 import QueuedSaveStatus from '../offline/QueuedSaveStatus';
-import { radii, spacing, useStyles, type Palette } from '../theme';
+import { opacities, radii, spacing, useStyles, type Palette } from '../theme';
 import Card from './Card';
 import Icon from './Icon';
 import ItemCaption from './ItemCaption';
 import ItemThumbnail from './ItemThumbnail';
 import LikeButton from './LikeButton';
 import Text from './Text';
-import Touchable from './Touchable';
 
 interface Props {
   item: ItemSummary;
@@ -46,46 +42,41 @@ function ItemRow({
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const isSelectable = onToggleSelected !== undefined;
-  const longPress = useLongPressGesture({
-    enabled: onLongPress !== undefined && !isSelectable,
-    onActivate: () => onLongPress?.(item),
-    disableReanimated: true,
-    testID: `long-press-${item.id}`,
-  });
 
   const openItem = () => navigation.navigate('Item', { itemId: item.id });
   const handlePress = onToggleSelected ?? onPress ?? openItem;
 
   return (
     <Card isPadded={false} style={isSelected && styles.selected}>
-      <GestureDetector gesture={longPress} touchAction="pan-y">
-        <View style={styles.row}>
-          <Touchable
-            role={isSelectable ? 'checkbox' : 'button'}
-            aria-checked={isSelectable ? isSelected : undefined}
-            onPress={() => handlePress(item)}
-            style={styles.content}
-          >
-            <ItemThumbnail item={item} iconSize={24} style={styles.thumbnail} />
-            <View style={styles.text}>
-              <Text variant="bodyStrong" numberOfLines={2}>
-                {title}
-              </Text>
-              {snippet}
-              <ItemCaption item={item} caption={caption} />
+      <View style={styles.row}>
+        <Touchable
+          accessible
+          accessibilityRole={isSelectable ? 'checkbox' : 'button'}
+          accessibilityState={isSelectable ? { checked: isSelected } : {}}
+          onPress={() => handlePress(item)}
+          onLongPress={onLongPress && (() => onLongPress(item))}
+          activeOpacity={opacities.pressed}
+          style={styles.content}
+        >
+          <ItemThumbnail item={item} iconSize={24} style={styles.thumbnail} />
+          <View style={styles.text}>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </Text>
+            {snippet}
+            <ItemCaption item={item} caption={caption} />
+          </View>
+          {isSelectable && (
+            <View style={styles.checkbox}>
+              <Icon
+                icon={isSelected ? CircleCheck : Circle}
+                color={isSelected ? 'primary' : 'outline'}
+              />
             </View>
-            {isSelectable && (
-              <View style={styles.checkbox}>
-                <Icon
-                  icon={isSelected ? CircleCheck : Circle}
-                  color={isSelected ? 'primary' : 'outline'}
-                />
-              </View>
-            )}
-          </Touchable>
-          {!isSelectable && <LikeButton item={item} />}
-        </View>
-      </GestureDetector>
+          )}
+        </Touchable>
+        {!isSelectable && <LikeButton item={item} />}
+      </View>
       {item.status === 'queued' && <QueuedSaveStatus itemId={item.id} />}
     </Card>
   );

@@ -2,6 +2,7 @@ import type { ItemSummary } from '@tuckaway/contract';
 import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAuthenticatedSource } from '../api/useAuthenticatedSource';
+import { useStyles, type Palette } from '../theme';
 import IconTile from './IconTile';
 import { getItemTile } from './tileAppearances';
 
@@ -15,11 +16,15 @@ interface Props {
 
 /** The tile lies under the image, so it also shows while the image loads or after it fails. */
 export default function ItemThumbnail({ item, iconSize, style }: Props) {
+  const styles = useStyles(createStyles);
   const source = useAuthenticatedSource(item.thumbnailPath);
   const isReadFromTop = item.kind === 'screenshot' || item.kind === 'document';
 
   return (
-    <View aria-hidden style={[styles.frame, style]}>
+    <View
+      aria-hidden
+      style={[styles.frame, source && styles.imageFrame, style]}
+    >
       <IconTile
         {...getItemTile(item)}
         iconSize={iconSize}
@@ -38,7 +43,10 @@ export default function ItemThumbnail({ item, iconSize, style }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
-  tile: { width: '100%', height: '100%' },
-});
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    frame: { overflow: 'hidden' },
+    // Without a border, a white screenshot has no edge on a white card.
+    imageFrame: { borderWidth: 1, borderColor: colors.surfaceVariant },
+    tile: { width: '100%', height: '100%' },
+  });

@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -6,9 +7,12 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 type DateInput = Date | string;
 
-/** Returns "8 Jan", or "8 Jan 2025" outside the year of `now`. */
+/** Returns "8 Jan" in this year and the last twelve calendar months, else "8 Jan 2025". */
 export function formatDay(date: DateInput, now = new Date()): string {
-  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+  const monthCount = differenceInCalendarMonths(now, date);
+  const isYearImplied =
+    isSameYear(date, now) || (monthCount > 0 && monthCount < 12);
+  return format(date, isYearImplied ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Returns "Just now", "5 min ago", "2 h ago", "Yesterday" or the day. */

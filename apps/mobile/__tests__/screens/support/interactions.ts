@@ -1,9 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAppLink } from '@tuckaway/contract';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
 import { createUser, renderApp } from '../../support';
 
 export async function pressControl(name, role) {
@@ -15,8 +11,7 @@ export async function enterText(label, text) {
 }
 
 export async function longPressItem(item) {
-  await screen.findByText(item.title);
-  act(() => fireGestureHandler(getByGestureTestId(`long-press-${item.id}`)));
+  fireEvent(await screen.findByText(item.title), 'longPress');
 }
 
 export function expectStoredItem(user, item, expectedFields) {

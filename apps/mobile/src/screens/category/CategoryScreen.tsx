@@ -8,6 +8,7 @@ import { categoryTiles } from '../../components/tileAppearances';
 import { useItemList } from '../../items/useItemList';
 import type { RootScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/formatCount';
+import { getOriginLabel } from '../../utils/getOriginLabel';
 import CategoryHeader from './CategoryHeader';
 import SelectionActions from './SelectionActions';
 import SelectionHeader from './SelectionHeader';
@@ -49,6 +50,7 @@ export default function CategoryScreen({
         onRefresh={() =>
           Promise.all([categoryQuery.refetch(), itemsQuery.refetch()])
         }
+        getCaption={getOriginLabel}
         selectedIds={selection.selectedIds}
         onToggleSelected={selection.isActive ? selection.toggleItem : undefined}
         header={

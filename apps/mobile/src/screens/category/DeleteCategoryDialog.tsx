@@ -30,7 +30,7 @@ export default function DeleteCategoryDialog({
       message={
         category.parentId
           ? 'Its saves are kept, and move up to the main category.'
-          : 'Its sub-categories go too. All their saves are kept, and move to Other.'
+          : 'Its saves are kept, and move to Other. Any sub-categories are deleted with it.'
       }
       confirmLabel="Delete category"
       isDestructive

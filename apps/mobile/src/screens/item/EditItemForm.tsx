@@ -58,7 +58,7 @@ export default function EditItemForm({ item }: { item: Item }) {
         name="body"
         label="Note"
         placeholder="Why is this worth keeping?"
-        hint="You can use Markdown: **bold**, # heading, - list."
+        hint="You can use Markdown, like **bold** or # Heading."
         multiline
         style={styles.note}
       />

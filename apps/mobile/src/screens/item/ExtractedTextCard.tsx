@@ -1,4 +1,4 @@
-import { truncateText, type Item } from '@tuckaway/contract';
+import type { Item } from '@tuckaway/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import Text from '../../components/Text';
 import { spacing } from '../../theme';
 import { TEXT_FIELD_LABELS } from './describeItem';
 import ReadAllButton from './ReadAllButton';
+import { getFirstBlock } from './splitTextIntoBlocks';
 
 const MAX_EXCERPT_LENGTH = 600;
 
@@ -22,6 +23,9 @@ export default function ExtractedTextCard({ item, field }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
   const text = item[field];
   if (!text) return null;
+
+  const excerpt = getFirstBlock(text, MAX_EXCERPT_LENGTH);
+  const isTruncated = excerpt.length < text.length;
 
   return (
     <Card isPadded={false}>
@@ -36,11 +40,9 @@ export default function ExtractedTextCard({ item, field }: Props) {
       {isExpanded && (
         <View style={styles.content}>
           <Text variant="secondary" color="textMuted" selectable>
-            {truncateText(text, MAX_EXCERPT_LENGTH)}
+            {isTruncated ? `${excerpt.trimEnd()} …` : text}
           </Text>
-          {text.length > MAX_EXCERPT_LENGTH && (
-            <ReadAllButton itemId={item.id} field={field} />
-          )}
+          {isTruncated && <ReadAllButton itemId={item.id} field={field} />}
         </View>
       )}
     </Card>

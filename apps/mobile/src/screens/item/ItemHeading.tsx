@@ -19,7 +19,7 @@ export default function ItemHeading({ item }: { item: Item }) {
         </Text>
       </View>
       {item.description ? (
-        <Text color="textMuted" numberOfLines={4}>
+        <Text variant="secondary" numberOfLines={4}>
           {item.description}
         </Text>
       ) : null}

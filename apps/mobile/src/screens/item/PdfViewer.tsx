@@ -1,10 +1,10 @@
 import type { Item } from '@tuckaway/contract';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
-import Text from '../../components/Text';
+import Tag from '../../components/Tag';
 import { useDeviceServices } from '../../device/deviceServices';
 import { spacing, useColors, useStyles, type Palette } from '../../theme';
 import {
@@ -24,7 +24,7 @@ export default function PdfViewer({ item }: { item: Item }) {
   const downloadFile = useFileDownload(item);
   const { openFile } = useFileActions(item);
   const [state, setState] = useState<ViewerState>({ status: 'downloading' });
-  const [pageLabel, setPageLabel] = useState('Opening…');
+  const [pageLabel, setPageLabel] = useState<string>();
 
   useEffect(() => {
     if (state.status !== 'downloading') return;
@@ -71,14 +71,11 @@ export default function PdfViewer({ item }: { item: Item }) {
             onError={() => setState({ status: 'unreadable' })}
             style={styles.fill}
           />
-          <Text
-            variant="label"
-            color="textMuted"
-            align="center"
-            style={styles.pageLabel}
-          >
-            {pageLabel}
-          </Text>
+          {pageLabel !== undefined && (
+            <View style={styles.pageLabel}>
+              <Tag label={pageLabel} />
+            </View>
+          )}
         </>
       );
   }
@@ -87,5 +84,9 @@ export default function PdfViewer({ item }: { item: Item }) {
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     fill: { flex: 1, backgroundColor: colors.background },
-    pageLabel: { padding: spacing.md },
+    pageLabel: {
+      position: 'absolute',
+      bottom: spacing.lg,
+      alignSelf: 'center',
+    },
   });

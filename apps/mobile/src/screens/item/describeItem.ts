@@ -1,18 +1,6 @@
-import {
-  getDisplayHost,
-  SOURCE_LABELS,
-  type Item,
-  type ItemKind,
-} from '@tuckaway/contract';
+import { SOURCE_LABELS, type Item } from '@tuckaway/contract';
 import { formatDay } from '../../utils/formatDate';
-
-const KIND_LABELS: Record<ItemKind, string> = {
-  link: 'Link',
-  note: 'Note',
-  image: 'Photo',
-  screenshot: 'Screenshot',
-  document: 'Document',
-};
+import { getOriginLabel } from '../../utils/getOriginLabel';
 
 export const TEXT_FIELD_LABELS = {
   body: 'Note',
@@ -27,6 +15,5 @@ function describeArrival({ agentChannel, savedVia }: Item): string {
 
 /** Returns "travel.example · Saved 8 Jan via Telegram". */
 export function describeOrigin(item: Item): string {
-  const origin = item.url ? getDisplayHost(item.url) : KIND_LABELS[item.kind];
-  return `${origin} · Saved ${formatDay(item.savedAt)}${describeArrival(item)}`;
+  return `${getOriginLabel(item)} · Saved ${formatDay(item.savedAt)}${describeArrival(item)}`;
 }
