@@ -18,7 +18,10 @@ export interface QueueEntry<Payload> extends Chat {
   payload: Payload;
 }
 
-export function createChatQueue<Payload>(job: Job<ChatQueueJobPayload>) {
+export function createChatQueue<Payload>(
+  job: Job<ChatQueueJobPayload>,
+  priority: number,
+) {
   const selectEntries = sql`SELECT id, channel, external_id, payload FROM agent_queue_entries`;
   const matchChat = ({ channel, externalId }: Chat) =>
     sql`external_id = ${externalId} AND channel = ${channel} AND job_name = ${job.name}`;
@@ -38,6 +41,7 @@ export function createChatQueue<Payload>(job: Job<ChatQueueJobPayload>) {
   ) {
     return enqueueJob(queryable, job, payload, {
       runAt,
+      priority,
       jobKey: `agent_queue_entry:${payload.entryId}`,
     });
   }

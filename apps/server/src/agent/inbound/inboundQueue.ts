@@ -5,7 +5,7 @@ import { addDuration } from '../../time/addDuration';
 import type { Clock } from '../../time/clock';
 import { getChatKey } from '../channelAdapter';
 import { createChatQueue } from '../chatQueue';
-import { handleInboundEventJob } from '../jobs';
+import { handleInboundEventJob, INBOUND_EVENT_PRIORITY } from '../jobs';
 import type { InboundEnvelope, InboundEvent } from './inboundEvent';
 
 // An album has no count and no end marker, so its first part waits for the others.
@@ -13,6 +13,7 @@ const ALBUM_DELAY = { seconds: 1 };
 
 export const inboundQueue = createChatQueue<InboundEvent>(
   handleInboundEventJob,
+  INBOUND_EVENT_PRIORITY,
 );
 
 export interface InboundQueueDependencies {

@@ -5,7 +5,8 @@ const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const GROUP_LENGTH = 4;
 
 // Wider than a real code, so that a mistyped one is recognized as an attempt.
-const CODE_CANDIDATE = /^(?=\D*\d)[A-Z\d]{6,12}$/;
+const ALPHANUMERIC_WITH_DIGIT = /^(?=\D*\d)[A-Z\d]{6,12}$/;
+const TWO_GROUPS = /^\w{4}-\w{4}$/;
 
 function generateGroup(): string {
   return Array.from({ length: GROUP_LENGTH }, () =>
@@ -19,11 +20,14 @@ export function generateLinkCode(): string {
   return /\d/.test(code) ? code : generateLinkCode();
 }
 
-/** Removes case, spacing, punctuation and invisible formatting characters. */
+/** Removes case, spacing, periods, dashes and invisible formatting characters. */
 export function normalizeLinkCode(text: string): string {
-  return text.replace(/[\s\p{P}\p{Cf}]/gu, '').toUpperCase();
+  return text.replace(/[\s.\p{Pd}\p{Cf}]/gu, '').toUpperCase();
 }
 
 export function isLinkCodeCandidate(text: string): boolean {
-  return CODE_CANDIDATE.test(normalizeLinkCode(text));
+  return (
+    TWO_GROUPS.test(text) ||
+    ALPHANUMERIC_WITH_DIGIT.test(normalizeLinkCode(text))
+  );
 }

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../db/database';
 import type { Chat } from '../channelAdapter';
 import { createChatQueue } from '../chatQueue';
-import { sendReplyJob } from '../jobs';
+import { REPLY_PRIORITY, sendReplyJob } from '../jobs';
 import type { ItemCard } from './itemCard';
 
 /** Only Telegram has item cards and tap answers. */
@@ -10,7 +10,7 @@ export type Reply =
   | { type: 'itemCard'; messageId: string; card: ItemCard }
   | { type: 'tapAnswer'; tapId: string; text?: string };
 
-export const replyQueue = createChatQueue<Reply>(sendReplyJob);
+export const replyQueue = createChatQueue<Reply>(sendReplyJob, REPLY_PRIORITY);
 
 /** The reply is sent after `transaction` commits, and after the chat's earlier replies. */
 export function enqueueReply(

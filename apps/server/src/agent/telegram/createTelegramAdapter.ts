@@ -66,6 +66,8 @@ export function createTelegramAdapter(
 
     async getChatUrl(linkCode) {
       botUsername ??= (await api.getMe().catch(throwChannelError)).username;
+      if (!botUsername)
+        throw new ChannelError('permanent', 'getMe returned no username');
       return `https://t.me/${botUsername}?start=${linkCode}`;
     },
 
