@@ -85,12 +85,13 @@
 }
 
 .button-row {
-  display: flex;
+  display: grid;
+  grid-auto-columns: 1fr;
+  grid-auto-flow: column;
   gap: 4px;
 
   button,
   a {
-    flex: 1;
     min-height: 40px;
     border-radius: 8px;
   }

@@ -127,6 +127,7 @@ button,
 
 .row {
   display: flex;
+  flex-wrap: wrap;
   gap: 12px;
   align-items: center;
   padding-top: 12px;
@@ -135,7 +136,7 @@ button,
 
 .row-text {
   display: grid;
-  flex: 1;
+  flex: auto;
   overflow-wrap: anywhere;
 }
 

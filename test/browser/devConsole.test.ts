@@ -1,0 +1,90 @@
+import { beforeEach, expect, it } from 'vitest';
+import { PREVIEW_URL } from '../../dev/server/addresses';
+import { createApiClient } from '../support/createTestUser';
+import { useTestServer } from '../support/useTestServer';
+import { usePreview } from './support/usePreview';
+
+const EMAIL = 'new@tuckaway.example';
+
+const server = useTestServer();
+const { openPhonePage } = usePreview();
+let page, user;
+beforeEach(async () => {
+  user = await server.createUser({ email: EMAIL });
+  page = await openPhonePage(`${server.url}/dev`);
+});
+
+const getButton = name => page.getByRole('button', { name, exact: true });
+
+async function connectChat(channelLabel) {
+  await getButton(channelLabel).click();
+  await getButton(EMAIL).click();
+  await page.getByText(/^Connected\./).waitFor();
+}
+
+it('the Telegram chat saves a note, and its Like button works', async () => {
+  await connectChat('Telegram');
+
+  await page.getByLabel('Message').fill('Buy stamps');
+  await getButton('Send').click();
+  await getButton('Like').click();
+  await getButton('♥ Liked').waitFor();
+
+  expect((await user.listItems())[0]).toMatchObject({
+    title: 'Buy stamps',
+    source: 'telegram',
+    liked: true,
+  });
+});
+
+it('the WhatsApp chat saves an attached file', async () => {
+  await connectChat('WhatsApp');
+
+  await page
+    .locator('input[type=file]')
+    .setInputFiles({
+      name: 'café.txt',
+      mimeType: 'text/plain',
+      buffer: Buffer.from('Menu'),
+    });
+  await getButton('Send').click();
+  await page.getByText('Saved', { exact: true }).waitFor();
+
+  expect((await user.listItems())[0]).toMatchObject({
+    title: 'café.txt',
+    source: 'whatsapp',
+  });
+});
+
+it('a captured email can be opened', async () => {
+  await server.api.post('/v1/auth/email-codes', {
+    email: 'reader@users.example',
+  });
+
+  await page.getByText('To reader@users.example').click();
+
+  expect(
+    await page
+      .frameLocator('iframe')
+      .getByText(/^\s*\d{6}\s*$/)
+      .innerText(),
+  ).toMatch(/\d{6}/);
+});
+
+it('a test login opens the preview with its session', async () => {
+  await page
+    .context()
+    .route(`${PREVIEW_URL}/**`, route => route.fulfill({ body: '' }));
+
+  const [popup] = await Promise.all([
+    page.waitForEvent('popup'),
+    getButton(`Open app as ${EMAIL}`).click(),
+  ]);
+
+  const { searchParams } = new URL(popup.url());
+  const api = createApiClient(
+    searchParams.get('apiUrl'),
+    searchParams.get('token'),
+  );
+  expect((await api.get('/v1/me')).data.email).toBe(EMAIL);
+});
