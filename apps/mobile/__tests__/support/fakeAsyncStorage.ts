@@ -5,13 +5,13 @@ const databases = new Map();
 
 export const storageControls = {
   unreadableDatabase: null,
-  isWritable: true,
+  unwritableDatabase: null,
   getAllValues: () =>
     [...databases.values()].flatMap(values => [...values.values()]),
   resetStorage() {
     databases.clear();
     storageControls.unreadableDatabase = null;
-    storageControls.isWritable = true;
+    storageControls.unwritableDatabase = null;
   },
   /** Discards all later writes through open connections, as when the process is killed. */
   closeConnections() {
@@ -26,7 +26,8 @@ export function createAsyncStorage(databaseName) {
   databases.set(databaseName, values);
 
   async function setMany(entries) {
-    if (!storageControls.isWritable) throw new Error('The disk is full.');
+    if (storageControls.unwritableDatabase === databaseName)
+      throw new Error('The disk is full.');
     for (const [key, value] of Object.entries(entries)) {
       // SQLite stores UTF-8, which has no unpaired surrogates.
       values.set(key, Buffer.from(value).toString());

@@ -11,7 +11,7 @@ export type UpgradeReason =
 
 export type TabParamList = {
   Home: undefined;
-  Search: undefined;
+  Search: { text: string } | undefined;
   Settings: undefined;
 };
 

@@ -23,6 +23,7 @@ export function retryQueries(): AppThunk<Promise<void>> {
     await Promise.all(runningQueries);
 
     dispatch(api.util.invalidateTags([...CHANGE_TOPICS]));
-    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    // A query that was aborted before its first response has no tags.
+    for (const query of runningQueries) void query.refetch();
   };
 }

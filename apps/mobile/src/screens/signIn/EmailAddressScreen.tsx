@@ -31,8 +31,8 @@ export default function EmailAddressScreen({
 
   return (
     <SignInStep
-      title="What’s your email?"
-      description={`We’ll send you a ${EMAIL_CODE_LENGTH}-digit code to sign in or create your account. No password needed.`}
+      title="What's your email?"
+      description={`We'll send you a ${EMAIL_CODE_LENGTH}-digit code to sign in or create your account. No password needed.`}
       failure={
         error && { message: toRequestError(error).message, onRetry: submitForm }
       }

@@ -34,7 +34,7 @@ export default function EmailCodeScreen({
         label={`${EMAIL_CODE_LENGTH}-digit code`}
         value={form.code}
         error={form.codeError}
-        hint="Can’t find it? Look in your spam folder."
+        hint="Can't find it? Look in your spam folder."
         onChangeText={form.changeCode}
         onSubmitEditing={form.submitCode}
         inputMode="numeric"

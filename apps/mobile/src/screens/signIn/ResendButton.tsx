@@ -1,31 +1,19 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import Button from '../../components/Button';
+import { useRemainingSeconds } from '../../components/useRemainingSeconds';
 
 /** A new code replaces the previous one, which may still be on its way. */
-const RESEND_DELAY_SECONDS = 30;
+const RESEND_DELAY_MS = 30_000;
 
 interface Props {
   isLoading: boolean;
   onPress: () => void;
 }
 
-/** Stays disabled for `RESEND_DELAY_SECONDS` after it mounts. */
+/** Stays disabled for `RESEND_DELAY_MS` after it mounts. */
 export default function ResendButton({ isLoading, onPress }: Props) {
-  const [remainingSeconds, setRemainingSeconds] =
-    useState(RESEND_DELAY_SECONDS);
-
-  useEffect(() => {
-    // Timers pause while the user is in their mail app; the clock does not.
-    const enabledAt = Date.now() + RESEND_DELAY_SECONDS * 1000;
-    const timer = setInterval(
-      () =>
-        setRemainingSeconds(
-          Math.max(0, Math.round((enabledAt - Date.now()) / 1000)),
-        ),
-      1000,
-    );
-    return () => clearInterval(timer);
-  }, []);
+  const [mountedAt] = useState(Date.now);
+  const remainingSeconds = useRemainingSeconds(mountedAt + RESEND_DELAY_MS);
 
   return (
     <Button
