@@ -28,6 +28,7 @@ describe('on Friday, 8 January 2027', () => {
     ['last two weeks', '2026-12-26', '2027-01-09'],
     ['in the past few days', '2027-01-06', '2027-01-09'],
     ['past 3 months', '2026-10-09', '2027-01-09'],
+    ['14 hours ago', '2027-01-07', '2027-01-08'],
     ['3 days ago', '2027-01-05', '2027-01-06'],
     ['2 weeks ago', '2026-12-21', '2026-12-28'],
     ['a month ago', '2026-12-01', '2027-01-01'],
@@ -61,6 +62,12 @@ describe('on Friday, 8 January 2027', () => {
     ['on 29 February', '2024-02-29', '2024-03-01'],
     ['March 3rd, 2025', '2025-03-03', '2025-03-04'],
     ['3 Mar. 2025', '2025-03-03', '2025-03-04'],
+    ['3 March last year', '2026-03-03', '2026-03-04'],
+    ['on Tuesday, March 3', '2026-03-03', '2026-03-04'],
+    ['in early March', '2026-03-01', '2026-03-16'],
+    ['in late January', '2026-01-16', '2026-02-01'],
+    ['the end of March 2025', '2025-03-16', '2025-04-01'],
+    ['since 25/3', '2026-03-25', null],
     ['03-Mar-2025', '2025-03-03', '2025-03-04'],
     ['2025-03-04', '2025-03-04', '2025-03-05'],
     ['25/03/2025', '2025-03-25', '2025-03-26'],
@@ -77,6 +84,7 @@ describe('on Friday, 8 January 2027', () => {
     ['between 2025-03-10 and 2025-03-01', '2025-03-01', '2025-03-11'],
     ['between 2023 and 2025', '2023-01-01', '2026-01-01'],
     ['from March 1 to April 5', '2026-03-01', '2026-04-06'],
+    ['from March 1 to 5 April', '2026-03-01', '2026-04-06'],
     ['from December until yesterday', '2026-12-01', '2027-01-08'],
     ['after March and before June', '2026-04-01', '2026-06-01'],
     ['March 3-10, 2025', '2025-03-03', '2025-03-11'],
@@ -108,6 +116,7 @@ describe('on Friday, 8 January 2027', () => {
     ['show me everything from last month', ''],
     ['pasta, last week.', 'pasta'],
     ['things to do in Porto last week', 'things to do in Porto'],
+    ['what to cook last week', 'what to cook'],
     ['stranger things I saved last week', 'stranger things'],
   ])('"%s" leaves the text "%s"', (query, text) => {
     expect(parseTestQuery(query).text).toBe(text);
@@ -128,6 +137,9 @@ describe('on Friday, 8 January 2027', () => {
     'tax return 2025',
     '2025',
     'films from 1994',
+    'essay in 2000 words',
+    'over 2000 calories',
+    'soak in 1/2 cup of milk',
     'landing on 20 July 1969',
     'opened in March 1969',
     '10-10-10 fertilizer',
@@ -170,12 +182,19 @@ describe('on Friday, 8 January 2027', () => {
     });
   });
 
-  test('a future date is searched as text, with a notice', () => {
-    expect(parseTestQuery('eclipse in 2045')).toMatchObject({
-      text: 'eclipse in 2045',
+  test.each([
+    ['in 2045', 'it is in the future'],
+    ['last summer', 'seasons differ around the world'],
+  ])('"%s" is searched as text because %s', (phrase, cause) => {
+    expect(parseTestQuery(`eclipse ${phrase}`)).toMatchObject({
+      text: `eclipse ${phrase}`,
       dateRange: null,
       notices: [
-        { message: '“in 2045” is in the future, so it was searched as text.' },
+        {
+          message: expect.stringContaining(
+            `“${phrase}” was searched as text because ${cause}.`,
+          ),
+        },
       ],
     });
   });

@@ -36,6 +36,7 @@ test.each([
   ['things I saved from Telegram', ['telegram'], ''],
   ['wifi password in my notes', ['note'], 'wifi password'],
   ['receipt from my camera roll', ['photos'], 'receipt'],
+  ['notes from last week', ['note'], ''],
   ['articles from the web', ['web'], 'articles'],
   ['desk from the chrome extension', ['extension'], 'desk'],
 ])('"%s" filters by %j and searches for "%s"', (query, sources, text) => {
@@ -70,6 +71,7 @@ test.each([
   'article about tiktoks',
   'fishing reels',
   'meeting notes',
+  'photos of Rome',
   'youtube.com/watch',
   'the wine Anna liked',
   'most liked post',

@@ -8,7 +8,7 @@ const VOCABULARY =
   `last this past the a few 0 2 29 31 9999 2025 2099 days week weeks weekend
   month years hours ago today yesterday Tuesday March feb may 3/4/2025 2025-02-30 31.12.99
   in on from since before after until between and to - of liked I saved about tiktoks
-  instagram pasta café 跑步 , ?`.split(/\s+/);
+  early late 25/3 instagram pasta café 跑步 , ?`.split(/\s+/);
 
 const queryArbitrary = fc
   .array(fc.constantFrom(...VOCABULARY), { maxLength: 8 })

@@ -4,7 +4,7 @@ import { createMatchText, type Span } from './phrases';
 const CONNECTING_WORD = `(?:${[
   "i(?:'ve| have| had)?(?: really)?(?: add| added| found| got| read| save| saw| sent| shared| watched)?",
   'saved|bookmarked|forwarded',
-  'show me|find me|what did|what',
+  'show me|find me|what(?: did)?(?= i\\b)',
   'about|all|and|for|from|my|of|on|only|or|that|the|those|where|which|with',
 ].join('|')})`;
 /** Connecting only before another connecting word, so "things to do" keeps its noun. */

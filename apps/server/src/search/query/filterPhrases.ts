@@ -47,6 +47,8 @@ const SOURCE_PHRASE = createPhrasePattern(
     // A network's name alone is text: it may be the start of "tiktok marketing".
     `${PHRASE_START}(?!(?<=^ ?)${NETWORK} ?$)${createListPattern(`(?:${NETWORK_POSTS}|${NETWORK}|reels)`)}(?! for | and )`,
     `${NOT_A_TOPIC}${createListPattern(NETWORK_POSTS)}`,
+    // Before a topic ("photos of Rome"), these nouns can describe a save from any source.
+    `${PHRASE_START}(?:notes|photos)(?=(?: i saved)? ,+[ .?]*$)`,
   ].map(pattern => pattern + PHRASE_END),
 );
 

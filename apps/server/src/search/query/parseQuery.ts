@@ -59,15 +59,13 @@ function parseDate(
     };
   }
 
-  // Nothing was saved on a future date, so it is the topic: "eclipse in 2045".
-  const isFuture = resolution.status === 'future';
-  const message = isFuture
-    ? `“${datePhrase}” is in the future, so it was searched as text.`
-    : `“${datePhrase}” was ignored because ${resolution.cause}.`;
+  const isTopic = resolution.status === 'topic';
+  const outcome = isTopic ? 'searched as text' : 'ignored';
+  const message = `“${datePhrase}” was ${outcome} because ${resolution.cause}.`;
   return {
     dateRange: null,
     notices: [{ code: 'date_ignored', message }],
-    spans: isFuture ? [] : [phrase],
+    spans: isTopic ? [] : [phrase],
   };
 }
 

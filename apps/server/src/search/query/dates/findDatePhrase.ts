@@ -19,14 +19,14 @@ export interface DatePhrase extends Span {
 
 const WORD = new RegExp(String.raw`${WORD_START}\w`, 'g');
 const PREPOSITION =
-  /^(?<word>after|before|between|during|from|in|on|over|saved|since|till|until|within) /;
+  /^(?<word>after|before|between|during|from|in|on|saved|since|till|until|(?:over|within)(?= the)) /;
 const CONNECTOR =
   /^(?: ?[-–] ?| (?:and |but )?(?<word>before|through|till|to|until|and) )/;
-const OPEN_RANGE_PREPOSITION = /^(?:after|before|since|till|until)$/;
+const TEMPORAL_PREPOSITION = /^(?:before|since|till|until)$/;
 const AT_PHRASE_END = new RegExp(`^${PHRASE_END}`);
 const AT_WORD_END = new RegExp(`^${WORD_END}`);
 
-const COMPILED_RULES = [...RELATIVE_RULES, ...CALENDAR_RULES].map(rule => ({
+const COMPILED_RULES = [...CALENDAR_RULES, ...RELATIVE_RULES].map(rule => ({
   rule,
   expression: new RegExp(`^(?:${rule.pattern})(?:'s)?(?:${WORD_END}|(?=[-–]))`),
 }));
@@ -76,19 +76,18 @@ function hasDateContext(matchText: string, phrase: DatePhrase): boolean {
   const textAfter = matchText.slice(phrase.end);
   if (!AT_WORD_END.test(textAfter)) return false;
 
-  const { requiredContext, recurrence } = (phrase.last ?? phrase.first).rule;
+  const { requiredContext } = (phrase.last ?? phrase.first).rule;
   if (!requiredContext) return true;
   if (!phrase.preposition) {
     const isWholeQuery = textBefore === '' && textAfter.trim() === '';
     return requiredContext === 'prepositionOrWholeQuery' && isWholeQuery;
   }
 
-  // "upsets in march madness", "sketch from saturday night live"
+  // "upsets in march madness", "essay in 2000 words"
   const canStartLongerName =
-    recurrence !== undefined &&
     phrase.last === undefined &&
     textBefore !== '' &&
-    !OPEN_RANGE_PREPOSITION.test(phrase.preposition);
+    !TEMPORAL_PREPOSITION.test(phrase.preposition);
   return !canStartLongerName || AT_PHRASE_END.test(textAfter);
 }
 

@@ -28,6 +28,9 @@ export interface PeriodRule {
 /** The message gives the cause in the user's words, and ends a sentence of a notice. */
 export class InvalidDateError extends Error {}
 
+/** The phrase gives no range but may name the topic, so its words are searched as text. */
+export class TopicDateError extends InvalidDateError {}
+
 function getUnitStart(date: DateTime, unit: CalendarUnit): DateTime {
   const start = date.startOf(unit);
   // Where daylight saving ends at 01:00, as in Havana, midnight occurs twice.

@@ -2,6 +2,7 @@ import type { DateTime } from 'luxon';
 import {
   getCalendarPeriod,
   InvalidDateError,
+  TopicDateError,
   type CalendarUnit,
   type Period,
   type PeriodRule,
@@ -22,7 +23,7 @@ const COUNT_BY_WORD = new Map([
 ]);
 
 const WEEKDAY_PREFIXES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
-const WEEKDAY_NAMES = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+export const WEEKDAY_NAMES = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 // "sat", "sun" and "wed" are ordinary words, so abbreviations need "last".
 const WEEKDAY_ABBREVIATIONS = `tues|thurs?|${WEEKDAY_PREFIXES.join('|')}`;
 
@@ -122,6 +123,19 @@ export const RELATIVE_RULES: PeriodRule[] = [
       start: now.minus({ hour: parseCount(count) }).startOf('hour'),
       end: getCalendarPeriod('day', now).end,
     }),
+  },
+  {
+    pattern: `${COUNT} hours? ago`,
+    resolvePeriod: ({ count }, now) =>
+      getCalendarPeriod('day', now.minus({ hour: parseCount(count) })),
+  },
+  {
+    pattern: 'last (?:spring|summer|autumn|fall|winter)',
+    resolvePeriod: () => {
+      throw new TopicDateError(
+        'seasons differ around the world. To search by date, name the months',
+      );
+    },
   },
   {
     pattern: 'this weekend',

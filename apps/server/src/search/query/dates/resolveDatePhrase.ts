@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import type { DatePhrase, PeriodMatch } from './findDatePhrase';
-import { InvalidDateError, type Period } from './period';
+import { InvalidDateError, TopicDateError, type Period } from './period';
 
 interface Bounds {
   from?: DateTime;
@@ -10,8 +10,7 @@ interface Bounds {
 
 export type DateResolution =
   | { status: 'valid'; from: string | null; to: string | null }
-  | { status: 'future' }
-  | { status: 'invalid'; cause: string };
+  | { status: 'invalid' | 'topic'; cause: string };
 
 const MIN_YEAR = 1970;
 
@@ -70,7 +69,8 @@ function resolveBounds(
   }
 }
 
-function validateBounds({ from, to }: Bounds): void {
+function validateBounds({ from, to }: Bounds, now: DateTime): void {
+  if (from && from > now) throw new TopicDateError('it is in the future');
   if ([from, to].some(bound => bound && bound.year < MIN_YEAR)) {
     throw new InvalidDateError(`it goes back before ${MIN_YEAR}`);
   }
@@ -88,11 +88,11 @@ export function resolveDatePhrase(
 ): DateResolution {
   try {
     const { from, to } = resolveBounds(phrase, now);
-    validateBounds({ from, to });
-    if (from && from > now) return { status: 'future' };
+    validateBounds({ from, to }, now);
     return { status: 'valid', from: formatBound(from), to: formatBound(to) };
   } catch (error) {
     if (!(error instanceof InvalidDateError)) throw error;
-    return { status: 'invalid', cause: error.message };
+    const status = error instanceof TopicDateError ? 'topic' : 'invalid';
+    return { status, cause: error.message };
   }
 }
