@@ -28,8 +28,7 @@ export default function LinkCode({ code, remainingSeconds }: Props) {
           // A screen reader would pronounce the code as two words.
           aria-label={code.split('').join(' ')}
           variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          align="center"
           style={styles.code}
         >
           {code}

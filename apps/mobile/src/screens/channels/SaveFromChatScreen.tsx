@@ -9,6 +9,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import Text from '../../components/Text';
 import ConnectionBanner from '../../offline/ConnectionBanner';
 import { spacing } from '../../theme';
+import ChatTips from './ChatTips';
 import ConnectedChannel from './ConnectedChannel';
 import DisconnectedChannel from './DisconnectedChannel';
 import MessageUsage from './MessageUsage';
@@ -51,6 +52,7 @@ export default function SaveFromChatScreen() {
         ),
       )}
       <MessageUsage />
+      <ChatTips />
     </Screen>
   );
 }
