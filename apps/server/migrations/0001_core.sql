@@ -118,7 +118,9 @@ CREATE TABLE items (
   FOREIGN KEY (space_id, category_id) REFERENCES categories (space_id, id)
     ON DELETE SET NULL (category_id)
 );
-CREATE INDEX items_space_index ON items (space_id, saved_at DESC, id DESC);
+-- Search reads the included columns of all of a Space's items.
+CREATE INDEX items_space_index ON items (space_id, saved_at DESC, id DESC)
+  INCLUDE (source, agent_channel, saved_via);
 CREATE INDEX items_category_index ON items (category_id, saved_at DESC, id DESC)
   WHERE category_id IS NOT NULL;
 CREATE INDEX items_creator_index ON items (creator_id, status);
