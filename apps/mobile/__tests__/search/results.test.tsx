@@ -69,6 +69,15 @@ test('gibberish gets the empty message', async () => {
   ).toBeOnTheScreen();
 });
 
+test('Start over empties the field after a search without results', async () => {
+  await openSearch(user);
+  enterQuery('xqzvk wjfhg');
+
+  await pressControl('Start over');
+
+  expect(getSearchField()).toHaveDisplayValue('');
+});
+
 test('an impossible date gives a notice, and the other words are still searched', async () => {
   await openSearch(user);
 

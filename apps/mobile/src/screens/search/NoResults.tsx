@@ -7,15 +7,20 @@ import { formatCount } from '../../utils/formatCount';
 interface Props {
   unfilteredCount: number | null;
   clearAction: ButtonAction | undefined;
+  onStartOver: () => void;
 }
 
-export default function NoResults({ unfilteredCount, clearAction }: Props) {
+export default function NoResults({
+  unfilteredCount,
+  clearAction,
+  onStartOver,
+}: Props) {
   if (!unfilteredCount) {
     return (
       <EmptyState
         icon={SearchX}
         message="Nothing matched. Try describing it differently."
-        action={clearAction}
+        action={{ label: 'Start over', onPress: onStartOver }}
       />
     );
   }

@@ -101,6 +101,7 @@ export default function SearchResults({
           <NoResults
             unfilteredCount={page.unfilteredCount}
             clearAction={clearAction}
+            onStartOver={() => form.resetForm('')}
           />
         )
       }

@@ -1,5 +1,7 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useMemo } from 'react';
 import Screen from '../../components/Screen';
+import type { TabParamList } from '../../navigation/types';
 import { selectIsOffline } from '../../store/connection';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { addRecentSearch } from '../../store/recentSearches';
@@ -13,10 +15,12 @@ import { useSearchForm } from './useSearchForm';
 /** Long enough to skip keystrokes in a burst, short enough to look immediate. */
 const DEBOUNCE_DELAY_MS = 120;
 
-export default function SearchScreen() {
+export default function SearchScreen({
+  route,
+}: BottomTabScreenProps<TabParamList, 'Search'>) {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
-  const form = useSearchForm();
+  const form = useSearchForm(route.params);
   const criteria = useDebouncedValue(form.criteria, DEBOUNCE_DELAY_MS);
   const request = useMemo(() => toSearchRequest(criteria), [criteria]);
 

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import type { TabParamList } from '../../navigation/types';
 import { selectCategories, selectSpaces } from '../../store/accountCache';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -38,8 +39,9 @@ function useApplicableFilters(filters: SearchFilters): SearchFilters {
   );
 }
 
-export function useSearchForm(): SearchForm {
-  const [text, setText] = useState('');
+/** Each new `routeParams` object starts a search for its text. */
+export function useSearchForm(routeParams: TabParamList['Search']): SearchForm {
+  const [text, setText] = useState(routeParams?.text ?? '');
   const [chosenFilters, setChosenFilters] = useState(NO_FILTERS);
   const [literalPhrases, setLiteralPhrases] = useState<FilterPhrase[]>([]);
   const filters = useApplicableFilters(chosenFilters);
@@ -47,6 +49,18 @@ export function useSearchForm(): SearchForm {
     () => ({ text, filters, literalPhrases }),
     [text, filters, literalPhrases],
   );
+
+  function resetForm(newText: string) {
+    setText(newText);
+    setChosenFilters(NO_FILTERS);
+    setLiteralPhrases([]);
+  }
+
+  const [appliedParams, setAppliedParams] = useState(routeParams);
+  if (routeParams !== appliedParams) {
+    setAppliedParams(routeParams);
+    if (routeParams) resetForm(routeParams.text);
+  }
 
   return {
     criteria,
@@ -62,10 +76,6 @@ export function useSearchForm(): SearchForm {
     searchPhraseAsText(phrase) {
       setLiteralPhrases(phrases => [...phrases, phrase]);
     },
-    resetForm(newText) {
-      setText(newText);
-      setChosenFilters(NO_FILTERS);
-      setLiteralPhrases([]);
-    },
+    resetForm,
   };
 }

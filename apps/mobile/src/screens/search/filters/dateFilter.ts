@@ -7,6 +7,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfYear } from 'date-fns/startOfYear';
+import { formatDay } from '../../../utils/formatDate';
 
 /** Each preset runs from the day that it returns through today. */
 const FIRST_DAY_BY_PRESET = {
@@ -41,12 +42,6 @@ export function getDateBounds(filter: DateFilter, now = new Date()) {
   };
 }
 
-/** The year is left out where the month alone means it: the latest such month. */
-function selectDayFormat(day: Date | string, now: Date): string {
-  const monthsAgo = differenceInCalendarMonths(now, day);
-  return monthsAgo >= 0 && monthsAgo < 12 ? 'd MMM' : 'd MMM yyyy';
-}
-
 function formatClosedRange(from: string, to: string, now: Date): string {
   const lastDay = addDays(to, -1);
   if (isFirstDayOfMonth(from) && isFirstDayOfMonth(to)) {
@@ -56,7 +51,7 @@ function formatClosedRange(from: string, to: string, now: Date): string {
       return format(from, 'yyyy');
   }
   const days = isSameDay(from, lastDay) ? [from] : [from, lastDay];
-  return days.map(day => format(day, selectDayFormat(from, now))).join(' – ');
+  return days.map(day => formatDay(day, now)).join(' – ');
 }
 
 /** Returns "28 Dec – 3 Jan", "March 2026", "2025", "Since 1 Mar" or "Before 1 Mar". */
@@ -65,8 +60,8 @@ export function formatDateRange(
   now = new Date(),
 ): string {
   if (from && to) return formatClosedRange(from, to, now);
-  if (from) return `Since ${format(from, selectDayFormat(from, now))}`;
-  if (to) return `Before ${format(to, selectDayFormat(to, now))}`;
+  if (from) return `Since ${formatDay(from, now)}`;
+  if (to) return `Before ${formatDay(to, now)}`;
   return 'Any time';
 }
 
