@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import { createAccountRouter } from './account/routes';
 import { createInboundRouter } from './agent/inbound/routes';
 import { createChannelRouter } from './agent/linking/routes';
+import { createAppLinkRouter } from './appLinks/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { createEmailSignInRouter, createSignOutRouter } from './auth/routes';
 import { createCategoryRouter } from './categories/routes';
@@ -36,6 +37,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
   });
 
   app.use(createHealthRouter(services));
+  app.use(createAppLinkRouter(services));
   app.use(createInboundRouter(services));
 
   app.use(

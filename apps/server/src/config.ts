@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { agentEnvironmentSchema, buildAgentConfig } from './agent/config';
+import {
+  appLinkEnvironmentSchema,
+  buildAppLinkConfig,
+} from './appLinks/config';
 import { StartupError } from './logging/StartupError';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
@@ -30,6 +34,7 @@ const environmentSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   ...agentEnvironmentSchema.shape,
+  ...appLinkEnvironmentSchema.shape,
 });
 
 export type Environment = Record<string, string | undefined>;
@@ -70,6 +75,7 @@ export function loadConfig(environment: Environment) {
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     logLevel: variables.LOG_LEVEL,
     agent: buildAgentConfig(variables),
+    appLinks: buildAppLinkConfig(variables),
   };
 }
 
