@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { MAX_FILE_BYTES } from '@tuckaway/contract';
+import { saveItem } from '../../src/offline/saveItem';
+import {
+  createUser,
+  faults,
+  isSaveRequest,
+  pressButton,
+  renderApp,
+  saveNote,
+  waitForServerTitles,
+  waitUntilGone,
+} from '../support';
+
+const DOCUMENT = {
+  name: 'packing.txt',
+  mimeType: 'text/plain',
+  content: 'Passport and charger',
+};
+
+let user, app;
+
+beforeEach(async () => {
+  user = await createUser();
+  app = await renderApp({ user });
+});
+
+function saveDocument(fileFields = {}) {
+  const file = { ...app.services.files.addFile(DOCUMENT), ...fileFields };
+  return app.dispatch(saveItem({ kind: 'document', savedVia: 'manual', file }));
+}
+
+function saveLink(url) {
+  return app.dispatch(saveItem({ kind: 'link', savedVia: 'manual', url }));
+}
+
+test('a note saved offline shows as queued and becomes ready after reconnecting', async () => {
+  app.network.disconnect();
+  const itemId = await saveNote(app, 'Lentil soup');
+  expect(await screen.findByText('Queued')).toBeOnTheScreen();
+
+  app.network.connect();
+
+  await waitUntilGone(/Queued|Sorting/);
+  expect(screen.getByText('Lentil soup')).toBeOnTheScreen();
+  expect(await user.getItem(itemId)).toMatchObject({ status: 'ready' });
+});
+
+test('queued saves are sent in order after a restart', async () => {
+  app.network.disconnect();
+  for (const title of ['First', 'Second', 'Third']) await saveNote(app, title);
+  await app.restart();
+  await screen.findByText(/^Offline/);
+  app.network.requests.length = 0;
+
+  app.network.connect();
+
+  await waitForServerTitles(user, ['Third', 'Second', 'First']);
+  const sentTitles = app.network.requests
+    .filter(isSaveRequest)
+    .map(({ body }) => JSON.parse(body).title);
+  expect([...new Set(sentTitles)]).toEqual(['First', 'Second', 'Third']);
+});
+
+test('a file queued offline arrives with its content after a restart', async () => {
+  app.network.disconnect();
+  const itemId = await saveDocument();
+  await app.restart();
+
+  app.network.connect();
+
+  await waitForServerTitles(user, [DOCUMENT.name]);
+  expect((await user.api.get(`/v1/items/${itemId}/file`)).data).toBe(
+    DOCUMENT.content,
+  );
+});
+
+test('the copy of a queued file is deleted once the server has it', async () => {
+  const itemId = await saveDocument();
+
+  await waitForServerTitles(user, [DOCUMENT.name]);
+
+  await waitFor(() =>
+    expect(app.services.files.getQueuedFileUri(itemId)).toBeNull(),
+  );
+});
+
+test('an upload shows its progress', async () => {
+  app.network.intercept(
+    request => isSaveRequest(request) && faults.withholdReply,
+  );
+
+  await saveDocument();
+
+  expect(
+    await screen.findByRole('progressbar', {
+      name: 'Uploading',
+      value: { now: 100 },
+    }),
+  ).toBeOnTheScreen();
+});
+
+test('a queued note can be opened', async () => {
+  app.network.disconnect();
+  await saveNote(app, 'Gift ideas', { body: 'A kite for Sam' });
+
+  fireEvent.press(await screen.findByText('Gift ideas'));
+
+  expect(await screen.findByText('A kite for Sam')).toBeOnTheScreen();
+});
+
+test('a duplicate says "Already saved" and leaves one row', async () => {
+  await user.createItem({ file: DOCUMENT });
+
+  await saveDocument();
+
+  await screen.findByText('Already saved');
+  expect(screen.getAllByText(DOCUMENT.name)).toHaveLength(1);
+});
+
+test('a like on a queued duplicate goes to the existing item', async () => {
+  app.network.disconnect();
+  const existingItem = await user.createItem({ file: DOCUMENT });
+  await saveDocument();
+  await pressButton(`Like ${DOCUMENT.name}`);
+
+  app.network.connect();
+
+  await waitFor(async () =>
+    expect(await user.getItem(existingItem.id)).toMatchObject({ liked: true }),
+  );
+});
+
+test('a save with a given id is queued only once', async () => {
+  app.network.disconnect();
+  const id = randomUUID();
+
+  await saveNote(app, 'Shared note', { id });
+  await saveNote(app, 'Shared note', { id });
+
+  expect(await screen.findAllByText('Queued')).toHaveLength(1);
+});
+
+test('text that is not a link is rejected before it is queued', async () => {
+  await expect(saveLink('not a link')).rejects.toThrow('Enter a web address');
+});
+
+test('a file over the limit is rejected before it is queued', async () => {
+  await expect(saveDocument({ size: MAX_FILE_BYTES + 1 })).rejects.toThrow(
+    'up to 50 MB',
+  );
+});
+
+test('a save is rejected when it cannot be written to disk', async () => {
+  app.storage.unwritableDatabase = 'outbox';
+
+  await expect(saveNote(app, 'No room')).rejects.toThrow('Free up some space');
+});
