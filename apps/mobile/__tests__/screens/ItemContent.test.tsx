@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startHttpServer } from '../../../server/src/http/startHttpServer';
+import { getSearchField } from '../search/searchScreen';
 import { pressButton } from '../support';
 import { expectStoredItem, openNewItem } from './support/interactions';
 
@@ -149,4 +150,13 @@ test('a similar save opens above the item', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Lemon pasta' }),
   ).toBeVisible();
+});
+
+test('pressing a tag searches for it', async () => {
+  const { item } = await openNewItem({ body: 'Lemon pasta with garlic' });
+  const [tag] = item.tags;
+
+  await pressButton(`Search for ${tag}`);
+
+  await waitFor(() => expect(getSearchField()).toHaveDisplayValue(tag));
 });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   },
   tile: { marginBottom: spacing.sm, borderRadius: radii.card },
   message: { maxWidth: 300 },
-  action: { marginTop: spacing.lg },
+  action: { minWidth: 160, marginTop: spacing.lg },
 });

@@ -12,7 +12,7 @@ const STATUS_CAPTIONS = {
   queued: { label: 'Queued', color: 'onWarningContainer' },
   refused: { label: 'Not saved', color: 'error' },
   processing: { label: 'Sorting…', color: 'primary' },
-  failed: { label: "Couldn't be sorted", color: 'error' },
+  failed: { label: "Couldn't be read", color: 'error' },
 } as const;
 
 interface Props {

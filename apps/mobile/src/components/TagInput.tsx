@@ -1,11 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_TARGET, spacing } from '../theme';
+import { spacing } from '../theme';
 import IconButton from './IconButton';
-import Tag from './Tag';
+import TagButton from './TagButton';
 import TextField from './TextField';
-import Touchable from './Touchable';
 
 interface Props {
   tags: string[];
@@ -28,14 +27,13 @@ export default function TagInput({
     <View style={styles.container}>
       <View style={styles.tags}>
         {tags.map(tag => (
-          <Touchable
+          <TagButton
             key={tag}
-            aria-label={`Remove tag ${tag}`}
+            label={tag}
+            trailingIcon={X}
+            accessibilityLabel={`Remove tag ${tag}`}
             onPress={() => onRemoveTag(tag)}
-            style={styles.touchTarget}
-          >
-            <Tag label={tag} trailingIcon={X} />
-          </Touchable>
+          />
         ))}
       </View>
       <TextField
@@ -65,9 +63,4 @@ export default function TagInput({
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  touchTarget: {
-    justifyContent: 'center',
-    maxWidth: '100%',
-    minHeight: MIN_TOUCH_TARGET,
-  },
 });

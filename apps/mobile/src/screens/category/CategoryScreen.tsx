@@ -9,6 +9,7 @@ import { useItemList } from '../../items/useItemList';
 import type { RootScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/formatCount';
 import { getOriginLabel } from '../../utils/getOriginLabel';
+import AddButton from '../add/AddButton';
 import CategoryHeader from './CategoryHeader';
 import SelectionActions from './SelectionActions';
 import SelectionHeader from './SelectionHeader';
@@ -86,6 +87,7 @@ export default function CategoryScreen({
           />
         }
       />
+      {!selection.isActive && <AddButton spaceId={category.spaceId} />}
     </Screen>
   );
 }

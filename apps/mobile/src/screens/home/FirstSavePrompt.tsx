@@ -19,7 +19,7 @@ export default function FirstSavePrompt({ children }: Props) {
         <EmptyState
           icon={BookmarkCheck}
           title="Save your first thing"
-          message="Share a link or a screenshot from any app, or forward it in a chat. Tuckaway sorts it for you."
+          message="Tap Add, share from any app, or forward it in a chat. Tuckaway sorts it for you."
           action={{
             label: 'Save from chat',
             onPress: () => navigation.navigate('SaveFromChat'),

@@ -5,6 +5,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeader from '../../components/SectionHeader';
 import { useItemList } from '../../items/useItemList';
+import AddButton from '../add/AddButton';
 import CategoryGrid from './CategoryGrid';
 import FirstSavePrompt from './FirstSavePrompt';
 import UsageCard from './UsageCard';
@@ -44,6 +45,7 @@ export default function HomeScreen() {
         }
         empty={<FirstSavePrompt>{categoryGrid}</FirstSavePrompt>}
       />
+      <AddButton />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { CategorizedBy, Item } from '@tuckaway/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import CategoryIcon from '../../components/CategoryIcon';
 import ListRow from '../../components/ListRow';
-import Tag from '../../components/Tag';
+import TagButton from '../../components/TagButton';
 import { useModal } from '../../components/useModal';
 import { spacing } from '../../theme';
 import TagSheet from './TagSheet';
@@ -23,6 +23,12 @@ export default function CategoryCard({ item }: { item: Item }) {
   const { categoryId, categoryName, categoryIcon, categorizedBy } = item;
   if (item.status === 'queued') return null;
 
+  function searchForTag(text: string) {
+    navigation.dispatch(
+      StackActions.popTo('Tabs', { screen: 'Search', params: { text } }),
+    );
+  }
+
   return (
     <Card isPadded={false} style={styles.card}>
       {categoryId && categoryName && categoryIcon ? (
@@ -37,7 +43,12 @@ export default function CategoryCard({ item }: { item: Item }) {
       ) : null}
       <View style={styles.tags}>
         {item.tags.map(tag => (
-          <Tag key={tag} label={tag} />
+          <TagButton
+            key={tag}
+            label={tag}
+            accessibilityLabel={`Search for ${tag}`}
+            onPress={() => searchForTag(tag)}
+          />
         ))}
         {item.canEdit && (
           <Button
@@ -55,15 +66,15 @@ export default function CategoryCard({ item }: { item: Item }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.sm, paddingTop: spacing.xs },
+  card: { paddingVertical: spacing.xs },
   tags: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   // The touch target is taller than a tag, and must not stretch the row.
-  editButton: { marginVertical: -spacing.sm, paddingHorizontal: 0 },
+  editButton: { marginVertical: -spacing.xs, paddingHorizontal: 0 },
 });

@@ -42,7 +42,7 @@ export default function ItemNotice({ item }: { item: Item }) {
     return (
       <Banner
         tone="error"
-        message="This couldn't be sorted. It is still saved, and you can search for its words."
+        message="Tuckaway couldn't finish reading this. It is still saved, and you can search for it."
         actions={item.canEdit ? [retryAction] : []}
       />
     );
