@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { StatusBar } from 'react-native';
+import ShareCardHost from '../incomingShares/ShareCardHost';
 import { useNavigationTheme } from '../theme';
 import RootNavigator from './RootNavigator';
 import SnackbarHost from './SnackbarHost';
@@ -30,7 +31,8 @@ export default function AppNavigation() {
     >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <RootNavigator />
-      <SnackbarHost hasTabBar={routeNames.at(-1) === 'Tabs'} />
+      <ShareCardHost />
+      <SnackbarHost routeName={routeNames.at(-1)} />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import AddLinkScreen from '../screens/add/AddLinkScreen';
+import AddNoteScreen from '../screens/add/AddNoteScreen';
+import CameraScreen from '../screens/add/CameraScreen';
 import AllCategoriesScreen from '../screens/category/AllCategoriesScreen';
 import CategoryScreen from '../screens/category/CategoryScreen';
 import SaveFromChatScreen from '../screens/channels/SaveFromChatScreen';
@@ -46,6 +49,11 @@ export default function RootNavigator() {
           <Stack.Screen name="SaveFromChat" component={SaveFromChatScreen} />
           <Stack.Screen name="SortingRules" component={SortingRulesScreen} />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+            <Stack.Screen name="AddLink" component={AddLinkScreen} />
+            <Stack.Screen name="AddNote" component={AddNoteScreen} />
+            <Stack.Screen name="Camera" component={CameraScreen} />
+          </Stack.Group>
         </>
       ) : (
         <>

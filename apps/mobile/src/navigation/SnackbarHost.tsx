@@ -18,9 +18,18 @@ const DURATION_MS = 6_000;
 /** Moving the focus to the action takes longer than tapping it. */
 const SCREEN_READER_DURATION_MS = 20_000;
 
+/** Raises the message above a route's tab bar and bottom buttons. */
+const CLEARANCE_BY_ROUTE: Record<string, number> = {
+  Tabs: TAB_BAR_HEIGHT + FAB_CLEARANCE,
+  Category: FAB_CLEARANCE,
+  AddLink: FAB_CLEARANCE,
+  AddNote: FAB_CLEARANCE,
+  Camera: FAB_CLEARANCE + spacing.xxl,
+};
+
 interface Props {
-  /** Raises the message above the tab bar and the floating button. */
-  hasTabBar: boolean;
+  /** The top route of the root stack. */
+  routeName?: string;
 }
 
 function useAutoDismiss(messageId: string | undefined): void {
@@ -41,7 +50,7 @@ function useAutoDismiss(messageId: string | undefined): void {
   }, [dispatch, messageId]);
 }
 
-export default function SnackbarHost({ hasTabBar }: Props) {
+export default function SnackbarHost({ routeName = '' }: Props) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const message = useAppSelector(selectSnackbar);
@@ -51,7 +60,7 @@ export default function SnackbarHost({ hasTabBar }: Props) {
 
   const { id, text, action } = message;
   const marginBottom =
-    insets.bottom + (hasTabBar ? TAB_BAR_HEIGHT + FAB_CLEARANCE : spacing.lg);
+    insets.bottom + (CLEARANCE_BY_ROUTE[routeName] ?? spacing.lg);
   const buttonAction = action && {
     label: action.label,
     onPress: () => {

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CameraPosition } from '../device/camera';
 
 export type UpgradeReason =
   | 'saveLimit'
@@ -21,7 +22,10 @@ export type RootStackParamList = {
   EmailCode: { email: string };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AddLink: { spaceId?: string };
+  AddNote: { spaceId?: string };
   AllCategories: { spaceId: string };
+  Camera: { spaceId?: string; positions: CameraPosition[] };
   Category: { categoryId: string };
   EditItem: { itemId: string };
   FileViewer: { itemId: string };

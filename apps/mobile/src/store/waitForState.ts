@@ -2,7 +2,7 @@ import type { AppStore, RootState } from './types';
 
 interface WaitOptions {
   until: (state: RootState) => boolean;
-  signal: AbortSignal;
+  signal?: AbortSignal;
   timeoutMs?: number;
 }
 
@@ -11,19 +11,19 @@ export function waitForState(
   store: AppStore,
   { until, signal, timeoutMs }: WaitOptions,
 ): Promise<void> {
-  if (signal.aborted || until(store.getState())) return Promise.resolve();
+  if (signal?.aborted || until(store.getState())) return Promise.resolve();
 
   return new Promise(resolve => {
     const timer = timeoutMs && setTimeout(finishWait, timeoutMs);
     const unsubscribe = store.subscribe(() => {
       if (until(store.getState())) finishWait();
     });
-    signal.addEventListener('abort', finishWait);
+    signal?.addEventListener('abort', finishWait);
 
     function finishWait() {
       clearTimeout(timer);
       unsubscribe();
-      signal.removeEventListener('abort', finishWait);
+      signal?.removeEventListener('abort', finishWait);
       resolve();
     }
   });

@@ -1,0 +1,54 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import { StyleSheet, View } from 'react-native';
+import { useSpaces } from '../api/spaces';
+import Chip from '../components/Chip';
+import OptionSheet from '../components/OptionSheet';
+import { useModal } from '../components/useModal';
+
+interface Props {
+  /** `undefined` is the Personal Space. */
+  spaceId: string | undefined;
+  onChange: (spaceId: string) => void;
+}
+
+export default function SpacePicker({ spaceId, onChange }: Props) {
+  const sheet = useModal();
+  const { data: spaces } = useSpaces();
+
+  if (!spaces) return null;
+
+  const selectedSpace = spaces.find(space =>
+    spaceId ? space.id === spaceId : space.isPersonal,
+  );
+  const label = selectedSpace?.name ?? 'Choose';
+
+  return (
+    <View style={styles.picker}>
+      <Chip
+        icon={selectedSpace?.isPersonal ? User : Users}
+        label={label}
+        accessibilityLabel={`Space: ${label}`}
+        trailingIcon={ChevronDown}
+        onPress={sheet.open}
+      />
+      <OptionSheet
+        modal={sheet}
+        title="Save to"
+        options={spaces.map(space => ({
+          id: space.id,
+          label: space.name,
+          description: space.isPersonal ? 'Only you' : 'Everyone in this Space',
+          icon: space.isPersonal ? User : Users,
+          isSelected: space === selectedSpace,
+          onPress: () => onChange(space.id),
+        }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { maxWidth: '50%' },
+});
