@@ -1,5 +1,11 @@
 import pluralize from 'pluralize';
 
+// These look like plurals, but their singular means something else.
+const INVARIANT_WORDS = new Set(
+  `abs aws bonds boots cors dns doms glasses https ios irs jeans locals macros mars mice nas
+  oscars roses ruins savings shorts slides tls`.split(/\s+/),
+);
+
 /** Returns the words of `text` without case, accents and possessive endings. */
 export function splitWords(text: string): string[] {
   const foldedText = text
@@ -11,7 +17,9 @@ export function splitWords(text: string): string[] {
 
 export function getWordKeys(text: string): string[] {
   return splitWords(text).map(word =>
-    word.length > 2 ? pluralize.singular(word) : word,
+    word.length > 2 && !INVARIANT_WORDS.has(word)
+      ? pluralize.singular(word)
+      : word,
   );
 }
 

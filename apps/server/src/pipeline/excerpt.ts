@@ -34,6 +34,12 @@ function hasPlaceholderTitle({ title, kind, url }: PipelineItem): boolean {
   return title === (url ? getDisplayHost(url) : deriveTitle({ kind }));
 }
 
+/** Turns "Boiler_UserGuide.pdf" into words, and leaves any other title as it is. */
+function splitFileName(title: string): string {
+  const baseName = /^(\S+)\.\w{3,4}$/.exec(title)?.[1];
+  return baseName?.replace(/[_-]|(?<=\p{Ll})(?=\p{Lu})/gu, ' ') ?? title;
+}
+
 function joinTextFields({
   title,
   body,
@@ -65,7 +71,7 @@ export async function createExcerpt(
   fullItem: PipelineItem,
 ): Promise<Excerpt> {
   const item = truncateItem(fullItem);
-  const title = hasPlaceholderTitle(item) ? '' : item.title;
+  const title = hasPlaceholderTitle(item) ? '' : splitFileName(item.title);
   const text = joinTextFields(item);
   const embedding =
     title || text ? await embedMainChunk(embedder, item) : undefined;

@@ -75,9 +75,12 @@ export function splitArticle(text: string): ArticleSentence[] {
     .replace(LIST_MARKER, '\n');
 
   return splitParagraphs(prose).flatMap(paragraph =>
-    paragraph.split(SENTENCE_BOUNDARY).map((sentence, index) => ({
-      text: sentence,
-      isParagraphStart: index === 0,
-    })),
+    paragraph
+      .split(SENTENCE_BOUNDARY)
+      .filter(Boolean)
+      .map((sentence, index) => ({
+        text: sentence,
+        isParagraphStart: index === 0,
+      })),
   );
 }

@@ -50,7 +50,9 @@ function findNonLatinWords(title: string): string[] {
 /** Gives the saves of one trip a shared tag: Kyoto and Osaka both add "japan". */
 function scoreCountries(keyPhrases: ScoredTag[]): ScoredTag[] {
   return keyPhrases.flatMap(({ tag, score }) => {
-    const country = findCountry(tag);
+    // In a travel text, "medina" is not the city.
+    const isCommonNoun = findTerms(tag).some(({ list }) => list !== 'weakCues');
+    const country = isCommonNoun ? undefined : findCountry(tag);
     return country
       ? [tag, country].map(name => ({ tag: name, score: score * PLACE_FACTOR }))
       : [];

@@ -56,7 +56,7 @@ const GENERIC_KEYS = new Set(
 );
 
 const COMMUNITY_HASHTAG =
-  /^(fyp|insta(good|daily|food))|(tok|stagram|reels|tips|hacks|vibes|inspo)$/;
+  /^(fyp|insta(good|daily|food))|.(tok|stagram|reels|tips|hacks|vibes|inspo|community)$/;
 
 /** Whether a lower-case `word` could be on an item of any topic. */
 export function isGenericWord(word: string): boolean {

@@ -6,6 +6,7 @@ const TERM_LISTS = ['keywords', 'strongCues', 'weakCues'] as const;
 const MAX_TERM_WORD_COUNT = 4;
 const WEAK_CUE_WEIGHT = 0.35;
 const TITLE_WEIGHT = 1.6;
+const URL_OR_HANDLE = /(?:https?:\/\/|www\.|@)\S+/g;
 
 interface Term {
   text: string;
@@ -53,7 +54,7 @@ function findLongestTerm(wordKeys: string[]): {
 
 /** Returns each occurrence of a lexicon term in `text`. */
 export function findTerms(text: string): Term[] {
-  const wordKeys = getWordKeys(text);
+  const wordKeys = getWordKeys(text.replace(URL_OR_HANDLE, ' '));
   const occurrences: Term[] = [];
   let index = 0;
   while (index < wordKeys.length) {

@@ -1,0 +1,65 @@
+import sql from 'sql-template-tag';
+import { expect, it, onTestFinished } from 'vitest';
+import { spawnServer } from '../../../../test/support/spawnServer';
+import { useTestServer } from '../../../../test/support/useTestServer';
+import { waitUntil } from '../../../../test/support/waitUntil';
+import { startStalledSite } from './startStalledSite';
+
+const server = useTestServer({ environment: { ROLE: 'api' } });
+
+async function spawnWorker() {
+  const worker = await spawnServer({ ...server.environment, ROLE: 'worker' });
+  onTestFinished(() => worker.stop());
+  return worker;
+}
+
+it('an item whose worker was killed is processed by the next worker, as is a later save', async () => {
+  const [user, site, worker] = await Promise.all([
+    server.createUser(),
+    startStalledSite(),
+    spawnWorker(),
+  ]);
+  const interruptedItem = await user.saveItem({ url: site.url });
+  await waitUntil(site.getRequestCount);
+
+  await worker.stop('SIGKILL');
+  site.resume();
+  await server.database.execute(
+    sql`UPDATE worker_heartbeats SET recorded_at = now() - interval '1 minute'`,
+  );
+  await spawnWorker();
+
+  expect((await user.saveProcessedItem({ title: 'Later save' })).status).toBe(
+    'ready',
+  );
+  expect((await user.waitUntilProcessed(interruptedItem.id)).status).toBe(
+    'ready',
+  );
+});
+
+it.each([
+  [3, { tags: ['soup', 'recipe'], categoryName: 'Recipes' }],
+  [4, { tags: [], categoryName: 'Other' }],
+])(
+  'an item that has lost %i workers fails without another fetch',
+  async (attemptCount, expectedFields) => {
+    const [user, site] = await Promise.all([
+      server.createUser(),
+      startStalledSite(),
+    ]);
+    const { id } = await user.saveItem({ url: site.url, title: 'Soup recipe' });
+    await server.database.execute(sql`
+    SELECT FROM graphile_worker.reschedule_jobs(
+      ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'process_item'),
+      attempts => ${attemptCount}
+    )`);
+
+    await spawnWorker();
+
+    expect(await user.waitUntilProcessed(id)).toMatchObject({
+      status: 'failed',
+      ...expectedFields,
+    });
+    expect(site.getRequestCount()).toBe(0);
+  },
+);
