@@ -57,3 +57,17 @@ CREATE TABLE space_words (
 CREATE INDEX space_words_prefix_index ON space_words (space_id, word);
 CREATE INDEX space_words_suffix_index ON space_words (space_id, reverse(word))
   WHERE length(word) > 3;
+
+-- Spaces whose vocabulary may hold words of removed text; a daily job prunes them.
+CREATE TABLE stale_vocabularies (space_id uuid NOT NULL);
+
+CREATE INDEX stale_vocabularies_space_index ON stale_vocabularies (space_id);
+
+CREATE FUNCTION mark_vocabulary_stale() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO stale_vocabularies VALUES (OLD.space_id);
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER mark_vocabulary_stale AFTER UPDATE OR DELETE ON item_chunks
+  FOR EACH ROW EXECUTE FUNCTION mark_vocabulary_stale();

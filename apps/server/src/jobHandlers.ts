@@ -3,6 +3,7 @@ import { createAuthJobHandlers } from './auth/jobHandlers';
 import { createFileJobHandlers } from './files/jobHandlers';
 import type { JobHandler } from './jobs/job';
 import { createPipelineJobHandlers } from './pipeline/jobHandlers';
+import { createSearchJobHandlers } from './search/jobHandlers';
 import type { Services } from './services';
 
 export function createJobHandlers(services: Services): JobHandler[] {
@@ -11,5 +12,6 @@ export function createJobHandlers(services: Services): JobHandler[] {
     ...createFileJobHandlers(services),
     ...createAgentJobHandlers(services),
     ...createPipelineJobHandlers(services),
+    ...createSearchJobHandlers(services),
   ];
 }

@@ -11,7 +11,12 @@ export const ITEM_KIND_LABELS: Record<ItemKind, string> = {
   document: 'Document',
 };
 
-const MARKDOWN_BLOCK_PREFIX = /^(#{1,6}|>|[-*+]( \[[ x]\])?)\s+/;
+const MARKDOWN_MARKERS = /^ *(#{1,6}|>|[-*+]( \[[ x]\])?)[ \t]+|\*\*/gm;
+
+/** Removes the markers of headings, quotations, list items and bold text. */
+export function removeMarkdownMarkers(markdown: string): string {
+  return markdown.replace(MARKDOWN_MARKERS, '');
+}
 
 export function getDisplayHost(url: string): string {
   return new URL(url).hostname.replace(/^www\./, '');
@@ -19,9 +24,7 @@ export function getDisplayHost(url: string): string {
 
 function getFirstLine(body: string): string {
   const [firstLine = ''] = body.trim().split('\n', 1);
-  return collapseWhitespace(
-    firstLine.replace(MARKDOWN_BLOCK_PREFIX, '').replaceAll('**', ''),
-  );
+  return collapseWhitespace(removeMarkdownMarkers(firstLine));
 }
 
 function decodePathSegment(segment: string): string {

@@ -1,9 +1,9 @@
 import type { SearchResult, Snippet } from '@tuckaway/contract';
 import type { Queryable } from '../db/database';
 import { listItemsById } from '../items/readQueries';
-import type { RankedItem } from './ranking/queries';
-import { getMatchType } from './ranking/scoreItems';
-import type { TextMatches } from './searchText';
+import type { RankedItem } from './ranking/rankItems';
+import { getMatchType } from './ranking/createScorer';
+import type { TextMatches } from './startTextSearch';
 import { buildSnippet } from './snippets/buildSnippet';
 import { listChunks } from './snippets/queries';
 
@@ -12,9 +12,7 @@ async function loadSnippets(
   itemIds: string[],
   textMatches: TextMatches,
 ): Promise<Map<string, Snippet>> {
-  const chunkIndexes = itemIds.map(itemId =>
-    textMatches.getBestChunkIndex(itemId),
-  );
+  const chunkIndexes = itemIds.map(textMatches.getSnippetChunkIndex);
   const chunks = await listChunks(queryable, { itemIds, chunkIndexes });
   return new Map(
     chunks.map(chunk => [

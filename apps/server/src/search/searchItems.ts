@@ -1,61 +1,24 @@
-import {
-  idSchema,
-  timestampSchema,
-  type SearchQuery,
-  type SearchResponse,
-} from '@tuckaway/contract';
-import { z } from 'zod';
-import { decodeCursor, encodeCursor } from '../http/cursor';
+import type { SearchQuery, SearchResponse } from '@tuckaway/contract';
+import { encodeCursor } from '../http/cursor';
 import { requireSpace } from '../spaces/access';
 import type { Clock } from '../time/clock';
-import { combineFilters, hasItemFilter } from './filters';
+import { combineFilters, hasItemFilter, type SearchFilters } from './filters';
 import { loadResults } from './loadResults';
 import { parseQuery } from './query/parseQuery';
-import { countFacets, countResults } from './ranking/countMatches';
+import { listItemGroups, listMemberSpaceIds } from './ranking/queries';
+import { rankItems } from './ranking/rankItems';
+import { decodeSearchCursor, type SearchCursor } from './searchCursor';
 import {
-  listMemberSpaceIds,
-  rankItems,
-  type RankedItem,
-} from './ranking/queries';
-import {
-  searchText,
-  type TextSearch,
+  startTextSearch,
   type TextSearchDependencies,
-} from './searchText';
+} from './startTextSearch';
 
 export interface SearchDependencies extends TextSearchDependencies {
   clock: Clock;
 }
 
-const cursorSchema = z.object({
-  after: z.object({
-    score: z.number(),
-    savedAt: timestampSchema,
-    id: idSchema,
-  }),
-  firstPageStatistics: z
-    .object({
-      itemCounts: z.array(z.int().min(0)),
-      exactMatchCount: z.int().min(0),
-    })
-    .optional(),
-});
-
 /** Without text, every item matches equally, which lists the newest first. */
-async function findMatches(
-  dependencies: SearchDependencies,
-  search: TextSearch & { after?: RankedItem; limit: number },
-) {
-  const textMatches =
-    search.text.trim() === ''
-      ? undefined
-      : await searchText(dependencies, search);
-  const ranking = await rankItems(dependencies.database, {
-    ...search,
-    scoresByItem: textMatches?.scoresByItem,
-  });
-  return { ...ranking, textMatches, totalCount: countResults(ranking.groups) };
-}
+const getConstantScore = () => 1;
 
 export async function searchItems(
   dependencies: SearchDependencies,
@@ -65,56 +28,60 @@ export async function searchItems(
   }: { user: { id: string; timezone: string }; query: SearchQuery },
 ): Promise<SearchResponse> {
   const { database, clock } = dependencies;
-  const userId = user.id;
-  const cursor = query.cursor
-    ? decodeCursor(query.cursor, cursorSchema)
-    : undefined;
+  const { id: userId, timezone } = user;
+  const { after, firstPageStatistics } = decodeSearchCursor(query.cursor);
   const parsedQuery = parseQuery(query.q, {
     now: clock.getCurrentTime(),
-    timezone: user.timezone,
+    timezone,
     literal: query.literal,
   });
+  const { text, dateRange, queryFilters } = parsedQuery;
   if (query.spaceId) await requireSpace(database, userId, query.spaceId);
 
   const spaceIds = await listMemberSpaceIds(database, userId);
-  const unfilteredSearch = {
-    text: parsedQuery.text,
-    spaceIds,
-    filters: { userId, spaceIds },
-    limit: 0,
-  };
-  const filters = combineFilters(unfilteredSearch.filters, query, parsedQuery);
-  // One row past the page shows whether another page follows.
-  const matches = await findMatches(dependencies, {
-    ...unfilteredSearch,
-    ...cursor,
-    filters,
-    limit: query.limit + 1,
-  });
-  const { textMatches, totalCount } = matches;
-  const page = matches.page.slice(0, query.limit);
+  const matchText =
+    text.trim() === ''
+      ? undefined
+      : startTextSearch(dependencies, { text, spaceIds, firstPageStatistics });
 
+  async function findMatches(filters: SearchFilters) {
+    const [itemGroups, textMatches] = await Promise.all([
+      listItemGroups(database, filters),
+      matchText?.(filters),
+    ]);
+    const getScore = textMatches?.getScore ?? getConstantScore;
+    // One item past the page shows whether another page follows.
+    const ranking = rankItems(itemGroups, getScore, {
+      after,
+      limit: query.limit + 1,
+    });
+    return { ranking, textMatches };
+  }
+
+  const filters = combineFilters({ userId, spaceIds }, query, parsedQuery);
+  const { ranking, textMatches } = await findMatches(filters);
   const isEmptiedByFilters =
-    totalCount === 0 && (Boolean(query.spaceId) || hasItemFilter(filters));
-  const unfilteredMatches = isEmptiedByFilters
-    ? await findMatches(dependencies, unfilteredSearch)
+    ranking.totalCount === 0 &&
+    (Boolean(query.spaceId) || hasItemFilter(filters));
+  const unfiltered = isEmptiedByFilters
+    ? await findMatches({ userId, spaceIds })
     : undefined;
 
+  const page = ranking.page.slice(0, query.limit);
+  const nextCursor: SearchCursor = {
+    after: page.at(-1),
+    firstPageStatistics: textMatches?.statistics,
+  };
   return {
     results: await loadResults(database, { userId, page, textMatches }),
-    totalCount,
-    unfilteredCount: unfilteredMatches?.totalCount ?? null,
-    searchText: parsedQuery.text,
-    dateRange: parsedQuery.dateRange,
-    queryFilters: parsedQuery.queryFilters,
-    facets: countFacets(matches.groups),
+    totalCount: ranking.totalCount,
+    unfilteredCount: unfiltered?.ranking.totalCount ?? null,
+    searchText: text,
+    dateRange,
+    queryFilters,
+    facets: ranking.facets,
     notices: [...parsedQuery.notices, ...(textMatches?.notices ?? [])],
     nextCursor:
-      matches.page.length > query.limit
-        ? encodeCursor({
-            after: page.at(-1),
-            firstPageStatistics: textMatches?.statistics,
-          })
-        : null,
+      ranking.page.length > query.limit ? encodeCursor(nextCursor) : null,
   };
 }

@@ -50,7 +50,12 @@ function applySelfAttention(
   return applyDense(tf.concat(heads, 1), layer.attentionOutput);
 }
 
-function applyLayer(input: tf.Tensor, layer: LayerParameters): tf.Tensor {
+/** `poolTokens` is linear, so it can precede the last matrix product and save most of it. */
+function applyLayer(
+  input: tf.Tensor,
+  layer: LayerParameters,
+  poolTokens = (states: tf.Tensor) => states,
+): tf.Tensor {
   const residual = layer.residualProjection
     ? applyDense(input, layer.residualProjection)
     : input;
@@ -63,7 +68,10 @@ function applyLayer(input: tf.Tensor, layer: LayerParameters): tf.Tensor {
     layer.feedForwardHidden,
     'relu',
   );
-  return tf.add(attended, applyDense(hidden, layer.feedForwardOutput));
+  return tf.add(
+    poolTokens(attended),
+    applyDense(poolTokens(hidden), layer.feedForwardOutput),
+  );
 }
 
 function embedTokens(tokenIds: number[], model: ModelParameters): tf.Tensor {
@@ -85,11 +93,14 @@ export function encodeTokens(
   model: ModelParameters,
 ): Float32Array {
   return tf.tidy(() => {
-    const states = model.layers.reduce(
-      applyLayer,
+    const tokenStates = applyLayer(
       embedTokens(tokenIds, model),
+      model.firstLayer,
     );
-    const output = tf.tanh(applyDense(tf.mean(states, 0, true), model.output));
+    const meanState = applyLayer(tokenStates, model.secondLayer, states =>
+      tf.mean(states, 0, true),
+    );
+    const output = tf.tanh(applyDense(meanState, model.output));
     return normalizeVector(output.dataSync<'float32'>());
   });
 }

@@ -24,7 +24,8 @@ export interface LayerParameters {
 export interface ModelParameters {
   tokenEmbeddings: tf.Tensor;
   positionFrequencies: tf.Tensor;
-  layers: LayerParameters[];
+  firstLayer: LayerParameters;
+  secondLayer: LayerParameters;
   output: DenseParameters;
 }
 
@@ -82,7 +83,8 @@ export function selectModelParameters(
   return {
     tokenEmbeddings: getWeight(weights, 'module/Embeddings_en'),
     positionFrequencies: getWeight(weights, 'TimingSignal/ExpandDims_1'),
-    layers: [0, 1].map(index => selectLayerParameters(weights, index)),
+    firstLayer: selectLayerParameters(weights, 0),
+    secondLayer: selectLayerParameters(weights, 1),
     output: {
       kernel: getWeight(weights, 'tanh_layer_0/weights'),
       bias: getWeight(weights, 'tanh_layer_0/bias'),

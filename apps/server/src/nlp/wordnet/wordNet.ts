@@ -4,7 +4,7 @@ import { findLine, loadWordNetFile, readLineAt } from './wordNetFiles';
 export const PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'adverb'] as const;
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
 
-export type Relation = 'hypernym' | 'holonym' | 'derivation' | 'topic';
+export type Relation = 'hypernym' | 'holonym';
 
 interface Pointer {
   relation: Relation;
@@ -38,9 +38,6 @@ const RELATION_BY_SYMBOL: Record<string, Relation> = {
   '@i': 'hypernym',
   '#p': 'holonym',
   '#s': 'holonym',
-  '+': 'derivation',
-  '\\': 'derivation',
-  ';c': 'topic',
 };
 
 function parsePointers(header: string): Pointer[] {

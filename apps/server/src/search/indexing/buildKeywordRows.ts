@@ -1,4 +1,4 @@
-import { splitCompoundToken } from '../analysis/splitCompoundToken';
+import { listTokenForms } from '../analysis/listTokenForms';
 import { tokenizeText } from '../analysis/tokenizeText';
 import type { Chunk } from './listItemChunks';
 
@@ -16,11 +16,12 @@ export function buildKeywordRows(chunks: Chunk[]): KeywordRows {
 
   function formatTerms(text: string): string {
     const lexemes: string[] = [];
-    tokenizeText(text).forEach((token, index) => {
-      for (const { word, term } of [
+    tokenizeText(text).forEach((token, index, tokens) => {
+      for (const { word, term } of listTokenForms(
+        text,
         token,
-        ...splitCompoundToken(text, token),
-      ]) {
+        tokens[index + 1],
+      )) {
         lexemes.push(`'${term}':${index + 1}`);
         if (word.length >= MIN_VOCABULARY_WORD_LENGTH) words.add(word);
       }

@@ -15,10 +15,18 @@ function roundWeight(weight: number): number {
   return weight >= 0.4 ? 0.5 : 0.3;
 }
 
-export async function buildRelatedTermRows(
-  text: string,
-): Promise<RelatedTermRows> {
-  const relatedTerms = await findRelatedTerms(text);
+/** The words of `impliedText` become related terms themselves. */
+export async function buildRelatedTermRows({
+  text,
+  impliedText,
+}: {
+  text: string;
+  impliedText: string;
+}): Promise<RelatedTermRows> {
+  const relatedTerms = [
+    ...tokenizeText(impliedText).map(token => ({ ...token, weight: 1 })),
+    ...(await findRelatedTerms(text)),
+  ];
   const termsByWeight = new Map<number, string>();
   for (const { term, weight } of relatedTerms) {
     const level = roundWeight(weight);

@@ -1,3 +1,4 @@
+import type { Item, ItemKind, Source } from '@tuckaway/contract';
 import type { Queryable } from '../../db/database';
 import type { Embedder } from '../../nlp/embedder';
 import { buildRelatedTermRows } from './buildRelatedTermRows';
@@ -5,27 +6,36 @@ import type { IndexableItem } from './listItemChunks';
 import { replaceEmbeddings, replaceRelatedTerms } from './queries';
 import { selectEmbeddedChunks } from './selectEmbeddedChunks';
 
-/** The pipeline's part of indexing. Returns the item's main vector. */
+export type DescribedItem = IndexableItem & Pick<Item, 'kind' | 'source'>;
+
+/** What people call a save, whatever it is about: "that pasta video". */
+const FORMAT_WORDS: Partial<Record<ItemKind | Source, string>> = {
+  image: 'photo picture image',
+  screenshot: 'screenshot picture image',
+  document: 'document file',
+  youtube: 'video',
+  tiktok: 'video',
+  instagram: 'post',
+  linkedin: 'post',
+  web: 'article website',
+};
+
+/** The pipeline's part of indexing. The related terms stay if the embedder fails. */
 export async function indexItemMeaning(
   { database, embedder }: { database: Queryable; embedder: Embedder },
-  item: IndexableItem,
-): Promise<Float32Array> {
+  item: DescribedItem,
+): Promise<void> {
   const chunks = selectEmbeddedChunks(item);
   const texts = chunks.map(chunk => chunk.text);
-  await replaceRelatedTerms(
-    database,
-    item.id,
-    await buildRelatedTermRows(texts.join(' ')),
-  );
-
-  const embeddings = await embedder.embedTexts(texts);
-  const [mainEmbedding] = embeddings;
-  if (!mainEmbedding) throw new Error('embedTexts returned no embedding.');
+  const relatedTermRows = await buildRelatedTermRows({
+    text: texts.join(' '),
+    impliedText: FORMAT_WORDS[item.kind] ?? FORMAT_WORDS[item.source] ?? '',
+  });
+  await replaceRelatedTerms(database, item.id, relatedTermRows);
 
   await replaceEmbeddings(database, item.id, {
     modelId: embedder.modelId,
     chunkIndexes: chunks.map(chunk => chunk.chunkIndex),
-    embeddings,
+    embeddings: await embedder.embedTexts(texts),
   });
-  return mainEmbedding;
 }

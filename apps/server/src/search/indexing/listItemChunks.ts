@@ -1,6 +1,7 @@
 import { unescape } from 'node:querystring';
 import {
   collapseWhitespace,
+  removeMarkdownMarkers,
   sanitizeText,
   type Item,
   type SnippetField,
@@ -53,7 +54,7 @@ export function listLabelChunks(item: IndexableItem): Chunk[] {
 /** All of the item's text, the user's own words first. */
 export function listTextChunks(item: IndexableItem): Chunk[] {
   const texts: [SnippetField, string | null][] = [
-    ['body', item.body],
+    ['body', item.body && removeMarkdownMarkers(item.body)],
     ['pageText', item.description],
     ['pageText', item.pageText],
     ['ocrText', item.ocrText],

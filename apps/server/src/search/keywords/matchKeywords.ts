@@ -34,10 +34,10 @@ function createHitGroups(
   postingLists: PostingList[],
   confidence: number,
 ): HitGroup[] {
-  return postingLists.map(({ itemIds, chunkIndex, relatedWeight }) => ({
+  return postingLists.map(({ itemIds, chunkIndex, weight }) => ({
     itemIds,
     chunkIndex,
-    confidence: confidence * (relatedWeight ?? 1),
+    confidence: confidence * weight,
   }));
 }
 

@@ -1,12 +1,16 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/database';
 import { UNPREPARED } from '../queryOptions';
+import { aggregateList, splitList } from '../sqlLists';
 
 /** The Spaces of the caller. No lookup reads words or counts from any other. */
 export interface SearchScope {
   database: Queryable;
   spaceIds: string[];
 }
+
+/** A term that more items imply, such as "person", tells nothing about any of them. */
+const MAX_RELATED_ITEM_COUNT = 500;
 
 /** A range condition, which an index serves. */
 function matchPrefix(column: Sql, prefix: Sql): Sql {
@@ -51,13 +55,17 @@ export async function listSimilarWords(
 }
 
 /** Items that contain a phrase in the same chunk, or that imply it with the same weight. */
-export type PostingList = { phraseIndex: number; itemIds: string[] } & (
-  | { chunkIndex: number; relatedWeight: null }
-  | { chunkIndex: null; relatedWeight: number }
-);
+export interface PostingList {
+  phraseIndex: number;
+  /** `null` when the items imply the phrase without containing it. */
+  chunkIndex: number | null;
+  /** 1 when the items contain the phrase. */
+  weight: number;
+  itemIds: string[];
+}
 
 /** Looks up each phrase, a sequence of terms, in both indexes. */
-export function listPostings(
+export async function listPostings(
   { database, spaceIds }: SearchScope,
   phrases: string[][],
 ): Promise<PostingList[]> {
@@ -65,20 +73,31 @@ export function listPostings(
     terms.map(term => `'${term}'`).join(' <-> '),
   );
   const isMatch = sql`space_id = ANY (${spaceIds}) AND terms @@ phrase.query`;
-  // One JSON array per group is parsed several times faster than one row per item.
-  return database.queryRows(
+  const rows = await database.queryRows<
+    Omit<PostingList, 'itemIds'> & { itemIdList: string }
+  >(
     sql`
       SELECT phrase.position - 1 AS phrase_index, postings.*
       FROM unnest(${textQueries}::tsquery[]) WITH ORDINALITY AS phrase (query, position)
       CROSS JOIN LATERAL (
-        SELECT chunk_index, NULL AS related_weight, json_agg(item_id) AS item_ids
+        SELECT chunk_index, 1 AS weight, ${aggregateList(sql`item_id`)} AS item_id_list
         FROM item_chunks WHERE ${isMatch} GROUP BY chunk_index
         UNION ALL
-        SELECT NULL, weight, json_agg(item_id)
-        FROM item_related_terms WHERE ${isMatch} GROUP BY weight
+        SELECT NULL, weight, ${aggregateList(sql`item_id`)}
+        FROM (
+          SELECT *, count(*) OVER () AS item_count FROM (
+            SELECT item_id, weight FROM item_related_terms
+            WHERE ${isMatch} LIMIT ${MAX_RELATED_ITEM_COUNT + 1}
+          ) AS limited_items
+        ) AS related_items
+        WHERE item_count <= ${MAX_RELATED_ITEM_COUNT} GROUP BY weight
       ) AS postings`,
     UNPREPARED,
   );
+  return rows.map(({ itemIdList, ...row }) => ({
+    ...row,
+    itemIds: splitList(itemIdList),
+  }));
 }
 
 export function listCategoryNames({
@@ -95,13 +114,13 @@ export async function listCategoryItemIds(
   { database, spaceIds }: SearchScope,
   categoryIds: string[],
 ): Promise<string[]> {
-  const { itemIds } = await database.queryOneRow<{
-    itemIds: string[] | null;
+  const { itemIdList } = await database.queryOneRow<{
+    itemIdList: string | null;
   }>(sql`
-    SELECT json_agg(id) AS item_ids FROM items
+    SELECT ${aggregateList(sql`id`)} AS item_id_list FROM items
     WHERE category_id = ANY (ARRAY(
       SELECT id FROM categories
       WHERE space_id = ANY (${spaceIds}) AND ARRAY[id, parent_id] && ${categoryIds}
     ))`);
-  return itemIds ?? [];
+  return splitList(itemIdList);
 }

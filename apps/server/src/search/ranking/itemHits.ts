@@ -18,6 +18,24 @@ export function isTitleOrTextHit(hit: Hit): boolean {
   return hit.chunkIndex === TITLE_CHUNK_INDEX || isTextHit(hit);
 }
 
+export function getConfidence(hit: Hit): number {
+  return hit.confidence;
+}
+
+/** Returns the weight of an item's best hit for one keyword, or 0. */
+export function findMaxWeight(
+  hits: Hit[],
+  keywordIndex: number,
+  getWeight: (hit: Hit) => number,
+): number {
+  let maxWeight = 0;
+  for (const hit of hits) {
+    if (hit.keywordIndex === keywordIndex)
+      maxWeight = Math.max(maxWeight, getWeight(hit));
+  }
+  return maxWeight;
+}
+
 export function groupHitsByItem(matches: KeywordMatch[]): HitsByItem {
   const hitsByItem: HitsByItem = new Map();
   matches.forEach((match, keywordIndex) => {

@@ -1,4 +1,4 @@
-import { isTextHit, type Hit, type HitsByItem } from './itemHits';
+import { findMaxWeight, getConfidence, isTextHit, type Hit } from './itemHits';
 
 /** A label (title, tags, file name or URL) has the weight 1. */
 const SAME_CHUNK_WEIGHT = 0.7;
@@ -7,42 +7,11 @@ const OTHER_CHUNK_WEIGHT = 0.4;
 /** Above 1, so that one of several keywords does not outrank a match by meaning. */
 const COVERAGE_EXPONENT = 1.5;
 
-/** The number of items that match each keyword; an uncertain match counts in part. */
-export function countItemsPerKeyword(
-  hitsByItem: HitsByItem,
-  keywordCount: number,
-): number[] {
-  return Array.from({ length: keywordCount }, (_, keywordIndex) => {
-    let itemCount = 0;
-    for (const hits of hitsByItem.values()) {
-      itemCount += findMaxWeight(
-        hits,
-        keywordIndex,
-        hit => hit.confidence ** 2,
-      );
-    }
-    return Math.round(itemCount);
-  });
-}
-
 /** Rare keywords weigh more. The weights sum to 1, and need no count of the whole collection. */
 export function computeKeywordWeights(itemCounts: number[]): number[] {
   const rarities = itemCounts.map(itemCount => 1 / Math.sqrt(itemCount + 2));
   const totalRarity = rarities.reduce((sum, rarity) => sum + rarity, 0);
   return rarities.map(rarity => rarity / totalRarity);
-}
-
-function findMaxWeight(
-  hits: Hit[],
-  keywordIndex: number,
-  getWeight: (hit: Hit) => number,
-): number {
-  let maxWeight = 0;
-  for (const hit of hits) {
-    if (hit.keywordIndex === keywordIndex)
-      maxWeight = Math.max(maxWeight, getWeight(hit));
-  }
-  return maxWeight;
 }
 
 function computeCoverage(
@@ -79,7 +48,7 @@ export function findBestChunkIndex(
   }
   const chunks = Array.from(hitsByChunk, ([chunkIndex, chunkHits]) => ({
     chunkIndex,
-    coverage: computeCoverage(chunkHits, keywordWeights, hit => hit.confidence),
+    coverage: computeCoverage(chunkHits, keywordWeights, getConfidence),
   }));
   chunks.sort(
     (a, b) =>

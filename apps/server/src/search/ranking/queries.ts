@@ -3,6 +3,7 @@ import type { Queryable } from '../../db/database';
 import type { SearchFilters } from '../filters';
 import { formatVector } from '../formatVector';
 import { UNPREPARED } from '../queryOptions';
+import { aggregateList } from '../sqlLists';
 
 export async function listMemberSpaceIds(
   queryable: Queryable,
@@ -14,6 +15,10 @@ export async function listMemberSpaceIds(
   return rows.map(row => row.spaceId);
 }
 
+function selectLikedItemIds(userId: string): Sql {
+  return sql`SELECT item_id FROM item_likes WHERE user_id = ${userId}`;
+}
+
 /** The filters without a facet, as a condition on `items`. */
 function matchItemFilters({
   spaceIds,
@@ -21,16 +26,49 @@ function matchItemFilters({
   from,
   to,
 }: SearchFilters): Sql {
-  const isInCategory = sql`
-    items.category_id IN (
-      SELECT id FROM categories
-      WHERE space_id = ANY (${spaceIds}) AND ${categoryId} IN (id, parent_id)
-    )`;
+  const categoryIds = sql`
+    SELECT id FROM categories WHERE space_id = ANY (${spaceIds}) AND ${categoryId} IN (id, parent_id)`;
   return sql`
-    items.space_id = ANY (${spaceIds})
-    ${categoryId ? sql`AND ${isInCategory}` : empty}
-    ${from ? sql`AND items.saved_at >= ${from}` : empty}
-    ${to ? sql`AND items.saved_at < ${to}` : empty}`;
+    space_id = ANY (${spaceIds})
+    ${categoryId ? sql`AND category_id IN (${categoryIds})` : empty}
+    ${from ? sql`AND saved_at >= ${from}` : empty}
+    ${to ? sql`AND saved_at < ${to}` : empty}`;
+}
+
+/** Items that the source and liked filters treat alike. */
+export interface ItemGroup {
+  /** The source, and how the items arrived: the source filter matches any of these. */
+  origins: (string | null)[];
+  liked: boolean;
+  passesSourceFilter: boolean;
+  passesLikedFilter: boolean;
+  itemIdList: string;
+  /** The `savedAt` of each item, in milliseconds since 1970. */
+  saveTimeList: string;
+}
+
+/** Returns every item that passes the filters, and the others that a facet counts. */
+export function listItemGroups(
+  queryable: Queryable,
+  filters: SearchFilters,
+): Promise<ItemGroup[]> {
+  const { userId, sources, liked } = filters;
+  const origins = sql`ARRAY[source, agent_channel, saved_via]`;
+  const isLiked = sql`id IN (${selectLikedItemIds(userId)})`;
+  return queryable.queryRows(
+    sql`
+      SELECT ${origins} AS origins, liked,
+        ${sources ? sql`${origins} && ${sources}` : sql`true`} AS passes_source_filter,
+        ${liked === undefined ? sql`true` : sql`liked = ${liked}`} AS passes_liked_filter,
+        ${aggregateList(sql`id`)} AS item_id_list,
+        ${aggregateList(sql`(date_part('epoch', saved_at) * 1000)::bigint`)} AS save_time_list
+      FROM (
+        SELECT id, saved_at, source, agent_channel, saved_via, ${isLiked} AS liked
+        FROM items WHERE ${matchItemFilters(filters)} ${liked ? sql`AND ${isLiked}` : empty}
+      ) AS filtered_items
+      GROUP BY source, agent_channel, saved_via, liked`,
+    UNPREPARED,
+  );
 }
 
 export interface SimilarityQuery {
@@ -40,32 +78,34 @@ export interface SimilarityQuery {
   minCosine: number;
 }
 
-export interface SimilarChunk {
-  itemId: string;
+interface SimilarChunks {
   chunkIndex: number;
   cosine: number;
+  itemIdList: string;
 }
 
 /** An exact scan. It ignores the source filter, because the facets count every source. */
 export function listSimilarChunks(
   queryable: Queryable,
   { filters, modelId, vector, minCosine }: SimilarityQuery,
-): Promise<SimilarChunk[]> {
+): Promise<SimilarChunks[]> {
   const { userId, spaceIds, liked, categoryId, from, to } = filters;
-  const likedItemIds = sql`SELECT item_id FROM item_likes WHERE user_id = ${userId}`;
   const filteredItemIds = sql`SELECT id FROM items WHERE ${matchItemFilters(filters)}`;
   // OFFSET 0 keeps the planner from computing the cosine of rows that a filter excludes.
   return queryable.queryRows(
     sql`
-      SELECT * FROM (
-        SELECT item_id, chunk_index, -(embedding <#> ${formatVector(vector)})::real AS cosine
+      SELECT chunk_index, cosine, ${aggregateList(sql`item_id`)} AS item_id_list
+      FROM (
+        SELECT item_id, chunk_index,
+          round(inner_product(embedding, ${formatVector(vector)}::halfvec) * 1000) / 1000 AS cosine
         FROM item_embeddings
         WHERE space_id = ANY (${spaceIds}) AND model_id = ${modelId}
-          ${liked ? sql`AND item_id IN (${likedItemIds})` : empty}
+          ${liked ? sql`AND item_id IN (${selectLikedItemIds(userId)})` : empty}
           ${(categoryId ?? from ?? to) ? sql`AND item_id IN (${filteredItemIds})` : empty}
         OFFSET 0
       ) AS chunks
-      WHERE cosine >= ${minCosine}`,
+      WHERE cosine >= ${minCosine}
+      GROUP BY chunk_index, cosine`,
     UNPREPARED,
   );
 }
@@ -78,80 +118,4 @@ export async function findMainEmbedding(
     SELECT embedding::real[] FROM item_embeddings
     WHERE item_id = ${itemId} AND chunk_index = 0 AND model_id = ${modelId}`);
   return row && Float32Array.from(row.embedding);
-}
-
-/** A result's sort key; results descend by it. */
-export interface RankedItem {
-  score: number;
-  savedAt: string;
-  id: string;
-}
-
-export interface MatchGroup {
-  /** The source, and how the items arrived: the source filter matches any of these. */
-  origins: (string | null)[];
-  liked: boolean;
-  passesSourceFilter: boolean;
-  passesLikedFilter: boolean;
-  count: number;
-}
-
-export interface RankingQuery {
-  filters: SearchFilters;
-  /** Without scores, every item matches with the score 1. */
-  scoresByItem?: Map<string, number>;
-  after?: RankedItem;
-  limit: number;
-}
-
-export interface Ranking {
-  page: RankedItem[];
-  groups: MatchGroup[];
-}
-
-function joinScores(scoresByItem: Map<string, number> | undefined): Sql {
-  if (!scoresByItem)
-    return sql`CROSS JOIN (SELECT 1::float8 AS score) AS scores`;
-  return sql`
-    JOIN unnest(${[...scoresByItem.keys()]}::uuid[], ${[...scoresByItem.values()]}::float8[])
-      AS scores (item_id, score) ON scores.item_id = items.id`;
-}
-
-/** Filters all matches, then returns one page of them and their counts. */
-export async function rankItems(
-  queryable: Queryable,
-  { filters, scoresByItem, after, limit }: RankingQuery,
-): Promise<Ranking> {
-  const { userId, sources, liked } = filters;
-  const origins = sql`ARRAY[source, agent_channel, saved_via]`;
-  const passesSourceFilter = sources
-    ? sql`${origins} && ${sources}`
-    : sql`true`;
-  const passesLikedFilter =
-    liked === undefined ? sql`true` : sql`liked = ${liked}`;
-
-  const [ranking] = await queryable.queryRows<Ranking>(
-    sql`
-      WITH matches AS (
-        SELECT score, saved_at, items.id, source, agent_channel, saved_via,
-          item_likes.item_id IS NOT NULL AS liked
-        FROM items ${joinScores(scoresByItem)}
-        LEFT JOIN item_likes ON item_likes.item_id = items.id AND item_likes.user_id = ${userId}
-        WHERE ${matchItemFilters(filters)}
-      ), page AS (
-        SELECT score, saved_at AS "savedAt", id FROM matches
-        WHERE ${passesSourceFilter} AND ${passesLikedFilter}
-          ${after ? sql`AND (score, saved_at, id) < (${after.score}, ${after.savedAt}, ${after.id})` : empty}
-        ORDER BY score DESC, saved_at DESC, id DESC
-        LIMIT ${limit}
-      ), match_groups AS (
-        SELECT ${origins} AS origins, liked, count(*),
-          ${passesSourceFilter} AS "passesSourceFilter", ${passesLikedFilter} AS "passesLikedFilter"
-        FROM matches GROUP BY source, agent_channel, saved_via, liked
-      )
-      SELECT to_json(ARRAY(SELECT page FROM page)) AS page,
-        to_json(ARRAY(SELECT match_groups FROM match_groups)) AS groups`,
-    UNPREPARED,
-  );
-  return ranking ?? { page: [], groups: [] };
 }

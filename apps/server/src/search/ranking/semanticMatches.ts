@@ -1,4 +1,5 @@
 import type { Queryable } from '../../db/database';
+import { splitList } from '../sqlLists';
 import { listSimilarChunks, type SimilarityQuery } from './queries';
 
 /** Each item's best chunk. `similarity` is 0 at `minCosine`, and 1 for the same text. */
@@ -11,18 +12,18 @@ export async function findSemanticMatches(
   queryable: Queryable,
   query: SimilarityQuery,
 ): Promise<SemanticMatches> {
+  const similarChunks = await listSimilarChunks(queryable, query);
+  // In ascending order, an item's best chunk is written last.
+  similarChunks.sort((a, b) => a.cosine - b.cosine);
+
   const matches: SemanticMatches = new Map();
-  for (const { itemId, chunkIndex, cosine } of await listSimilarChunks(
-    queryable,
-    query,
-  )) {
+  for (const { chunkIndex, cosine, itemIdList } of similarChunks) {
     const similarity = Math.min(
       1,
       (cosine - query.minCosine) / (1 - query.minCosine),
     );
-    if (similarity > (matches.get(itemId)?.similarity ?? 0)) {
-      matches.set(itemId, { chunkIndex, similarity });
-    }
+    const match = { chunkIndex, similarity };
+    for (const itemId of splitList(itemIdList)) matches.set(itemId, match);
   }
   return matches;
 }

@@ -1,5 +1,5 @@
 import type { Snippet } from '@tuckaway/contract';
-import { splitCompoundToken } from '../analysis/splitCompoundToken';
+import { listTokenForms } from '../analysis/listTokenForms';
 import { tokenizeText, type Token } from '../analysis/tokenizeText';
 import type { Chunk } from '../indexing/listItemChunks';
 
@@ -15,9 +15,6 @@ function findHighlights(
   tokens: Token[],
   phrases: string[][],
 ): Range[] {
-  const singleTerms = new Set(
-    phrases.filter(terms => terms.length === 1).flat(),
-  );
   const highlights: Range[] = [];
 
   function addHighlight(start: number, end: number) {
@@ -28,15 +25,19 @@ function findHighlights(
   }
 
   tokens.forEach((token, index) => {
-    for (const terms of phrases) {
-      const lastToken = tokens[index + terms.length - 1];
-      const isMatch = terms.every(
-        (term, offset) => tokens[index + offset]?.term === term,
-      );
-      if (lastToken && isMatch) addHighlight(token.start, lastToken.end);
-    }
-    for (const part of splitCompoundToken(text, token)) {
-      if (singleTerms.has(part.term)) addHighlight(part.start, part.end);
+    for (const form of listTokenForms(text, token, tokens[index + 1])) {
+      for (const terms of phrases) {
+        if (terms[0] !== form.term) continue;
+        const phraseTokens = [
+          form,
+          ...tokens.slice(index + 1, index + terms.length),
+        ];
+        const isMatch = terms.every(
+          (term, offset) => phraseTokens[offset]?.term === term,
+        );
+        if (isMatch)
+          addHighlight(form.start, (phraseTokens.at(-1) ?? form).end);
+      }
     }
   });
   return highlights;

@@ -2,6 +2,8 @@ import type { SearchResult } from '@tuckaway/contract';
 import type { KeywordMatch } from '../keywords/matchKeywords';
 import {
   containsKeywords,
+  findMaxWeight,
+  getConfidence,
   groupHitsByItem,
   isTitleOrTextHit,
   type HitsByItem,
@@ -9,43 +11,50 @@ import {
 import {
   computeKeywordRelevance,
   computeKeywordWeights,
-  countItemsPerKeyword,
   findBestChunkIndex,
 } from './keywordRelevance';
 import type { SemanticMatches } from './semanticMatches';
 
 const SEMANTIC_WEIGHT = 0.6;
 const KEYWORD_WEIGHT = 0.4;
-/** An item whose text has every keyword reaches this without any semantic similarity. */
 const MIN_STRONG_SCORE = 0.28;
 const MIN_RELATED_SCORE = 0.08;
 /** Shorter tokens, such as "5k", occur by chance. */
 const MIN_NAME_LENGTH = 4;
-/** Makes an exact match strong however many there are. */
+/** Makes an item with every keyword in one chunk strong, however many such items there are. */
 const MIN_EXACTNESS = 0.1;
 
 /** What scores depend on besides the item itself. A cursor carries them to later pages. */
 export interface CollectionStatistics {
+  /** One per keyword. */
   itemCounts: number[];
   exactMatchCount: number;
 }
 
-export interface ScoredItems {
-  /** Holds the matches only. */
-  scoresByItem: Map<string, number>;
+export interface Scorer {
   statistics: CollectionStatistics;
-  getBestChunkIndex(itemId: string): number;
+  /** Returns 0 for an item that is not a match. */
+  scoreItem(itemId: string, semanticMatches: SemanticMatches): number;
+  findSnippetChunkIndex(
+    itemId: string,
+    semanticMatches: SemanticMatches,
+  ): number;
 }
 
 export function getMatchType(score: number): SearchResult['matchType'] {
   return score >= MIN_STRONG_SCORE ? 'strong' : 'related';
 }
 
-function findKeywordIndexes(
-  matches: KeywordMatch[],
-  predicate: (match: KeywordMatch) => boolean,
-): number[] {
-  return matches.flatMap((match, index) => (predicate(match) ? index : []));
+/** An item that matches with less confidence counts in part. */
+function countMatchingItems(
+  hitsByItem: HitsByItem,
+  keywordIndex: number,
+): number {
+  let itemCount = 0;
+  for (const hits of hitsByItem.values()) {
+    itemCount += findMaxWeight(hits, keywordIndex, getConfidence) ** 2;
+  }
+  return Math.round(itemCount);
 }
 
 function countCertainHits({ hitGroups }: KeywordMatch): number {
@@ -66,67 +75,62 @@ function findIdentifyingKeywords(matches: KeywordMatch[]): number[] {
   return rarestName ? [matches.indexOf(rarestName)] : [...matches.keys()];
 }
 
-function collectStatistics(
-  matches: KeywordMatch[],
+function countExactMatches(
   hitsByItem: HitsByItem,
-): CollectionStatistics {
-  const identifyingKeywords = findIdentifyingKeywords(matches);
-  const exactMatches = [...hitsByItem.values()].filter(hits =>
+  identifyingKeywords: number[],
+): number {
+  return [...hitsByItem.values()].filter(hits =>
     containsKeywords(hits, identifyingKeywords),
-  );
-  return {
-    itemCounts: countItemsPerKeyword(hitsByItem, matches.length),
-    exactMatchCount: exactMatches.length,
-  };
+  ).length;
 }
 
-export function scoreItems({
-  keywordMatches,
-  semanticMatches,
-  firstPageStatistics,
-}: {
-  keywordMatches: KeywordMatch[];
-  semanticMatches: SemanticMatches;
-  firstPageStatistics?: CollectionStatistics;
-}): ScoredItems {
-  const hitsByItem = groupHitsByItem(keywordMatches);
-  const statistics =
-    firstPageStatistics ?? collectStatistics(keywordMatches, hitsByItem);
-  const keywordWeights = computeKeywordWeights(statistics.itemCounts);
-  const quotedKeywords = findKeywordIndexes(
-    keywordMatches,
-    match => match.keyword.isQuoted,
+export function createScorer(
+  matches: KeywordMatch[],
+  firstPageStatistics?: CollectionStatistics,
+): Scorer {
+  const hitsByItem = groupHitsByItem(matches);
+  const quotedKeywords = matches.flatMap(({ keyword }, index) =>
+    keyword.isQuoted ? index : [],
   );
-  const identifyingKeywords = findIdentifyingKeywords(keywordMatches);
+  const identifyingKeywords = findIdentifyingKeywords(matches);
+  const statistics = firstPageStatistics ?? {
+    itemCounts: matches.map((_, index) =>
+      countMatchingItems(hitsByItem, index),
+    ),
+    exactMatchCount: countExactMatches(hitsByItem, identifyingKeywords),
+  };
+  const keywordWeights = computeKeywordWeights(statistics.itemCounts);
+  const exactness = Math.max(
+    MIN_EXACTNESS,
+    1 / Math.max(statistics.exactMatchCount, 1),
+  );
 
-  function computeScore(itemId: string): number {
-    const hits = hitsByItem.get(itemId) ?? [];
+  function computeScore(itemId: string, similarity: number): number {
+    const hits = hitsByItem.get(itemId);
+    if (!hits)
+      return quotedKeywords.length > 0 ? 0 : SEMANTIC_WEIGHT * similarity;
     if (!containsKeywords(hits, quotedKeywords)) return 0;
 
     // The encoder knows no names or codes, but one of few exact matches is what was meant.
-    const exactness = containsKeywords(hits, identifyingKeywords)
-      ? Math.max(MIN_EXACTNESS, 1 / Math.max(statistics.exactMatchCount, 1))
-      : 0;
-    const similarity = semanticMatches.get(itemId)?.similarity ?? 0;
-    const score =
-      SEMANTIC_WEIGHT * (similarity + (1 - similarity) * exactness) +
-      KEYWORD_WEIGHT * computeKeywordRelevance(hits, keywordWeights);
-    return Math.round(score * 1e4) / 1e4;
-  }
-
-  const scoresByItem = new Map<string, number>();
-  for (const itemId of new Set([
-    ...hitsByItem.keys(),
-    ...semanticMatches.keys(),
-  ])) {
-    const score = computeScore(itemId);
-    if (score >= MIN_RELATED_SCORE) scoresByItem.set(itemId, score);
+    const semanticScore = containsKeywords(hits, identifyingKeywords)
+      ? similarity + (1 - similarity) * exactness
+      : similarity;
+    return (
+      SEMANTIC_WEIGHT * semanticScore +
+      KEYWORD_WEIGHT * computeKeywordRelevance(hits, keywordWeights)
+    );
   }
 
   return {
-    scoresByItem,
     statistics,
-    getBestChunkIndex(itemId) {
+    scoreItem(itemId, semanticMatches) {
+      const score = computeScore(
+        itemId,
+        semanticMatches.get(itemId)?.similarity ?? 0,
+      );
+      return score < MIN_RELATED_SCORE ? 0 : Math.round(score * 1e4) / 1e4;
+    },
+    findSnippetChunkIndex(itemId, semanticMatches) {
       const hits = hitsByItem.get(itemId) ?? [];
       // Tags, file names and URLs often repeat words that the text shows in context.
       return (

@@ -1,0 +1,150 @@
+import type { SearchNotice } from '@tuckaway/contract';
+import type { Queryable } from '../db/database';
+import type { Logger } from '../logging/logger';
+import type { Embedder } from '../nlp/embedder';
+import { hasEnglishRoot } from './analysis/englishWords';
+import type { SearchFilters } from './filters';
+import { extractKeywords, type Keyword } from './keywords/extractKeywords';
+import {
+  applyReplacements,
+  matchKeywords,
+  type KeywordMatch,
+} from './keywords/matchKeywords';
+import {
+  createScorer,
+  type CollectionStatistics,
+} from './ranking/createScorer';
+import {
+  findSemanticMatches,
+  type SemanticMatches,
+} from './ranking/semanticMatches';
+
+export interface TextSearchDependencies {
+  database: Queryable;
+  embedder: Embedder;
+  logger: Logger;
+}
+
+interface TextSearchOptions {
+  text: string;
+  /** All of the caller's Spaces, so that a score does not depend on the filters. */
+  spaceIds: string[];
+  firstPageStatistics?: CollectionStatistics;
+}
+
+export interface TextMatches {
+  /** Returns 0 for an item that is not a match. */
+  getScore: (itemId: string) => number;
+  getSnippetChunkIndex: (itemId: string) => number;
+  /** The sequences of terms that snippets highlight. */
+  phrases: string[][];
+  statistics: CollectionStatistics;
+  notices: SearchNotice[];
+}
+
+/** A lower cosine with a query is common between unrelated texts. */
+const MIN_QUERY_COSINE = 0.17;
+
+const KEYWORD_ONLY_NOTICE: SearchNotice = {
+  code: 'keyword_only',
+  message:
+    "Search by meaning isn't available right now, so these results match your words only.",
+};
+
+async function embedCorrectedQuery(
+  { embedder, logger }: TextSearchDependencies,
+  { text, keywords }: { text: string; keywords: Keyword[] },
+  keywordLookup: Promise<KeywordMatch[]>,
+): Promise<{ vector?: Float32Array; notices: SearchNotice[] }> {
+  // English words are never replaced, so their embedding need not wait for the lookup.
+  const isEnglish =
+    keywords.length > 0 && keywords.every(keyword => keyword.isEnglish);
+  const correctedText = isEnglish
+    ? text
+    : applyReplacements(text, await keywordLookup);
+
+  // The encoder reads only English; codes, other scripts and gibberish would match at random.
+  const isEmbeddable =
+    isEnglish ||
+    extractKeywords(correctedText).some(({ word }) => hasEnglishRoot(word));
+  if (!isEmbeddable) return { notices: [] };
+
+  try {
+    return { vector: await embedder.embedQuery(correctedText), notices: [] };
+  } catch (error) {
+    logger.warn({ err: error }, 'Query embedding failed');
+    return { notices: [KEYWORD_ONLY_NOTICE] };
+  }
+}
+
+function listCorrectionNotices(
+  text: string,
+  matches: KeywordMatch[],
+): SearchNotice[] {
+  if (!matches.some(match => match.replacement?.kind === 'correction'))
+    return [];
+  const message = `Showing results for “${applyReplacements(text, matches).trim()}”.`;
+  return [{ code: 'query_corrected', message }];
+}
+
+function listMatchedPhrases({
+  keyword,
+  alternatives,
+}: KeywordMatch): string[][] {
+  return [
+    keyword.terms,
+    ...alternatives.map(alternative => [alternative.term]),
+  ];
+}
+
+/**
+ * Starts the keyword lookup and the embedding of `text`, which no filter affects.
+ * Call the returned function at once: it also reports their failures.
+ */
+export function startTextSearch(
+  dependencies: TextSearchDependencies,
+  { text, spaceIds, firstPageStatistics }: TextSearchOptions,
+): (filters: SearchFilters) => Promise<TextMatches> {
+  const { database, embedder } = dependencies;
+  const keywords = extractKeywords(text);
+  const keywordLookup = matchKeywords({ database, spaceIds }, keywords);
+  const scorerCreation = keywordLookup.then(matches =>
+    createScorer(matches, firstPageStatistics),
+  );
+  const queryEmbedding = embedCorrectedQuery(
+    dependencies,
+    { text, keywords },
+    keywordLookup,
+  );
+
+  async function scanEmbeddings(
+    filters: SearchFilters,
+  ): Promise<SemanticMatches> {
+    const { vector } = await queryEmbedding;
+    if (!vector) return new Map();
+    const { modelId } = embedder;
+    return findSemanticMatches(database, {
+      filters,
+      modelId,
+      vector,
+      minCosine: MIN_QUERY_COSINE,
+    });
+  }
+
+  return async filters => {
+    const [matches, scorer, { notices }, semanticMatches] = await Promise.all([
+      keywordLookup,
+      scorerCreation,
+      queryEmbedding,
+      scanEmbeddings(filters),
+    ]);
+    return {
+      getScore: itemId => scorer.scoreItem(itemId, semanticMatches),
+      getSnippetChunkIndex: itemId =>
+        scorer.findSnippetChunkIndex(itemId, semanticMatches),
+      phrases: matches.flatMap(listMatchedPhrases),
+      statistics: scorer.statistics,
+      notices: [...listCorrectionNotices(text, matches), ...notices],
+    };
+  };
+}
