@@ -3,8 +3,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 export interface PdfViewProps {
   /** The URI of a local file. */
   uri: string;
-  /** Shows only the first page, without scrolling or zoom. */
-  isFirstPageOnly?: boolean;
   /** `pageNumber` starts at 1. */
   onPageChange?: (pageNumber: number, pageCount: number) => void;
   /** The file is corrupt or protected by a password. */

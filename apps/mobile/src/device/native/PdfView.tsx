@@ -5,7 +5,6 @@ const FIT_WIDTH = 0;
 
 export default function PdfView({
   uri,
-  isFirstPageOnly = false,
   onPageChange,
   onError,
   style,
@@ -17,7 +16,6 @@ export default function PdfView({
       // The default skips TLS validation on iOS and throws on Android.
       trustAllCerts={false}
       fitPolicy={FIT_WIDTH}
-      singlePage={isFirstPageOnly}
       onPageChanged={onPageChange}
       onError={onError}
     />
