@@ -1,3 +1,4 @@
+import { tokenizeText } from '../analysis/tokenizeText';
 import { findRelatedTerms } from './relatedTerms';
 
 export interface RelatedTermRows {
