@@ -1,5 +1,5 @@
 import { LinkifyIt } from 'linkify-it';
-import topLevelDomains from 'tlds';
+import topLevelDomains from 'tlds' with { type: 'json' };
 import { z } from 'zod';
 import { MAX_URL_LENGTH } from './limits';
 import { createTextSchema } from './text';
