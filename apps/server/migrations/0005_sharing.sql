@@ -22,8 +22,20 @@ CREATE TABLE share_links (
   UNIQUE (item_id, user_id)
 );
 CREATE INDEX share_links_user_index ON share_links (user_id);
+
+CREATE FUNCTION publish_share_link_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM publish_change('shareLinks', space_id)
+  FROM items WHERE id = coalesce(NEW.item_id, OLD.item_id);
+  RETURN NULL;
+END
+$$;
 CREATE TRIGGER publish_change AFTER INSERT OR DELETE ON share_links
-  FOR EACH ROW EXECUTE FUNCTION publish_change_by_user_id('shareLinks');
+  FOR EACH ROW EXECUTE FUNCTION publish_share_link_change();
+
+-- Joining or leaving a Space changes which items the user sees.
+CREATE TRIGGER publish_item_change_to_member AFTER INSERT OR DELETE ON space_members
+  FOR EACH ROW EXECUTE FUNCTION publish_change_by_user_id('items');
 
 -- Deletes the rows of users who have just lost access to an item, because their
 -- membership ended or the item moved to another Space. The trigger's argument

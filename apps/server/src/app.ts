@@ -19,6 +19,10 @@ import { createItemRouter } from './items/routes';
 import { createRoutingRouter } from './routing/routes';
 import { createSearchRouter } from './search/routes';
 import type { Services } from './services';
+import { createSharePageRouter } from './sharing/pageRoutes';
+import { createShareLinkRouter } from './sharing/routes';
+import { createInvitePageRouter } from './spaces/invites/pageRoutes';
+import { createInviteRouter } from './spaces/invites/routes';
 import { createSpaceRouter } from './spaces/routes';
 import { createSuggestionRouter } from './suggestions/routes';
 
@@ -37,6 +41,8 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
   });
 
   app.use(createHealthRouter(services));
+  app.use(createSharePageRouter(services));
+  app.use(createInvitePageRouter(services));
   app.use(createAppLinkRouter(services));
   app.use(createInboundRouter(services));
 
@@ -60,6 +66,8 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     createRoutingRouter(services),
     createChannelRouter(services),
     createSearchRouter(services),
+    createInviteRouter(services),
+    createShareLinkRouter(services),
     createAccountRouter(services),
     createSignOutRouter(services),
   );

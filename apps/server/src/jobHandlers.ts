@@ -5,11 +5,13 @@ import type { JobHandler } from './jobs/job';
 import { createPipelineJobHandlers } from './pipeline/jobHandlers';
 import { createSearchJobHandlers } from './search/jobHandlers';
 import type { Services } from './services';
+import { createMovedItemJobHandlers } from './spaces/moving/jobHandlers';
 
 export function createJobHandlers(services: Services): JobHandler[] {
   return [
     ...createAuthJobHandlers(services),
     ...createFileJobHandlers(services),
+    ...createMovedItemJobHandlers(services),
     ...createAgentJobHandlers(services),
     ...createPipelineJobHandlers(services),
     ...createSearchJobHandlers(services),

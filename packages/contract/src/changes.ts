@@ -5,6 +5,7 @@ export const CHANGE_TOPICS = [
   'categories',
   'channels',
   'items',
+  'shareLinks',
   'spaces',
 ] as const;
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];

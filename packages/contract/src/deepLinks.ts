@@ -1,7 +1,16 @@
 export const APP_SCHEME = 'tuckaway';
 
-/** Each target opens as `tuckaway://<target>/<id>` and as `<public URL>/<target>/<id>`. */
-export const DEEP_LINK_TARGETS = ['item', 'category'] as const;
+/**
+ * Each target opens as `tuckaway://<target>/<id>` and as `<public URL>/<target>/<id>`.
+ * `s` is a share link.
+ */
+export const DEEP_LINK_TARGETS = [
+  'item',
+  'category',
+  'space',
+  'invite',
+  's',
+] as const;
 export type DeepLinkTarget = (typeof DEEP_LINK_TARGETS)[number];
 
 export function buildAppLink(target: DeepLinkTarget, id: string): string {

@@ -13,6 +13,7 @@ export * from './links';
 export * from './primitives';
 export * from './routing';
 export * from './search';
+export * from './shareLink';
 export * from './source';
 export * from './space';
 export * from './splitTextIntoSaves';

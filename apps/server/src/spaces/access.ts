@@ -1,4 +1,4 @@
-import type { ItemSummary, Space } from '@tuckaway/contract';
+import type { ItemSummary, ShareLink, Space } from '@tuckaway/contract';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable, Transaction } from '../db/database';
 import { ApiError } from '../http/ApiError';
@@ -22,6 +22,38 @@ export function assertCanEditItem(item: ItemSummary): void {
     throw new ApiError(
       'forbidden',
       'Only the person who saved this, or the owner of the Space, can change it.',
+    );
+  }
+}
+
+/** Not even the owner may take another member's item to a different audience. */
+export function assertCanMoveToSpace(item: ItemSummary, userId: string): void {
+  if (item.creatorId !== userId) {
+    throw new ApiError(
+      'forbidden',
+      'Only the person who saved this can move it to another Space.',
+    );
+  }
+}
+
+/** Every member may share an item. Whoever may edit it also sees and revokes the others' links. */
+export function canManageShareLink(
+  item: ItemSummary,
+  link: Pick<ShareLink, 'userId'>,
+  userId: string,
+): boolean {
+  return item.canEdit || link.userId === userId;
+}
+
+export function assertCanManageShareLink(
+  item: ItemSummary,
+  link: Pick<ShareLink, 'userId'>,
+  userId: string,
+): void {
+  if (!canManageShareLink(item, link, userId)) {
+    throw new ApiError(
+      'forbidden',
+      "You can't revoke a link that someone else made to this save.",
     );
   }
 }
@@ -67,4 +99,28 @@ export function assertCanManageCategories(space: Space): void {
       'Only the owner of the Space can change its categories.',
     );
   }
+}
+
+/** Covers renaming, inviting, removing members, leaving and deleting. */
+export function assertCanManageSpace(space: Space): void {
+  if (space.isPersonal) {
+    throw new ApiError(
+      'forbidden',
+      "Your Personal Space can't be renamed, shared, left or deleted.",
+    );
+  }
+  if (space.role !== 'owner') {
+    throw new ApiError('forbidden', 'Only the owner of the Space can do this.');
+  }
+}
+
+/** Like `requireLockedSpace`, for a change that `assertCanManageSpace` covers. */
+export async function requireManagedSpace(
+  transaction: Transaction,
+  userId: string,
+  spaceId: string,
+): Promise<Space> {
+  const space = await requireLockedSpace(transaction, userId, spaceId);
+  assertCanManageSpace(space);
+  return space;
 }

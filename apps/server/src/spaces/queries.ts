@@ -4,7 +4,9 @@ import type { Queryable, Transaction } from '../db/database';
 
 function selectSpacesOfUser(userId: string) {
   return sql`
-    SELECT spaces.id, spaces.name, spaces.owner_id, spaces.is_personal, spaces.created_at, space_members.role
+    SELECT spaces.id, spaces.name, spaces.owner_id, spaces.is_personal, spaces.created_at, space_members.role,
+      (SELECT count(*) FROM space_members WHERE space_id = spaces.id) AS member_count,
+      (SELECT coalesce(sum(item_count), 0) FROM categories WHERE space_id = spaces.id) AS item_count
     FROM spaces JOIN space_members ON space_members.space_id = spaces.id
     WHERE space_members.user_id = ${userId}`;
 }
@@ -61,4 +63,26 @@ export async function insertMember(
   await queryable.execute(sql`
     INSERT INTO space_members (space_id, user_id, role) VALUES (${spaceId}, ${userId}, ${role})
     ON CONFLICT DO NOTHING`);
+}
+
+export async function updateSpaceName(
+  queryable: Queryable,
+  spaceId: string,
+  name: string,
+): Promise<void> {
+  await queryable.execute(
+    sql`UPDATE spaces SET name = ${name} WHERE id = ${spaceId}`,
+  );
+}
+
+/**
+ * Deletes the items first. A transaction that holds an item's lock can need the
+ * Space's row for a foreign key check, and would deadlock with a cascade.
+ */
+export async function deleteSpaceRows(
+  transaction: Transaction,
+  spaceId: string,
+): Promise<void> {
+  await transaction.execute(sql`DELETE FROM items WHERE space_id = ${spaceId}`);
+  await transaction.execute(sql`DELETE FROM spaces WHERE id = ${spaceId}`);
 }

@@ -95,6 +95,19 @@ a:focus-visible {
   background: var(--surface);
 }
 
+.cover {
+  width: calc(100% + 48px);
+  max-height: 60vh;
+  margin: -24px -24px 8px;
+  border-radius: 20px 20px 0 0;
+  background: var(--primary-container);
+  object-fit: contain;
+}
+
+.excerpt {
+  white-space: pre-line;
+}
+
 .muted,
 .caption {
   color: var(--text-muted);

@@ -77,6 +77,9 @@
         <data android:host="${linkHost}" />
         <data android:pathPrefix="/item/" />
         <data android:pathPrefix="/category/" />
+        <data android:pathPrefix="/space/" />
+        <data android:pathPrefix="/invite/" />
+        <data android:pathPrefix="/s/" />
       </intent-filter>
 
       <intent-filter>

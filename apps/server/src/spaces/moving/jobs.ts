@@ -1,0 +1,7 @@
+import { defineJob } from '../../jobs/job';
+
+export const sortMovedItemJob = defineJob<{ itemId: string }>({
+  name: 'sort_moved_item',
+  pool: 'pipeline',
+  maxAttempts: 3,
+});

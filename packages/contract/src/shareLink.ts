@@ -1,0 +1,30 @@
+export interface ShareLink {
+  id: string;
+  itemId: string;
+  /** The member who made the link. */
+  userId: string;
+  slug: string;
+  url: string;
+  createdAt: string;
+}
+
+/** Everything that the recipient of a share link sees. */
+export interface SharePreview {
+  title: string;
+  /** The summary, else the start of the text. */
+  excerpt: string | null;
+  sourceUrl: string | null;
+  imagePath: string | null;
+}
+
+/** The caller's own link and, if the caller may edit the item, those of other members. */
+export interface ShareLinkListResponse {
+  shareLinks: ShareLink[];
+  preview: SharePreview;
+}
+
+export interface SharedItemResponse {
+  preview: SharePreview;
+  /** Set only if the caller has access to the item itself. */
+  itemId: string | null;
+}
