@@ -115,6 +115,15 @@ test('Remove discards a refused save for good', async () => {
   expect(app.storage.getAllValues().join('')).not.toContain('Note A');
 });
 
+test('Remove on Item detail returns to the list', async () => {
+  await saveNote(app, 'Note A', { spaceId: randomUUID() });
+  fireEvent.press(await screen.findByText('Note A'));
+
+  await pressButton('Remove');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
 test('a save whose file has disappeared says so', async () => {
   app.network.disconnect();
   const file = app.services.files.addFile({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MAX_FILE_BYTES } from '@tuckaway/contract';
+import { deleteItem } from '../../src/items/itemActions';
 import { saveItem } from '../../src/offline/saveItem';
 import {
   createUser,
@@ -11,6 +12,7 @@ import {
   saveNote,
   waitForServerTitles,
   waitUntilGone,
+  waitUntilStored,
 } from '../support';
 
 const DOCUMENT = {
@@ -130,6 +132,19 @@ test('a like on a queued duplicate goes to the existing item', async () => {
   await waitFor(async () =>
     expect(await user.getItem(existingItem.id)).toMatchObject({ liked: true }),
   );
+});
+
+test('deleting a queued duplicate keeps the existing item', async () => {
+  await user.createItem({ file: DOCUMENT });
+  app.network.disconnect();
+  await app.dispatch(deleteItem({ id: await saveDocument() }));
+  await waitUntilStored(app, '"type":"delete"');
+  await app.restart();
+
+  app.network.connect();
+  await saveNote(app, 'A later note');
+
+  await waitForServerTitles(user, ['A later note', DOCUMENT.name]);
 });
 
 test('a save with a given id is queued only once', async () => {

@@ -12,14 +12,8 @@ import { useAppSelector } from '../store/hooks';
 import type { RootState } from '../store/types';
 import { api } from './baseApi';
 import { toQueryResult, type QueryResult } from './queryResult';
-import type { RequestError } from './requestError';
+import { NOT_FOUND_ERROR } from './requestError';
 import { useSpaces } from './spaces';
-
-const NOT_FOUND_ERROR: RequestError = {
-  code: 'not_found',
-  message: 'This category was deleted, or you don’t have access to it.',
-  isUnreachable: false,
-};
 
 const categoriesApi = api.injectEndpoints({
   endpoints: build => ({

@@ -53,12 +53,12 @@ export const {
           cacheItemDetail({ item, requestedAt }),
       }),
       providesTags: ['items'],
-      async onQueryStarted(id, { dispatch, queryFulfilled, getCacheEntry }) {
+      async onQueryStarted(id, lifecycle) {
         try {
-          await queryFulfilled;
+          await lifecycle.queryFulfilled;
         } catch {
-          const { code } = toRequestError(getCacheEntry().error);
-          if (code === 'not_found') dispatch(removeCachedItem(id));
+          const { code } = toRequestError(lifecycle.getCacheEntry().error);
+          if (code === 'not_found') lifecycle.dispatch(removeCachedItem(id));
         }
       },
     }),

@@ -15,13 +15,19 @@ const GATEWAY_STATUSES = [502, 503, 504];
 
 const UNREACHABLE_ERROR: RequestError = {
   code: null,
-  message: 'Can’t reach Tuckaway. Check your connection.',
+  message: "Can't reach Tuckaway. Check your connection.",
   isUnreachable: true,
 };
 
 const UNKNOWN_ERROR: RequestError = {
   code: null,
   message: 'Something went wrong. Try again.',
+  isUnreachable: false,
+};
+
+export const NOT_FOUND_ERROR: RequestError = {
+  code: 'not_found',
+  message: "This was deleted, or you don't have access to it.",
   isUnreachable: false,
 };
 

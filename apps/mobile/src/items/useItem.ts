@@ -3,12 +3,13 @@ import type { Item } from '@tuckaway/contract';
 import { useMemo } from 'react';
 import { useGetItemQuery } from '../api/items';
 import { toQueryResult, type QueryResult } from '../api/queryResult';
+import { NOT_FOUND_ERROR } from '../api/requestError';
 import { selectQueuedSave } from '../offline/outbox';
 import { useAppSelector } from '../store/hooks';
 import { toPartialItem } from './itemConversions';
 import { selectCurrentItemsById, selectDeletedItemIds } from './selectors';
 
-export interface ItemResult extends QueryResult<Item> {
+interface ItemResult extends QueryResult<Item> {
   /** Only the list fields are known: the rest is loading or is not cached. */
   isPartial: boolean;
 }
@@ -39,5 +40,9 @@ export function useItem(requestedId: string): ItemResult {
     return current && toPartialItem(current);
   }, [isDeleted, detail, current]);
 
-  return { ...toQueryResult(query, item), isPartial: !detail && !isQueued };
+  const error = isDeleted ? NOT_FOUND_ERROR : query.error;
+  return {
+    ...toQueryResult({ ...query, error }, item),
+    isPartial: !detail && !isQueued,
+  };
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../components/Banner';
 import ProgressBar from '../components/ProgressBar';
@@ -16,6 +16,7 @@ interface Props {
 export default function QueuedSaveStatus({ itemId }: Props) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const route = useRoute();
   const save = useAppSelector(state => selectQueuedSave(state, itemId));
   const uploadFraction = useAppSelector(state =>
     selectUploadFraction(state, itemId),
@@ -30,9 +31,14 @@ export default function QueuedSaveStatus({ itemId }: Props) {
   }
   if (!save?.failure) return null;
 
+  function removeSave() {
+    dispatch(deleteItem({ id: itemId }));
+    if (route.name === 'Item') navigation.goBack();
+  }
+
   const isOverQuota = save.failure.code === 'save_limit_reached';
   const actions = [
-    { label: 'Remove', onPress: () => dispatch(deleteItem({ id: itemId })) },
+    { label: 'Remove', onPress: removeSave },
     { label: 'Retry', onPress: () => dispatch(retrySave(save)) },
   ];
   const upgradeAction = {

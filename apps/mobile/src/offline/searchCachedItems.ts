@@ -7,7 +7,7 @@ import type {
 import { getFilterSources } from '../items/getFilterSources';
 import { createTermPatterns, matchItem } from './matchItem';
 
-export interface CachedSearchQuery {
+interface CachedSearchQuery {
   text: string;
   sources?: Source[];
   liked?: boolean;

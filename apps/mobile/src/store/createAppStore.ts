@@ -1,10 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import {
-  createTransform,
-  persistReducer,
-  persistStore,
-  type Persistor,
-} from 'redux-persist';
+import { createTransform, persistReducer, persistStore } from 'redux-persist';
 import { api } from '../api/baseApi';
 import { createHttpClient } from '../api/httpClient';
 import type { DeviceServices } from '../device/deviceServices';
@@ -62,7 +57,6 @@ export function createAppStore(services: DeviceServices) {
         serializableCheck: false,
       }).concat(api.middleware, createOutboxMiddleware(dependencies)),
   });
-  const persistor: Persistor = persistStore(store);
 
-  return { store, persistor };
+  return { store, persistor: persistStore(store) };
 }

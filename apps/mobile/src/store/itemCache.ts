@@ -11,7 +11,7 @@ export interface ItemFilter {
 }
 
 /** Items as the server last returned them. Unsent changes are in the outbox. */
-export interface ItemCacheState {
+interface ItemCacheState {
   summaries: Record<string, ItemSummary>;
   /** Items with their long text, most recently fetched first. */
   details: Item[];
@@ -47,12 +47,12 @@ function writeSummaries(
   items: ItemSummary[],
   requestedAt: number,
 ) {
-  const previousSummaries = original(state)?.summaries;
+  const previousSummaries = original(state).summaries;
   for (const item of items) {
     if (isOutdated(state, item.id, requestedAt)) continue;
     // An unchanged item keeps its identity, so that its row does not render.
     state.summaries[item.id] = copyWithStructuralSharing(
-      previousSummaries?.[item.id],
+      previousSummaries[item.id],
       item,
     );
     state.requestTimes[item.id] = requestedAt;
@@ -65,7 +65,7 @@ function evictItems(
   shouldEvict: (item: ItemSummary) => boolean,
 ) {
   // Reading the original avoids an Immer proxy for every cached item.
-  for (const item of Object.values(original(state)?.summaries ?? {})) {
+  for (const item of Object.values(original(state).summaries)) {
     if (shouldEvict(item)) Reflect.deleteProperty(state.summaries, item.id);
   }
   state.details = state.details.filter(({ id }) => id in state.summaries);

@@ -1,5 +1,5 @@
 import { createAuthorizationHeaders } from '../api/httpClient';
-import { toRequestError } from '../api/requestError';
+import { toRequestError, type RequestError } from '../api/requestError';
 import { isRefusal } from '../offline/isRefusal';
 import type { Operation } from '../offline/outbox';
 import { selectNextOperation } from '../offline/selectNextOperation';
@@ -15,7 +15,7 @@ import { waitBeforeRetry } from './waitBeforeRetry';
 const SEND_TIMEOUT_MS = 60_000;
 
 /** An operation that fails this often on a healthy server stops blocking the rest. */
-const MAX_ATTEMPT_COUNT = 3;
+const MAX_FAULT_COUNT = 3;
 
 interface OutboxContext {
   store: AppStore;
@@ -27,45 +27,63 @@ function isActive({ store, session, signal }: OutboxContext): boolean {
   return !signal.aborted && selectSession(store.getState()) === session;
 }
 
+/** Sends `operation` once. Resolves with the failure, or with `null` on success. */
+async function attemptOperation(
+  context: OutboxContext,
+  operation: Operation,
+): Promise<RequestError | null> {
+  const { store, session, signal } = context;
+  // The explicit token keeps the request with the account that queued it.
+  const headers = createAuthorizationHeaders(session.token);
+  try {
+    const result = await store.dispatch(
+      sendOperation(operation, { headers, timeout: SEND_TIMEOUT_MS, signal }),
+    );
+    if (isActive(context)) store.dispatch(confirmOperation(operation, result));
+    return null;
+  } catch (error) {
+    return toRequestError(error);
+  }
+}
+
+/** An outage or a rate limit would have failed any other operation too. */
+async function isOperationAtFault(
+  { store, signal }: OutboxContext,
+  failure: RequestError,
+): Promise<boolean> {
+  return (
+    failure.code !== 'rate_limited' &&
+    (await store.dispatch(checkServerHealth(signal)))
+  );
+}
+
 /** Sends `operation` until it is confirmed, has failed or is no longer the next one. */
 async function deliverOperation(
   context: OutboxContext,
   operation: Operation,
 ): Promise<void> {
-  const { store, session, signal } = context;
-  const config = {
-    headers: createAuthorizationHeaders(session.token),
-    timeout: SEND_TIMEOUT_MS,
-    signal,
-  };
+  const { store, signal } = context;
   let failureCount = 0;
-  let attemptCount = 0;
+  let faultCount = 0;
 
   while (
     isActive(context) &&
     selectNextOperation(store.getState()) === operation
   ) {
-    try {
-      const result = await store.dispatch(sendOperation(operation, config));
-      if (isActive(context))
-        store.dispatch(confirmOperation(operation, result));
-    } catch (error) {
-      const failure = toRequestError(error);
-      // An outage or a rate limit says nothing about this operation.
-      const isCounted =
-        isRefusal(failure) ||
-        (failure.code !== 'rate_limited' &&
-          (await store.dispatch(checkServerHealth(signal))));
-      if (!isActive(context)) return;
+    const failure = await attemptOperation(context, operation);
+    if (!failure) return;
 
-      failureCount++;
-      if (isCounted) attemptCount++;
-      if (isRefusal(failure) || attemptCount === MAX_ATTEMPT_COUNT) {
-        store.dispatch(failOperation(operation, failure));
-        return;
-      }
-      await waitBeforeRetry(store, { failureCount, signal });
+    failureCount++;
+    const isRefused = isRefusal(failure);
+    if (!isRefused && (await isOperationAtFault(context, failure)))
+      faultCount++;
+    if (!isActive(context)) return;
+
+    if (isRefused || faultCount === MAX_FAULT_COUNT) {
+      store.dispatch(failOperation(operation, failure));
+      return;
     }
+    await waitBeforeRetry(store, { failureCount, signal });
   }
 }
 
