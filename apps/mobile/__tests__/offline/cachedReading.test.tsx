@@ -78,6 +78,15 @@ test('a note saved while the API never answers is still queued ten days later, b
   expect(screen.getByText('Lentil soup')).toBeOnTheScreen();
 });
 
+test('an API that never answers counts as offline after the timeout', async () => {
+  const app = await renderCachedApp();
+  app.network.intercept(() => faults.withholdReply);
+
+  await app.restart();
+
+  expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+});
+
 test('a note saved while only the server is down arrives when the server returns', async () => {
   const app = await renderCachedApp();
   app.network.intercept(() => faults.dropRequest);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MAX_FILE_BYTES } from '@tuckaway/contract';
+import { Image } from 'expo-image';
 import { deleteItem } from '../../src/items/itemActions';
 import { saveItem } from '../../src/offline/saveItem';
 import {
@@ -101,6 +102,25 @@ test('an upload shows its progress', async () => {
       value: { now: 100 },
     }),
   ).toBeOnTheScreen();
+});
+
+test('a queued photo shows its local copy as the thumbnail', async () => {
+  app.network.disconnect();
+  const { files } = app.services;
+  const file = files.addFile({
+    name: 'lamp.jpg',
+    mimeType: 'image/jpeg',
+    content: 'Pixels',
+  });
+
+  const itemId = await app.dispatch(
+    saveItem({ kind: 'image', savedVia: 'manual', file }),
+  );
+
+  await screen.findByText('Queued');
+  expect(screen.UNSAFE_getByType(Image).props.source).toEqual({
+    uri: files.getQueuedFileUri(itemId),
+  });
 });
 
 test('a queued note can be opened', async () => {

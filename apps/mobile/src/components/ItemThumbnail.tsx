@@ -1,7 +1,7 @@
 import type { ItemSummary } from '@tuckaway/contract';
 import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useAuthenticatedSource } from '../api/useAuthenticatedSource';
+import { useThumbnailSource } from '../items/useThumbnailSource';
 import { useStyles, type Palette } from '../theme';
 import IconTile from './IconTile';
 import { getItemTile } from './tileAppearances';
@@ -17,7 +17,7 @@ interface Props {
 /** The tile lies under the image, so it also shows while the image loads or after it fails. */
 export default function ItemThumbnail({ item, iconSize, style }: Props) {
   const styles = useStyles(createStyles);
-  const source = useAuthenticatedSource(item.thumbnailPath);
+  const source = useThumbnailSource(item);
   const isReadFromTop = item.kind === 'screenshot' || item.kind === 'document';
 
   return (
