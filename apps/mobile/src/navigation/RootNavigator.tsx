@@ -12,9 +12,13 @@ import ReaderScreen from '../screens/item/ReaderScreen';
 import PlanScreen from '../screens/settings/PlanScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import SortingRulesScreen from '../screens/settings/SortingRulesScreen';
+import SharedItemScreen from '../screens/sharing/SharedItemScreen';
 import EmailAddressScreen from '../screens/signIn/EmailAddressScreen';
 import EmailCodeScreen from '../screens/signIn/EmailCodeScreen';
 import WelcomeScreen from '../screens/signIn/WelcomeScreen';
+import JoinSpaceScreen from '../screens/spaces/JoinSpaceScreen';
+import MembersScreen from '../screens/spaces/MembersScreen';
+import SpaceScreen from '../screens/spaces/SpaceScreen';
 import UpgradeScreen from '../screens/upgrade/UpgradeScreen';
 import { selectSession } from '../session/session';
 import { useAppSelector } from '../store/hooks';
@@ -43,11 +47,15 @@ export default function RootNavigator() {
           <Stack.Screen name="EditItem" component={EditItemScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
           <Stack.Screen name="Item" component={ItemScreen} />
+          <Stack.Screen name="JoinSpace" component={JoinSpaceScreen} />
           <Stack.Screen name="Plan" component={PlanScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Reader" component={ReaderScreen} />
           <Stack.Screen name="SaveFromChat" component={SaveFromChatScreen} />
+          <Stack.Screen name="SharedItem" component={SharedItemScreen} />
           <Stack.Screen name="SortingRules" component={SortingRulesScreen} />
+          <Stack.Screen name="Space" component={SpaceScreen} />
+          <Stack.Screen name="SpaceMembers" component={MembersScreen} />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
             <Stack.Screen name="AddLink" component={AddLinkScreen} />

@@ -22,6 +22,8 @@ const SCREEN_READER_DURATION_MS = 20_000;
 const CLEARANCE_BY_ROUTE: Record<string, number> = {
   Tabs: TAB_BAR_HEIGHT + FAB_CLEARANCE,
   Category: FAB_CLEARANCE,
+  Space: FAB_CLEARANCE,
+  SharedItem: FAB_CLEARANCE,
   AddLink: FAB_CLEARANCE,
   AddNote: FAB_CLEARANCE,
   Camera: FAB_CLEARANCE + spacing.xxl,

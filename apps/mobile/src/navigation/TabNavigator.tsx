@@ -5,11 +5,13 @@ import {
 import House from 'lucide-react-native/icons/house';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import type { Glyph } from '../components/Icon';
 import TabBar from '../components/TabBar';
 import HomeScreen from '../screens/home/HomeScreen';
 import SearchScreen from '../screens/search/SearchScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import SpacesScreen from '../screens/spaces/SpacesScreen';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -39,6 +41,11 @@ export default function TabNavigator() {
         name="Search"
         component={SearchScreen}
         options={createTabOptions('Search', Search)}
+      />
+      <Tab.Screen
+        name="Spaces"
+        component={SpacesScreen}
+        options={createTabOptions('Spaces', Users)}
       />
       <Tab.Screen
         name="Settings"

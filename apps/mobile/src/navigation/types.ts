@@ -12,7 +12,8 @@ export type UpgradeReason =
 
 export type TabParamList = {
   Home: undefined;
-  Search: { text: string } | undefined;
+  Search: { text?: string; spaceId?: string } | undefined;
+  Spaces: undefined;
   Settings: undefined;
 };
 
@@ -30,11 +31,15 @@ export type RootStackParamList = {
   EditItem: { itemId: string };
   FileViewer: { itemId: string };
   Item: { itemId: string };
+  JoinSpace: { token: string };
   Plan: undefined;
   Privacy: undefined;
   Reader: { itemId: string; field: 'body' | 'ocrText' | 'pageText' };
   SaveFromChat: undefined;
+  SharedItem: { slug: string };
   SortingRules: undefined;
+  Space: { spaceId: string };
+  SpaceMembers: { spaceId: string };
   Upgrade: { reason?: UpgradeReason } | undefined;
 };
 

@@ -17,6 +17,9 @@ const LINK_ROUTES: Record<DeepLinkTarget, (id: string) => RootRoute> = {
     name: 'Category',
     params: { categoryId: id.toLowerCase() },
   }),
+  space: id => ({ name: 'Space', params: { spaceId: id.toLowerCase() } }),
+  invite: token => ({ name: 'JoinSpace', params: { token } }),
+  s: slug => ({ name: 'SharedItem', params: { slug } }),
 };
 
 /** `navigate` would replace an open screen of the same name. */

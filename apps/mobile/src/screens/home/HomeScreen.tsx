@@ -1,12 +1,12 @@
 import { useAccount } from '../../api/account';
 import { useCategories } from '../../api/categories';
+import CategoryGrid from '../../categories/CategoryGrid';
 import ItemList from '../../components/ItemList';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeader from '../../components/SectionHeader';
 import { useItemList } from '../../items/useItemList';
 import AddButton from '../add/AddButton';
-import CategoryGrid from './CategoryGrid';
 import FirstSavePrompt from './FirstSavePrompt';
 import UsageCard from './UsageCard';
 

@@ -5,18 +5,23 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Link from 'lucide-react-native/icons/link';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Users from 'lucide-react-native/icons/users';
 import IconButton from '../../components/IconButton';
 import OptionSheet from '../../components/OptionSheet';
 import { useCopyText } from '../../components/useCopyText';
 import { useModal } from '../../components/useModal';
 import { deleteItem } from '../../items/itemActions';
 import { useAppDispatch } from '../../store/hooks';
+import MoveToSpaceSheet from '../spaces/MoveToSpaceSheet';
+import { useTargetSpaces } from '../spaces/useTargetSpaces';
 import { useFileActions } from './itemFile';
 
 export default function ItemMenu({ item }: { item: Item }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const menu = useModal();
+  const spaceSheet = useModal();
+  const targetSpaces = useTargetSpaces(item);
   const copyText = useCopyText();
   const { shareFile, isDownloading } = useFileActions(item);
   const { url } = item;
@@ -54,6 +59,11 @@ export default function ItemMenu({ item }: { item: Item }) {
             label: 'Share file',
             onPress: shareFile,
           },
+          targetSpaces.length > 0 && {
+            icon: Users,
+            label: 'Move to another Space',
+            onPress: spaceSheet.open,
+          },
           (item.canEdit || item.status === 'queued') && {
             icon: Trash2,
             label: 'Delete',
@@ -62,6 +72,7 @@ export default function ItemMenu({ item }: { item: Item }) {
           },
         ]}
       />
+      <MoveToSpaceSheet modal={spaceSheet} item={item} spaces={targetSpaces} />
     </>
   );
 }

@@ -8,6 +8,9 @@ import { useItem } from '../../items/useItem';
 import type { RootScreenProps } from '../../navigation/types';
 import ConnectionBanner from '../../offline/ConnectionBanner';
 import { spacing } from '../../theme';
+import SharedNotice from '../sharing/SharedNotice';
+import ShareLinkButton from '../sharing/ShareLinkButton';
+import ItemSpaceCard from '../spaces/ItemSpaceCard';
 import CategoryCard from './CategoryCard';
 import EditAction from './EditAction';
 import ExtractedTextCard from './ExtractedTextCard';
@@ -28,9 +31,11 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
   if (!item) return <FallbackScreen query={query} />;
 
   const isNote = item.kind === 'note';
+  const isShareable = item.status !== 'queued';
   const headerActions = (
     <>
       <LikeButton item={item} />
+      {isShareable && <ShareLinkButton item={item} />}
       <ItemMenu item={item} />
     </>
   );
@@ -49,8 +54,10 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
       {query.isPartial && query.error && (
         <Banner message="The rest of this save will load when Tuckaway can connect." />
       )}
+      {isShareable && <SharedNotice item={item} />}
       <SummaryCard item={item} />
       {!isNote && <NoteCard item={item} title="Note" />}
+      <ItemSpaceCard item={item} />
       <CategoryCard item={item} />
       <ExtractedTextCard item={item} field="ocrText" />
       <ExtractedTextCard item={item} field="pageText" />

@@ -39,10 +39,13 @@ function useApplicableFilters(filters: SearchFilters): SearchFilters {
   );
 }
 
-/** Each new `routeParams` object starts a search for its text. */
+/** Each new `routeParams` object starts a search with its text and Space. */
 export function useSearchForm(routeParams: TabParamList['Search']): SearchForm {
   const [text, setText] = useState(routeParams?.text ?? '');
-  const [chosenFilters, setChosenFilters] = useState(NO_FILTERS);
+  const [chosenFilters, setChosenFilters] = useState<SearchFilters>({
+    ...NO_FILTERS,
+    spaceId: routeParams?.spaceId,
+  });
   const [literalPhrases, setLiteralPhrases] = useState<FilterPhrase[]>([]);
   const filters = useApplicableFilters(chosenFilters);
   const criteria = useMemo(
@@ -59,7 +62,10 @@ export function useSearchForm(routeParams: TabParamList['Search']): SearchForm {
   const [appliedParams, setAppliedParams] = useState(routeParams);
   if (routeParams !== appliedParams) {
     setAppliedParams(routeParams);
-    if (routeParams) resetForm(routeParams.text);
+    if (routeParams) {
+      resetForm(routeParams.text ?? '');
+      setChosenFilters({ ...NO_FILTERS, spaceId: routeParams.spaceId });
+    }
   }
 
   return {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Category } from '@tuckaway/contract';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import CategoryIcon from '../../components/CategoryIcon';
-import SectionHeader from '../../components/SectionHeader';
-import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
-import { radii, spacing, useStyles, type Palette } from '../../theme';
-import { formatCount } from '../../utils/formatCount';
-import { getLargestCategories } from '../../categories/categoryTree';
+import CategoryIcon from '../components/CategoryIcon';
+import SectionHeader from '../components/SectionHeader';
+import Text from '../components/Text';
+import Touchable from '../components/Touchable';
+import { radii, spacing, useStyles, type Palette } from '../theme';
+import { formatCount } from '../utils/formatCount';
+import { getLargestCategories } from './categoryTree';
 
 // Below this width, in units of the user's text size, "Entertainment" does not fit in a third.
 const THREE_COLUMN_MIN_WIDTH = 360;

@@ -1,0 +1,61 @@
+import type {
+  Invite,
+  InviteListResponse,
+  InvitePreview,
+  MemberListResponse,
+  Space,
+  SpaceMember,
+} from '@tuckaway/contract';
+import { api } from './baseApi';
+
+export const {
+  useListMembersQuery,
+  useRemoveMemberMutation,
+  useListInvitesQuery,
+  useCreateInviteMutation,
+  useRevokeInviteMutation,
+  usePreviewInviteQuery,
+  useAcceptInviteMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    listMembers: build.query<MemberListResponse, string>({
+      query: spaceId => ({ url: `/v1/spaces/${spaceId}/members` }),
+      providesTags: ['spaces'],
+    }),
+    removeMember: build.mutation<unknown, SpaceMember>({
+      query: ({ spaceId, userId }) => ({
+        url: `/v1/spaces/${spaceId}/members/${userId}`,
+        method: 'DELETE',
+      }),
+      invalidatesTags: ['spaces'],
+    }),
+    listInvites: build.query<InviteListResponse, string>({
+      query: spaceId => ({ url: `/v1/spaces/${spaceId}/invites` }),
+      providesTags: ['spaces'],
+    }),
+    createInvite: build.mutation<Invite, string>({
+      query: spaceId => ({
+        url: `/v1/spaces/${spaceId}/invites`,
+        method: 'POST',
+      }),
+      invalidatesTags: ['spaces'],
+    }),
+    revokeInvite: build.mutation<unknown, Invite>({
+      query: ({ spaceId, id }) => ({
+        url: `/v1/spaces/${spaceId}/invites/${id}`,
+        method: 'DELETE',
+      }),
+      invalidatesTags: ['spaces'],
+    }),
+    previewInvite: build.query<InvitePreview, string>({
+      query: token => ({ url: `/v1/invites/${token}` }),
+      providesTags: ['spaces'],
+      // A non-member gets no change notice when the invite is revoked.
+      keepUnusedDataFor: 0,
+    }),
+    acceptInvite: build.mutation<Space, string>({
+      query: token => ({ url: `/v1/invites/${token}/accept`, method: 'POST' }),
+      invalidatesTags: ['spaces', 'items'],
+    }),
+  }),
+});

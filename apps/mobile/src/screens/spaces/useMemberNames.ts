@@ -1,0 +1,25 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { getDisplayName } from '@tuckaway/contract';
+import { useListMembersQuery } from '../../api/spaceMembers';
+import { selectUser } from '../../store/accountCache';
+import { useAppSelector } from '../../store/hooks';
+
+/** Returns a function that names a user after "by". It returns nothing until the members have loaded. */
+export function useMemberNames(
+  spaceId: string,
+): (userId: string) => string | undefined {
+  const user = useAppSelector(selectUser);
+  const isSharedSpace = user && user.personalSpaceId !== spaceId;
+  const { currentData } = useListMembersQuery(
+    isSharedSpace ? spaceId : skipToken,
+  );
+
+  return userId => {
+    if (userId === user?.id) return 'you';
+    if (!currentData) return undefined;
+    const member = currentData.members.find(
+      candidate => candidate.userId === userId,
+    );
+    return member ? getDisplayName(member.email) : 'a former member';
+  };
+}
