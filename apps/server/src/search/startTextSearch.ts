@@ -2,7 +2,7 @@ import type { SearchNotice } from '@tuckaway/contract';
 import type { Queryable } from '../db/database';
 import type { Logger } from '../logging/logger';
 import type { Embedder } from '../nlp/embedder';
-import { hasEnglishRoot } from './analysis/englishWords';
+import { isEnglishCompound, isEnglishWord } from './analysis/englishWords';
 import type { SearchFilters } from './filters';
 import { extractKeywords, type Keyword } from './keywords/extractKeywords';
 import {
@@ -51,26 +51,34 @@ const KEYWORD_ONLY_NOTICE: SearchNotice = {
     "Search by meaning isn't available right now, so these results match your words only.",
 };
 
-async function embedCorrectedQuery(
-  { embedder, logger }: TextSearchDependencies,
-  { text, keywords }: { text: string; keywords: Keyword[] },
+/** The encoder reads only English; codes, other scripts and gibberish would match at random. */
+function isEmbeddable({ keyword, replacement }: KeywordMatch): boolean {
+  const { word } = replacement ?? keyword;
+  return keyword.isEnglish || isEnglishWord(word) || isEnglishCompound(word);
+}
+
+/** Returns the corrected query, or nothing if the encoder cannot read it. */
+async function selectEmbeddedText(
+  text: string,
+  keywords: Keyword[],
   keywordLookup: Promise<KeywordMatch[]>,
-): Promise<{ vector?: Float32Array; notices: SearchNotice[] }> {
+): Promise<string | undefined> {
   // English words are never replaced, so their embedding need not wait for the lookup.
-  const isEnglish =
-    keywords.length > 0 && keywords.every(keyword => keyword.isEnglish);
-  const correctedText = isEnglish
-    ? text
-    : applyReplacements(text, await keywordLookup);
+  if (keywords.length > 0 && keywords.every(keyword => keyword.isEnglish))
+    return text;
+  const matches = await keywordLookup;
+  return matches.some(isEmbeddable)
+    ? applyReplacements(text, matches)
+    : undefined;
+}
 
-  // The encoder reads only English; codes, other scripts and gibberish would match at random.
-  const isEmbeddable =
-    isEnglish ||
-    extractKeywords(correctedText).some(({ word }) => hasEnglishRoot(word));
-  if (!isEmbeddable) return { notices: [] };
-
+async function tryEmbedQuery(
+  { embedder, logger }: TextSearchDependencies,
+  text: string | undefined,
+): Promise<{ vector?: Float32Array; notices: SearchNotice[] }> {
+  if (text === undefined) return { notices: [] };
   try {
-    return { vector: await embedder.embedQuery(correctedText), notices: [] };
+    return { vector: await embedder.embedQuery(text), notices: [] };
   } catch (error) {
     logger.warn({ err: error }, 'Query embedding failed');
     return { notices: [KEYWORD_ONLY_NOTICE] };
@@ -111,10 +119,8 @@ export function startTextSearch(
   const scorerCreation = keywordLookup.then(matches =>
     createScorer(matches, firstPageStatistics),
   );
-  const queryEmbedding = embedCorrectedQuery(
-    dependencies,
-    { text, keywords },
-    keywordLookup,
+  const queryEmbedding = selectEmbeddedText(text, keywords, keywordLookup).then(
+    embeddedText => tryEmbedQuery(dependencies, embeddedText),
   );
 
   async function scanEmbeddings(

@@ -3,7 +3,10 @@ import { PARTS_OF_SPEECH } from '../../nlp/wordnet/wordNet';
 import { isStopWord } from './stopWords';
 
 /** Shorter dictionary words also occur in random letters. */
-const MIN_ROOT_LENGTH = 5;
+const MIN_ROOT_LENGTH = 4;
+const PREFIXES = new Set(
+  'e co de on re un up air bio eco mis non off pre sub'.split(' '),
+);
 
 export function isEnglishWord(word: string): boolean {
   if (isStopWord(word)) return true;
@@ -13,12 +16,18 @@ export function isEnglishWord(word: string): boolean {
   );
 }
 
-/** Also accepts a coinage that starts or ends with an English word, such as "doomscrolling". */
-export function hasEnglishRoot(word: string): boolean {
-  if (isEnglishWord(word)) return true;
-  if (!/^[a-z]+$/.test(word)) return false;
-  for (let length = MIN_ROOT_LENGTH; length < word.length; length++) {
-    if ([word.slice(0, length), word.slice(-length)].some(isEnglishWord))
+function isEnglishRoot(part: string): boolean {
+  return part.length >= MIN_ROOT_LENGTH && isEnglishWord(part);
+}
+
+/** Accepts coinages that the dictionary lacks, such as "upcycling" and "doomscrolling". */
+export function isEnglishCompound(word: string): boolean {
+  for (let offset = 1; offset < word.length; offset++) {
+    const head = word.slice(0, offset);
+    if (
+      (PREFIXES.has(head) || isEnglishRoot(head)) &&
+      isEnglishRoot(word.slice(offset))
+    )
       return true;
   }
   return false;

@@ -40,7 +40,7 @@ export function splitIntoChunks(text: string): string[] {
     const nextStart = findNextChunkStart(text, start);
     const maxOffset = nextStart + OVERLAP_LENGTH;
     const end = findBoundary(text, / /g, { minOffset: nextStart, maxOffset });
-    chunks.push(text.slice(start, end ?? maxOffset));
+    chunks.push(`${text.slice(start, end ?? maxOffset).trimEnd()}…`);
     start = nextStart;
   }
   chunks.push(text.slice(start));

@@ -38,7 +38,8 @@ const BASE_LETTERS: Record<string, string> = {
 };
 
 function foldWord(word: string): string {
-  if (/^\p{ASCII}*$/u.test(word)) return word.toLowerCase();
+  if (/^[\p{ASCII}\p{Unified_Ideograph}]*$/u.test(word))
+    return word.toLowerCase();
   return word
     .normalize('NFKD')
     .toUpperCase()

@@ -1,9 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import { listTokenForms } from '../analysis/listTokenForms';
 import { tokenizeText } from '../analysis/tokenizeText';
 import type { Chunk } from './listItemChunks';
 
-/** Shorter words are never the result of a completion or a correction. */
-const MIN_VOCABULARY_WORD_LENGTH = 2;
+/** About 5 ms of work; a long text lets other requests run in between. */
+const CHUNKS_PER_BATCH = 16;
 
 export interface KeywordRows {
   /** `terms` is the text form of a `tsvector`. */
@@ -11,27 +12,31 @@ export interface KeywordRows {
   words: string[];
 }
 
-export function buildKeywordRows(chunks: Chunk[]): KeywordRows {
-  const words = new Set<string>();
+function analyzeChunk({ text }: Chunk): { terms: string; words: string[] } {
+  const lexemes: string[] = [];
+  const words: string[] = [];
+  tokenizeText(text).forEach((token, index, tokens) => {
+    for (const { word, term } of listTokenForms(
+      text,
+      token,
+      tokens[index + 1],
+    )) {
+      lexemes.push(`'${term}':${index + 1}`);
+      // A single character is never the result of a completion or a correction.
+      if (word.length > 1) words.push(word);
+    }
+  });
+  return { terms: lexemes.join(' '), words };
+}
 
-  function formatTerms(text: string): string {
-    const lexemes: string[] = [];
-    tokenizeText(text).forEach((token, index, tokens) => {
-      for (const { word, term } of listTokenForms(
-        text,
-        token,
-        tokens[index + 1],
-      )) {
-        lexemes.push(`'${term}':${index + 1}`);
-        if (word.length >= MIN_VOCABULARY_WORD_LENGTH) words.add(word);
-      }
-    });
-    return lexemes.join(' ');
+export async function buildKeywordRows(chunks: Chunk[]): Promise<KeywordRows> {
+  const chunkRows: KeywordRows['chunks'] = [];
+  const vocabulary = new Set<string>();
+  for (const chunk of chunks) {
+    const { terms, words } = analyzeChunk(chunk);
+    chunkRows.push({ ...chunk, terms });
+    for (const word of words) vocabulary.add(word);
+    if (chunkRows.length % CHUNKS_PER_BATCH === 0) await setImmediate();
   }
-
-  const chunkRows = chunks.map(chunk => ({
-    ...chunk,
-    terms: formatTerms(chunk.text),
-  }));
-  return { chunks: chunkRows, words: [...words] };
+  return { chunks: chunkRows, words: [...vocabulary] };
 }

@@ -14,7 +14,7 @@ export async function indexItemKeywords(
   item: IndexableItem,
 ): Promise<void> {
   const chunks = [...listLabelChunks(item), ...listTextChunks(item)];
-  await replaceKeywordRows(transaction, item, buildKeywordRows(chunks));
+  await replaceKeywordRows(transaction, item, await buildKeywordRows(chunks));
 }
 
 /** For a write that changes only the tags: it does not analyze the text again. */
@@ -25,6 +25,6 @@ export async function indexItemTags(
   await updateKeywordRows(
     transaction,
     item,
-    buildKeywordRows([createTagsChunk(item.tags)]),
+    await buildKeywordRows([createTagsChunk(item.tags)]),
   );
 }

@@ -20,12 +20,20 @@ const FORMAT_WORDS: Partial<Record<ItemKind | Source, string>> = {
   web: 'article website',
 };
 
+/** The encoder gives nearly the same vector to all texts in another script. */
+function isMostlyLatin(text: string): boolean {
+  const letters = text.replace(/\P{L}/gu, '');
+  return letters.replace(/\P{sc=Latin}/gu, '').length > letters.length / 2;
+}
+
 /** The pipeline's part of indexing. The related terms stay if the embedder fails. */
 export async function indexItemMeaning(
   { database, embedder }: { database: Queryable; embedder: Embedder },
   item: DescribedItem,
 ): Promise<void> {
-  const chunks = selectEmbeddedChunks(item);
+  const chunks = selectEmbeddedChunks(item).filter(chunk =>
+    isMostlyLatin(chunk.text),
+  );
   const texts = chunks.map(chunk => chunk.text);
   const relatedTermRows = await buildRelatedTermRows({
     text: texts.join(' '),

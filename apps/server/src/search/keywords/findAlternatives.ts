@@ -15,12 +15,13 @@ export interface Alternative {
 }
 
 const MIN_PREFIX_LENGTH = 2;
+const MIN_CORRECTED_LENGTH = 4;
 /** Each alternative costs an index lookup. */
 const MAX_ALTERNATIVE_COUNT = 16;
 
 function getMaxEditDistance(word: string): number {
   // A code that differs by one character is another code.
-  if (word.length < 4 || /\p{N}/u.test(word)) return 0;
+  if (word.length < MIN_CORRECTED_LENGTH || /\p{N}/u.test(word)) return 0;
   return word.length < 8 ? 1 : 2;
 }
 
@@ -31,7 +32,14 @@ async function findNearestWords(
   const maxDistance = getMaxEditDistance(word);
   if (maxDistance === 0) return [];
 
-  const candidates = await listSimilarWords(scope, { word, maxDistance });
+  // With one letter replaced, almost any four letters are a word.
+  const requiredLetters =
+    word.length === MIN_CORRECTED_LENGTH ? Array.from(word) : [];
+  const candidates = (
+    await listSimilarWords(scope, { word, maxDistance })
+  ).filter(candidate =>
+    requiredLetters.every(letter => candidate.includes(letter)),
+  );
   const distances = candidates.map(
     candidate => getEditDistance(word, candidate).steps,
   );

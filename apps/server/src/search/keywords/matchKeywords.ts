@@ -1,4 +1,5 @@
-import { tokenizeText } from '../analysis/tokenizeText';
+import { isEnglishCompound } from '../analysis/englishWords';
+import { isUnspacedScript, tokenizeText } from '../analysis/tokenizeText';
 import type { Keyword } from './extractKeywords';
 import { findAlternatives, type Alternative } from './findAlternatives';
 import {
@@ -114,18 +115,39 @@ async function matchCategoryNames(
   );
 }
 
+/** Random letters often form a word of two letters, or come close to one of up to five. */
+function isReliableMatch({ keyword, replacement }: KeywordMatch): boolean {
+  const minLength = replacement ? 6 : 3;
+  return keyword.word.length >= minLength || isUnspacedScript(keyword.word);
+}
+
+/** Whether the query has an unknown word, and the others may be known only by chance. */
+function isGibberish(matches: KeywordMatch[]): boolean {
+  const knownMatches = matches.filter(
+    ({ keyword, hitGroups }) =>
+      keyword.isEnglish ||
+      hitGroups.length > 0 ||
+      isEnglishCompound(keyword.word),
+  );
+  return (
+    knownMatches.length < matches.length && !knownMatches.some(isReliableMatch)
+  );
+}
+
+/** Returns one match per keyword, or none at all for gibberish. */
 export async function matchKeywords(
   scope: SearchScope,
   keywords: Keyword[],
 ): Promise<KeywordMatch[]> {
-  const [matches, categoryHitGroups] = await Promise.all([
+  const [indexMatches, categoryHitGroups] = await Promise.all([
     Promise.all(keywords.map(keyword => matchKeywordInIndex(scope, keyword))),
     matchCategoryNames(scope, keywords),
   ]);
-  return matches.map((match, index) => ({
+  const matches = indexMatches.map((match, index) => ({
     ...match,
     hitGroups: [...match.hitGroups, ...(categoryHitGroups[index] ?? [])],
   }));
+  return isGibberish(matches) ? [] : matches;
 }
 
 /** Returns `text` with each unknown word completed or corrected. */
