@@ -2,6 +2,7 @@ import { listItems } from '../../apps/server/src/items/listItems';
 import type { Services } from '../../apps/server/src/services';
 import { createTestLogin } from '../server/createTestLogin';
 import { loadSampleItems } from './loadSampleItems';
+import { loadSampleSpace } from './loadSampleSpace';
 
 export const SAMPLE_ACCOUNT_EMAIL = 'sample@tuckaway.example';
 export const EMPTY_ACCOUNT_EMAIL = 'new@tuckaway.example';
@@ -14,5 +15,7 @@ export async function createSampleAccounts(services: Services): Promise<void> {
     plan: 'pro',
   });
   const { items } = await listItems(services.database, user.id, { limit: 1 });
-  if (items.length === 0) await loadSampleItems(services, user.id);
+  if (items.length > 0) return;
+  await loadSampleItems(services, user.id);
+  await loadSampleSpace(services, user.id);
 }

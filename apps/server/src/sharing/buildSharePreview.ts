@@ -2,9 +2,11 @@ import {
   collapseWhitespace,
   deriveTitle,
   removeMarkdownMarkers,
+  SUMMARY_WORD_THRESHOLD,
   truncateText,
   type SharePreview,
 } from '@tuckaway/contract';
+import { countWords } from '../pipeline/summaries/countWords';
 import type { PreviewSource } from './queries';
 
 const MAX_EXCERPT_LENGTH = 400;
@@ -20,6 +22,20 @@ function getPublicTitle(source: PreviewSource): string {
   return isFromPrivateNote
     ? deriveTitle({ ...source, body: null })
     : source.title;
+}
+
+/** Without a long page or image text, the pipeline summarizes a long private note. */
+function getPublicSummary({
+  kind,
+  summary,
+  pageText,
+  ocrText,
+}: PreviewSource): string | null {
+  if (!summary || kind === 'note') return summary;
+  const hasLongPublicText = [pageText, ocrText].some(
+    text => countWords(text ?? '') > SUMMARY_WORD_THRESHOLD,
+  );
+  return hasLongPublicText ? summary : null;
 }
 
 function getPublicText(source: PreviewSource): string {
@@ -51,7 +67,7 @@ export function buildSharePreview(
 ): SharePreview {
   return {
     title: getPublicTitle(source),
-    excerpt: source.summary ?? getExcerpt(source),
+    excerpt: getPublicSummary(source) ?? getExcerpt(source),
     sourceUrl: source.url && removeCredentials(source.url),
     imagePath: source.thumbnailRef && imagePath,
   };

@@ -2,8 +2,8 @@ import type { Item, ShareLink } from '@tuckaway/contract';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../db/database';
 
-// Enough for an excerpt, so that a public request never reads a whole document.
-const TEXT_PREFIX_LENGTH = 2000;
+// A public request never reads a whole document. This holds more words than the summary threshold.
+const TEXT_PREFIX_LENGTH = 12_000;
 
 export type ShareLinkRow = Omit<ShareLink, 'url'>;
 

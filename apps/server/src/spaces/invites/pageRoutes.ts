@@ -33,19 +33,18 @@ export function createInvitePageRouter({
             'You’re invited to a shared Space, where everyone saves into one collection and can search all of it. If you don’t have the app yet, install it and open this link again.',
           appLink: buildAppLink('invite', token),
           installLinks,
+          isForRecipient: true,
         }),
       );
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      response
-        .status(ERROR_STATUS_BY_CODE[error.code])
-        .send(
-          renderTemplate('pages/notice', {
-            title: 'Invite no longer valid',
-            description: error.message,
-            installLinks,
-          }),
-        );
+      response.status(ERROR_STATUS_BY_CODE[error.code]).send(
+        renderTemplate('pages/notice', {
+          title: 'Invite no longer valid',
+          description: error.message,
+          installLinks,
+        }),
+      );
     }
   });
 }
