@@ -19,9 +19,45 @@ const sendMessageSchema = z.object({
   messaging_product: z.literal('whatsapp'),
   to: z.string().optional(),
   recipient: z.string().optional(),
-  type: z.literal('text'),
-  text: z.object({ body: z.string().min(1).max(MAX_MESSAGE_LENGTH) }),
 });
+
+const textContentSchema = z
+  .object({
+    type: z.literal('text'),
+    text: z.object({ body: z.string().min(1).max(MAX_MESSAGE_LENGTH) }),
+  })
+  .transform(({ text }) => text.body);
+
+const parameterSchema = z.object({
+  type: z.literal('text'),
+  text: z
+    .string()
+    .min(1)
+    .refine(text => !/[\n\t]| {5}/.test(text)),
+});
+
+/** The template that docs/reminders.md gives for approval. */
+const templateContentSchema = z
+  .object({
+    type: z.literal('template'),
+    template: z.object({
+      name: z.literal('saved_item_reminder'),
+      language: z.object({ code: z.literal('en') }),
+      components: z.tuple([
+        z.object({
+          type: z.literal('body'),
+          parameters: z.tuple([parameterSchema, parameterSchema]),
+        }),
+      ]),
+    }),
+  })
+  .transform(({ template }) => {
+    const [title, link] = template.components[0].parameters;
+    return `You asked Tuckaway to remind you about “${title.text}”. Open ${link.text} to see what you saved.`;
+  });
+
+/** Gives the text that the recipient sees. */
+const contentSchema = z.union([textContentSchema, templateContentSchema]);
 
 const ERRORS = {
   invalidToken: {
@@ -58,14 +94,15 @@ export function createFakeWhatsAppApi(state: ProviderState): Router {
   router.post(`/${WHATSAPP_PHONE_NUMBER_ID}/messages`, (request, response) => {
     const { data } = sendMessageSchema.safeParse(request.body);
     const externalId = data?.to ?? data?.recipient;
-    if (!data || !externalId) return sendError(response, 'invalidParameter');
+    const { data: text } = contentSchema.safeParse(request.body);
+    if (!text || !externalId) return sendError(response, 'invalidParameter');
     if (trySendQueuedError(state, externalId, response)) return;
 
     const { id } = state.transcript.addMessage({
       channel: 'whatsapp',
       externalId,
       type: 'reply',
-      text: data.text.body,
+      text,
     });
     response.json({
       messaging_product: 'whatsapp',

@@ -5,6 +5,7 @@ import type { ConsoleState } from './consoleState';
 import EmailPanel from './EmailPanel';
 import ErrorBanner from './ErrorBanner';
 import LoginPanel from './LoginPanel';
+import PushPanel from './PushPanel';
 
 const POLL_INTERVAL_MS = 500;
 
@@ -42,6 +43,7 @@ export default function Console() {
               testLogins={state.testLogins}
             />
             <EmailPanel emails={state.emails} />
+            <PushPanel pushNotifications={state.pushNotifications} />
           </div>
           <ChatPanel
             channels={state.channels}

@@ -1,4 +1,4 @@
-import type { Channel } from '@tuckaway/contract';
+import type { Channel, NotificationContent } from '@tuckaway/contract';
 import type { ChatMessage } from '../chat/createTranscript';
 
 /** The response of `GET /dev/console-state`. */
@@ -9,4 +9,5 @@ export interface ConsoleState {
   channels: Channel[];
   messages: ChatMessage[];
   emails: { to: string; subject: string; html: string }[];
+  pushNotifications: NotificationContent[];
 }

@@ -38,7 +38,11 @@ async function bundleConsole(): Promise<string | undefined> {
   return outputFiles[0]?.text;
 }
 
-function getConsoleState({ chat, smtpCapture }: StandIns): ConsoleState {
+function getConsoleState({
+  chat,
+  smtpCapture,
+  pushCapture,
+}: StandIns): ConsoleState {
   return {
     previewUrl: PREVIEW_URL,
     testLogins: TEST_LOGINS,
@@ -47,6 +51,7 @@ function getConsoleState({ chat, smtpCapture }: StandIns): ConsoleState {
       ({ channel, externalId }) => externalId === CONSOLE_EXTERNAL_IDS[channel],
     ),
     emails: smtpCapture.emails,
+    pushNotifications: pushCapture.notifications,
   };
 }
 

@@ -29,6 +29,7 @@ export function createDevApp(
   app.get('/dev/sent-messages', (_request, response) => {
     response.json({
       replies: standIns.chat.transcript.listReplies(),
+      pushNotifications: standIns.pushCapture.notifications,
       emails: standIns.smtpCapture.emails,
     });
   });

@@ -4,6 +4,7 @@ import {
   type ServiceOverrides,
 } from '../../apps/server/src/services';
 import { startServer } from '../../apps/server/src/startServer';
+import { createFakePushSender } from '../push/createFakePushSender';
 import { createDevApp } from './createDevApp';
 import { startStandIns } from './startStandIns';
 
@@ -24,6 +25,10 @@ export async function startDevServer(
     ...variables,
   };
   const services = createServices(loadConfig(environment), overrides);
+  services.pushSender = createFakePushSender(
+    standIns.pushCapture,
+    services.pushSender,
+  );
   const server = await startServer(services, api =>
     createDevApp(api, services, standIns),
   );

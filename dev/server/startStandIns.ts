@@ -1,5 +1,6 @@
 import type { Environment } from '../../apps/server/src/config';
 import { startFakeChatProviders } from '../chat/startFakeChatProviders';
+import { createPushCapture } from '../push/createFakePushSender';
 import { startSmtpCapture } from './startSmtpCapture';
 
 /** Starts the local stand-ins for outside services. */
@@ -10,6 +11,7 @@ export async function startStandIns(variables: Environment = {}) {
   return {
     smtpCapture,
     chat,
+    pushCapture: createPushCapture(),
     /** The variables that point the server at the stand-ins. */
     environment: {
       SMTP_URL: smtpCapture.url,

@@ -6,6 +6,7 @@ CREATE TABLE users (
   auth_provider text NOT NULL CHECK (auth_provider IN ('apple', 'google', 'email')),
   plan text NOT NULL DEFAULT 'free' CHECK (plan IN ('free', 'pro')),
   pro_expires_at timestamptz,
+  is_pro_renewing boolean NOT NULL DEFAULT false,
   timezone text NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
   deleted_at timestamptz

@@ -16,6 +16,8 @@ import { createRequestLogger } from './http/requestLogger';
 import { createIncomingShareRouter } from './incomingShares/routes';
 import { createItemFileRouter } from './items/fileRoutes';
 import { createItemRouter } from './items/routes';
+import { createPushRouter } from './push/routes';
+import { createReminderRouter } from './reminders/routes';
 import { createRoutingRouter } from './routing/routes';
 import { createSearchRouter } from './search/routes';
 import type { Services } from './services';
@@ -66,6 +68,8 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     createRoutingRouter(services),
     createChannelRouter(services),
     createSearchRouter(services),
+    createReminderRouter(services),
+    createPushRouter(services),
     createInviteRouter(services),
     createShareLinkRouter(services),
     createAccountRouter(services),

@@ -3,6 +3,8 @@ import { createAuthJobHandlers } from './auth/jobHandlers';
 import { createFileJobHandlers } from './files/jobHandlers';
 import type { JobHandler } from './jobs/job';
 import { createPipelineJobHandlers } from './pipeline/jobHandlers';
+import { createPushJobHandlers } from './push/jobHandlers';
+import { createReminderJobHandlers } from './reminders/jobHandlers';
 import { createSearchJobHandlers } from './search/jobHandlers';
 import type { Services } from './services';
 import { createMovedItemJobHandlers } from './spaces/moving/jobHandlers';
@@ -15,5 +17,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
     ...createAgentJobHandlers(services),
     ...createPipelineJobHandlers(services),
     ...createSearchJobHandlers(services),
+    ...createReminderJobHandlers(services),
+    ...createPushJobHandlers(services),
   ];
 }

@@ -17,6 +17,7 @@ import { createSummarizer } from './pipeline/summaries/createSummarizer';
 import type { Summarizer } from './pipeline/summaries/summarizer';
 import { createTagger } from './pipeline/tags/createTagger';
 import type { Tagger } from './pipeline/tags/tagger';
+import { createDatabasePushSender } from './push/pushSender';
 import { systemClock, type Clock } from './time/clock';
 
 /** The services that an entry point can hand in, in place of the production ones. */
@@ -45,17 +46,19 @@ export function createServices(
     classifier = createClassifier(embedder),
     summarizer = createSummarizer(),
   } = overrides;
+  const database = createDatabase(config.databaseUrl, logger);
 
   return {
     config,
     clock,
     logger,
-    database: createDatabase(config.databaseUrl, logger),
+    database,
     fileStore: createEncryptedFileStore(
       config.fileDirectory,
       config.encryptionKey,
     ),
     emailSender: createSmtpEmailSender(config.smtp),
+    pushSender: createDatabasePushSender(database, clock),
     ...createChannelServices(config),
     pageFetcher,
     contentParser: createContentParser(),

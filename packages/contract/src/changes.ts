@@ -5,6 +5,8 @@ export const CHANGE_TOPICS = [
   'categories',
   'channels',
   'items',
+  'notifications',
+  'reminders',
   'shareLinks',
   'spaces',
 ] as const;

@@ -7,6 +7,7 @@ export const APP_SCHEME = 'tuckaway';
 export const DEEP_LINK_TARGETS = [
   'item',
   'category',
+  'reminder',
   'space',
   'invite',
   's',

@@ -11,6 +11,8 @@ export * from './itemRequests';
 export * from './limits';
 export * from './links';
 export * from './primitives';
+export * from './push';
+export * from './reminder';
 export * from './routing';
 export * from './search';
 export * from './shareLink';

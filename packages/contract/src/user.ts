@@ -19,6 +19,8 @@ export interface User {
   /** The effective plan: `free` once `proExpiresAt` has passed. */
   plan: Plan;
   proExpiresAt: string | null;
+  /** The subscription renews by itself at `proExpiresAt`. */
+  isProRenewing: boolean;
   timezone: string;
   personalSpaceId: string;
   createdAt: string;

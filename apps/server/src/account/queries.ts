@@ -5,7 +5,7 @@ import type { UserRecord } from './user';
 
 export const USER_COLUMNS = sql`
   users.id, users.email, users.auth_provider, users.plan, users.pro_expires_at,
-  users.timezone, users.created_at,
+  users.is_pro_renewing, users.timezone, users.created_at,
   (SELECT id FROM spaces WHERE owner_id = users.id AND is_personal) AS personal_space_id`;
 
 const SELECT_ACTIVE_USERS = sql`SELECT ${USER_COLUMNS} FROM users WHERE deleted_at IS NULL`;

@@ -25,6 +25,8 @@ export const agentEnvironmentSchema = z.object({
     .e164('Expected a number such as +12025550100')
     .optional(),
   WHATSAPP_API_URL: apiUrlSchema.default('https://graph.facebook.com/v25.0'),
+  WHATSAPP_REMINDER_TEMPLATE: z.string().default('saved_item_reminder'),
+  WHATSAPP_REMINDER_LANGUAGE: z.string().default('en'),
 });
 type AgentVariables = z.output<typeof agentEnvironmentSchema>;
 
@@ -41,6 +43,7 @@ export interface WhatsAppConfig {
   verifyToken: string;
   phoneNumberId: string;
   phoneNumber: string;
+  reminderTemplate: { name: string; languageCode: string };
 }
 
 /** A channel, like `POST /agent/inbound`, is disabled without its configuration. */
@@ -77,6 +80,10 @@ export function buildAgentConfig(variables: AgentVariables): AgentConfig {
       verifyToken: requireVariable('WHATSAPP_VERIFY_TOKEN'),
       phoneNumberId: requireVariable('WHATSAPP_PHONE_NUMBER_ID'),
       phoneNumber: requireVariable('WHATSAPP_PHONE_NUMBER'),
+      reminderTemplate: {
+        name: variables.WHATSAPP_REMINDER_TEMPLATE,
+        languageCode: variables.WHATSAPP_REMINDER_LANGUAGE,
+      },
     };
   }
   return config;

@@ -1,18 +1,21 @@
 import { SOURCE_LABELS, type Channel } from '@tuckaway/contract';
 import { ApiError } from '../http/ApiError';
-import type { ChannelAdapter, SentMessage } from './channelAdapter';
+import type { SentMessage } from './channelAdapter';
 import { ChannelError } from './ChannelError';
 import type { AgentConfig } from './config';
 import {
   createTelegramAdapter,
   type TelegramAdapter,
 } from './telegram/createTelegramAdapter';
-import { createWhatsAppAdapter } from './whatsapp/createWhatsAppAdapter';
+import {
+  createWhatsAppAdapter,
+  type WhatsAppAdapter,
+} from './whatsapp/createWhatsAppAdapter';
 
 /** Has an adapter for each enabled channel. */
 export interface ChannelAdapters {
   telegram?: TelegramAdapter;
-  whatsapp?: ChannelAdapter;
+  whatsapp?: WhatsAppAdapter;
 }
 
 export interface ChannelSender {

@@ -1,4 +1,5 @@
 import { defineJob } from '../jobs/job';
+import type { ChannelErrorKind } from './ChannelError';
 import type { ChatQueueJobPayload } from './chatQueue';
 
 // The handlers give up on an entry long before this. A job that ran out of
@@ -20,6 +21,18 @@ export const sendReplyJob = defineJob<ChatQueueJobPayload>({
   name: 'send_agent_reply',
   pool: 'messaging',
   maxAttempts: MAX_QUEUE_JOB_ATTEMPTS,
+});
+
+export interface WhatsAppFailurePayload {
+  messageId: string;
+  errorKind: ChannelErrorKind;
+}
+
+/** WhatsApp accepted a message and then could not deliver it. The reminders feature has the handler. */
+export const handleWhatsAppFailureJob = defineJob<WhatsAppFailurePayload>({
+  name: 'handle_whatsapp_failure',
+  pool: 'reminders',
+  maxAttempts: 10,
 });
 
 export const deleteExpiredAgentDataJob = defineJob({

@@ -2,7 +2,8 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../db/database';
 
 /** Each pool has its own concurrency, so a backlog in one never delays another. */
-export type JobPool = 'messaging' | 'pipeline' | 'backlog' | 'background';
+export type JobPool =
+  'messaging' | 'reminders' | 'pipeline' | 'backlog' | 'background';
 
 export interface Job<Payload> {
   name: string;

@@ -19,6 +19,7 @@ import type { JobHandler, JobPool } from './job';
 // Jobs mostly wait for the network or for a thread, so these exceed the core count.
 const CONCURRENCY_BY_POOL: Record<JobPool, number> = {
   messaging: 16,
+  reminders: 8,
   pipeline: 16,
   backlog: 4,
   background: 4,

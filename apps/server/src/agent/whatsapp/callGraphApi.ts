@@ -8,6 +8,10 @@ const TEMPORARY_ERROR_CODES = new Set([
   2, 4, 80007, 130429, 131000, 131016, 131056, 131057,
 ]);
 
+export function isTemporaryErrorCode(code: number | undefined): boolean {
+  return code !== undefined && TEMPORARY_ERROR_CODES.has(code);
+}
+
 const errorResponseSchema = z.object({ error: z.object({ code: z.number() }) });
 
 function createResponseError(
@@ -16,9 +20,7 @@ function createResponseError(
 ): ChannelError {
   const code = errorResponseSchema.safeParse(body).data?.error.code;
   const isTemporary =
-    status === 429 ||
-    status >= 500 ||
-    (code !== undefined && TEMPORARY_ERROR_CODES.has(code));
+    status === 429 || status >= 500 || isTemporaryErrorCode(code);
   return new ChannelError(
     isTemporary ? 'temporary' : 'permanent',
     `WhatsApp Cloud API responded with status ${status}, error code ${code ?? 'none'}`,

@@ -17,7 +17,15 @@ const mediaResultSchema = z.object({
   file_size: z.coerce.number().default(0),
 });
 
-export function createWhatsAppAdapter(config: WhatsAppConfig): ChannelAdapter {
+export interface WhatsAppAdapter extends ChannelAdapter {
+  /** Only an approved template reaches a user who last wrote over 24 hours ago. */
+  sendReminderTemplate(
+    externalId: string,
+    values: { itemTitle: string; itemLink: string },
+  ): Promise<SentMessage>;
+}
+
+export function createWhatsAppAdapter(config: WhatsAppConfig): WhatsAppAdapter {
   async function sendMessage(
     externalId: string,
     content: object,
@@ -51,6 +59,22 @@ export function createWhatsAppAdapter(config: WhatsAppConfig): ChannelAdapter {
         type: 'text',
         text: { body: text, preview_url: false },
       }),
+
+    sendReminderTemplate(externalId, { itemTitle, itemLink }) {
+      const { name, languageCode } = config.reminderTemplate;
+      const parameters = [
+        { type: 'text', text: itemTitle },
+        { type: 'text', text: itemLink },
+      ];
+      return sendMessage(externalId, {
+        type: 'template',
+        template: {
+          name,
+          language: { code: languageCode },
+          components: [{ type: 'body', parameters }],
+        },
+      });
+    },
 
     // A media URL lasts five minutes, so each download asks for a new one.
     async openAttachment(mediaId) {

@@ -40,11 +40,16 @@ const webhookSchema = z
   })
   .catch({ entry: [] });
 
+/** A message of ours that WhatsApp accepted and then could not deliver. */
+export interface DeliveryFailure {
+  messageId: string;
+  errorCode?: number;
+}
+
 export interface WhatsAppWebhook {
   /** Oldest first. */
   envelopes: InboundEnvelope[];
-  /** Messages of ours that WhatsApp accepted and then could not deliver. */
-  deliveryFailures: { messageId: string; errorCode?: number }[];
+  deliveryFailures: DeliveryFailure[];
 }
 
 export function parseWhatsAppWebhook(

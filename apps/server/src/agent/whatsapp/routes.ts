@@ -3,16 +3,26 @@ import express, { Router, type Request } from 'express';
 import { z } from 'zod';
 import { isSameSecret } from '../../crypto/secrets';
 import { ApiError } from '../../http/ApiError';
+import { enqueueJob } from '../../jobs/job';
 import type { Logger } from '../../logging/logger';
+import { addDuration } from '../../time/addDuration';
 import type { WhatsAppConfig } from '../config';
 import {
   enqueueInboundEvent,
   type InboundQueueDependencies,
 } from '../inbound/inboundQueue';
-import { parseWhatsAppWebhook } from './parseWhatsAppWebhook';
+import { handleWhatsAppFailureJob } from '../jobs';
+import { isTemporaryErrorCode } from './callGraphApi';
+import {
+  parseWhatsAppWebhook,
+  type DeliveryFailure,
+} from './parseWhatsAppWebhook';
 
 // The largest body that Meta documents.
 const MAX_BODY_SIZE = '3mb';
+
+// A status can arrive before the sender has stored the message's id.
+const FAILURE_HANDLING_DELAY = { seconds: 5 };
 
 const handshakeSchema = z.object({
   'hub.mode': z.literal('subscribe'),
@@ -38,6 +48,20 @@ function parseSignedBody(request: Request, appSecret: string): unknown {
   } catch {
     throw new ApiError('invalid_request', 'The body is not JSON.');
   }
+}
+
+function enqueueDeliveryFailure(
+  { database, logger }: WhatsAppRouterDependencies,
+  { messageId, errorCode }: DeliveryFailure,
+): Promise<void> {
+  logger.warn({ errorCode }, 'WhatsApp message not delivered');
+  const errorKind = isTemporaryErrorCode(errorCode) ? 'temporary' : 'permanent';
+  return enqueueJob(
+    database,
+    handleWhatsAppFailureJob,
+    { messageId, errorKind },
+    { runAt: addDuration(new Date(), FAILURE_HANDLING_DELAY) },
+  );
 }
 
 export function createWhatsAppRouter(
@@ -67,12 +91,8 @@ export function createWhatsAppRouter(
       );
       for (const envelope of envelopes)
         await enqueueInboundEvent(dependencies, envelope);
-      for (const { errorCode } of deliveryFailures) {
-        dependencies.logger.warn(
-          { errorCode },
-          'WhatsApp message not delivered',
-        );
-      }
+      for (const failure of deliveryFailures)
+        await enqueueDeliveryFailure(dependencies, failure);
       response.end();
     },
   );

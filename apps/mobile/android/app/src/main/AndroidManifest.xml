@@ -77,6 +77,7 @@
         <data android:host="${linkHost}" />
         <data android:pathPrefix="/item/" />
         <data android:pathPrefix="/category/" />
+        <data android:pathPrefix="/reminder/" />
         <data android:pathPrefix="/space/" />
         <data android:pathPrefix="/invite/" />
         <data android:pathPrefix="/s/" />

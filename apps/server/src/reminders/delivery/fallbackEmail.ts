@@ -1,0 +1,39 @@
+import { findUser } from '../../account/queries';
+import type { Transaction } from '../../db/database';
+import { enqueueJob } from '../../jobs/job';
+import { isAcknowledgedByAnyDevice } from '../../push/queries';
+import { addDuration } from '../../time/addDuration';
+import type { DeliveryDependencies } from '../dependencies';
+import { sendFallbackEmailJob, type FallbackEmailPayload } from '../jobs';
+import type { ReminderOccurrence } from '../reminderRecord';
+import { composeReminderEmail } from './composeReminderEmail';
+import { findDueReminder } from './queries';
+
+const ACKNOWLEDGEMENT_TIMEOUT = { minutes: 5 };
+
+export function enqueueFallbackEmail(
+  transaction: Transaction,
+  { id, fireAt }: ReminderOccurrence,
+  messageId: string,
+): Promise<void> {
+  return enqueueJob(
+    transaction,
+    sendFallbackEmailJob,
+    { id, fireAt, messageId },
+    { runAt: addDuration(new Date(), ACKNOWLEDGEMENT_TIMEOUT) },
+  );
+}
+
+/** A closed app may not know that a chat reminder fell back to push, and then shows nothing. */
+export async function sendFallbackEmail(
+  { config, database, emailSender }: DeliveryDependencies,
+  { messageId, ...occurrence }: FallbackEmailPayload,
+): Promise<void> {
+  if (await isAcknowledgedByAnyDevice(database, messageId)) return;
+  const reminder = await findDueReminder(database, occurrence);
+  const user = reminder && (await findUser(database, reminder.userId));
+  if (!user) return;
+  await emailSender.send(
+    composeReminderEmail(config.publicUrl, user, reminder),
+  );
+}
