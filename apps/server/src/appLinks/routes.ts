@@ -10,10 +10,11 @@ import type { AppLinkConfig } from './config';
 const LINK_PAGES = [
   { target: 'item', title: 'This save opens in the app' },
   { target: 'category', title: 'This category opens in the app' },
+  { target: 'space', title: 'This Space opens in the app' },
 ] as const;
 
 const LINK_PAGE_DESCRIPTION =
-  'Open this link on your phone. Only you and the people you share its Space with can see what’s inside.';
+  'Open this link on your phone. It stays private: only people with access can see what’s inside.';
 
 const INCOMPLETE_LINK_PAGE = {
   title: 'This link is incomplete',
@@ -48,14 +49,12 @@ export function createAppLinkRouter({
     router.get(`/${target}/:id`, (request, response) => {
       const { data: id } = idSchema.safeParse(request.params.id);
       if (!id) {
-        response
-          .status(404)
-          .send(
-            renderTemplate('pages/notice', {
-              ...INCOMPLETE_LINK_PAGE,
-              installLinks,
-            }),
-          );
+        response.status(404).send(
+          renderTemplate('pages/notice', {
+            ...INCOMPLETE_LINK_PAGE,
+            installLinks,
+          }),
+        );
         return;
       }
       response.send(
