@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSpaces } from '../api/spaces';
 import Chip from '../components/Chip';
 import OptionSheet from '../components/OptionSheet';
@@ -11,9 +11,10 @@ interface Props {
   /** `undefined` is the Personal Space. */
   spaceId: string | undefined;
   onChange: (spaceId: string) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export default function SpacePicker({ spaceId, onChange }: Props) {
+export default function SpacePicker({ spaceId, onChange, style }: Props) {
   const sheet = useModal();
   const { data: spaces } = useSpaces();
 
@@ -25,7 +26,7 @@ export default function SpacePicker({ spaceId, onChange }: Props) {
   const label = selectedSpace?.name ?? 'Choose';
 
   return (
-    <View style={styles.picker}>
+    <View style={[styles.picker, style]}>
       <Chip
         icon={selectedSpace?.isPersonal ? User : Users}
         label={label}

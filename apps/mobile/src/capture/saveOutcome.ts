@@ -38,11 +38,10 @@ function selectSaveOutcome(
   const failure = unsentSaves.find(save => save.failure)?.failure;
   if (failure?.code === 'save_limit_reached') return { status: 'limitReached' };
   if (failure) return { status: 'refused', message: failure.message };
-  if (!selectIsOffline(state)) return { status: 'sending' };
-  return { status: selectIsQuotaExhausted(state) ? 'limitReached' : 'offline' };
+  return { status: selectIsOffline(state) ? 'offline' : 'sending' };
 }
 
-/** Waits briefly for the server's answer to queued saves. Resolves to `sending` without one. */
+/** Waits briefly for the server's answer to queued saves. Without one, the cached usage predicts a refusal. */
 export async function waitForSaveOutcome(
   store: AppStore,
   itemIds: Set<string>,
@@ -51,5 +50,12 @@ export async function waitForSaveOutcome(
     until: state => selectSaveOutcome(state, itemIds).status !== 'sending',
     timeoutMs: OUTCOME_TIMEOUT_MS,
   });
-  return selectSaveOutcome(store.getState(), itemIds);
+
+  const state = store.getState();
+  const outcome = selectSaveOutcome(state, itemIds);
+  const isUnanswered =
+    outcome.status === 'sending' || outcome.status === 'offline';
+  return isUnanswered && selectIsQuotaExhausted(state)
+    ? { status: 'limitReached' }
+    : outcome;
 }

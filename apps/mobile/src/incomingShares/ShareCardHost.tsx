@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeviceServices } from '../device/deviceServices';
 import { selectSession } from '../session/session';
 import { useAppSelector } from '../store/hooks';
 import KeptShareCard from './KeptShareCard';
@@ -9,28 +8,16 @@ import { useShareInbox } from './useShareInbox';
 /** Shows the card of each share that opened the app, one at a time. */
 export default function ShareCardHost() {
   const navigation = useNavigation();
-  const { incomingShares } = useDeviceServices();
   const session = useAppSelector(selectSession);
   const inbox = useShareInbox();
 
-  const newEntries = inbox.entries.filter(
-    ({ hasWaitingSender }) => hasWaitingSender,
-  );
-  const [entry] = session ? inbox.entries : newEntries;
+  const entry = session
+    ? inbox.entries[0]
+    : inbox.entries.find(({ hasWaitingSender }) => hasWaitingSender);
   if (!entry) return null;
 
   const { share } = entry;
-  const isLastNewEntry = entry === newEntries.at(-1);
-
-  function returnToSender() {
-    inbox.dismissSenders();
-    incomingShares?.returnToSender();
-  }
-
-  function closeShare() {
-    inbox.removeShare(share);
-    if (isLastNewEntry) returnToSender();
-  }
+  const closeShare = () => inbox.closeShare(share);
 
   function openUpgrade() {
     inbox.removeShare(share);
@@ -52,7 +39,7 @@ export default function ShareCardHost() {
       key={share.id}
       entry={entry}
       onSignIn={inbox.dismissSenders}
-      onPostpone={returnToSender}
+      onPostpone={inbox.returnToSender}
       onDiscard={closeShare}
     />
   );

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDeviceServices } from '../device/deviceServices';
 import type { IncomingShare } from '../device/incomingShares';
@@ -22,6 +22,12 @@ export function useShareInbox() {
   const { files, incomingShares, randomIds } = useDeviceServices();
   const [storage] = useState(() => createShareStorage(files));
   const [entries, setEntries] = useState<InboxEntry[]>([]);
+
+  // A card calls back after its closing animation, during which the entries can change.
+  const entriesRef = useRef(entries);
+  useEffect(() => {
+    entriesRef.current = entries;
+  }, [entries]);
 
   useEffect(() => {
     if (!incomingShares) return;
@@ -59,10 +65,28 @@ export function useShareInbox() {
     setEntries(current => current.filter(entry => entry.share !== share));
   }
 
+  const dismissSenders = () => setEntries(clearWaitingSenders);
+
+  function returnToSender() {
+    dismissSenders();
+    incomingShares?.returnToSender();
+  }
+
+  /** Removes `share`, and returns to the sending app unless a newer share waits. */
+  function closeShare(share: ReceivedShare) {
+    const lastEntry = entriesRef.current.findLast(
+      entry => entry.hasWaitingSender,
+    );
+    removeShare(share);
+    if (lastEntry?.share === share) returnToSender();
+  }
+
   return {
     entries,
+    closeShare,
     removeShare,
     deleteStoredShare: storage.deleteShare,
-    dismissSenders: () => setEntries(clearWaitingSenders),
+    dismissSenders,
+    returnToSender,
   };
 }

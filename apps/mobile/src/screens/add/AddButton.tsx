@@ -35,6 +35,8 @@ const createStyles = (colors: Palette) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
       borderRadius: radii.fab,
+      borderWidth: 1,
+      borderColor: colors.outline,
       backgroundColor: colors.surface,
       boxShadow: `0 2px 6px ${colors.shadow}`,
     },

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import SpacePicker from '../../capture/SpacePicker';
 import Banner from '../../components/Banner';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import { spacing } from '../../theme';
 import type { Submission } from './useSubmission';
 
 interface Props {
@@ -38,7 +40,13 @@ export default function AddScreenFrame({
               onPress={() => navigation.goBack()}
             />
           }
-          actions={<SpacePicker spaceId={spaceId} onChange={setSpaceId} />}
+          actions={
+            <SpacePicker
+              spaceId={spaceId}
+              onChange={setSpaceId}
+              style={styles.spacePicker}
+            />
+          }
         />
       }
       footer={
@@ -52,3 +60,7 @@ export default function AddScreenFrame({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  spacePicker: { marginRight: spacing.sm },
+});

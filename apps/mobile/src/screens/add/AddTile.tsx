@@ -40,6 +40,7 @@ const createStyles = (colors: Palette) =>
       flexGrow: 1,
       flexBasis: '40%',
       padding: spacing.lg,
+      paddingRight: spacing.sm,
       borderRadius: radii.card,
       backgroundColor: colors.background,
     },

@@ -81,6 +81,6 @@ export default function CameraScreen({ route }: RootScreenProps<'Camera'>) {
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    frame: { flex: 1, marginTop: spacing.xs, marginHorizontal: spacing.sm },
+    frame: { flex: 1, marginTop: spacing.xs, marginHorizontal: spacing.lg },
     picture: { flex: 1, backgroundColor: colors.scrim },
   });

@@ -41,7 +41,7 @@ export default function NoteEditor({ draft, onChange }: Props) {
         ref={bodyRef}
         aria-label="Note text"
         placeholder={
-          'Write it down.\nMarkdown works: **bold**, # heading, - list'
+          'Write it down. Markdown works:\n# heading, - list, **bold**'
         }
         value={draft.body}
         onChangeText={body => onChange({ ...draft, body })}

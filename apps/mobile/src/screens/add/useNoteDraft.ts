@@ -17,6 +17,12 @@ export function hasDraftText({ title, body }: NoteDraft): boolean {
   return /\S/.test(title) || /\S/.test(body);
 }
 
+const openStorage = () => createChunkedStorage('noteDrafts');
+
+export function deleteNoteDraft(userId: string): Promise<void> {
+  return openStorage().removeItem(userId);
+}
+
 async function readDraft(
   storage: ChunkedStorage,
   userId: string,
@@ -31,7 +37,7 @@ async function readDraft(
  */
 export function useNoteDraft() {
   const userId = useAppSelector(selectSession)?.userId;
-  const [storage] = useState(() => createChunkedStorage('noteDrafts'));
+  const [storage] = useState(openStorage);
   const [draft, setDraft] = useState<NoteDraft>();
   const [isStored, setIsStored] = useState(true);
   // A stored draft that could not be read must not be overwritten.
