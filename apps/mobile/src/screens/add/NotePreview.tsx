@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import MarkdownView from '../../components/MarkdownView';
 import Text from '../../components/Text';
 import { spacing } from '../../theme';
-import { splitTextIntoBlocks } from '../item/splitTextIntoBlocks';
+import { splitTextIntoBlocks } from '../../utils/splitTextIntoBlocks';
 import type { NoteDraft } from './useNoteDraft';
 
 /** A split can fall inside a list or a code block, so only very long notes are split. */

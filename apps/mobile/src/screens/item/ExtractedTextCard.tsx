@@ -8,9 +8,9 @@ import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import { spacing } from '../../theme';
+import { getFirstBlock } from '../../utils/splitTextIntoBlocks';
 import { TEXT_FIELD_LABELS } from './describeItem';
 import ReadAllButton from './ReadAllButton';
-import { getFirstBlock } from './splitTextIntoBlocks';
 
 const MAX_EXCERPT_LENGTH = 600;
 

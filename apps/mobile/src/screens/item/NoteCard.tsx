@@ -2,8 +2,8 @@ import type { Item } from '@tuckaway/contract';
 import Card from '../../components/Card';
 import MarkdownView from '../../components/MarkdownView';
 import Text from '../../components/Text';
+import { getFirstBlock } from '../../utils/splitTextIntoBlocks';
 import ReadAllButton from './ReadAllButton';
-import { getFirstBlock } from './splitTextIntoBlocks';
 
 interface Props {
   item: Item;

@@ -9,8 +9,8 @@ import Text from '../../components/Text';
 import { useItem } from '../../items/useItem';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { splitTextIntoBlocks } from '../../utils/splitTextIntoBlocks';
 import { TEXT_FIELD_LABELS } from './describeItem';
-import { splitTextIntoBlocks } from './splitTextIntoBlocks';
 
 function splitIntoParagraphs(text: string): string[] {
   return text

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { splitTextIntoBlocks } from '../../src/screens/item/splitTextIntoBlocks';
+import { splitTextIntoBlocks } from '../src/utils/splitTextIntoBlocks';
 
 const MAX_LENGTH = 12;
 const PARAMETERS = { seed: 1 };
