@@ -203,6 +203,22 @@ it('an edit embeds the item again without moving it', async () => {
   });
 });
 
+it.each([
+  [undefined, 'New text'],
+  ['My title', 'My title'],
+])(
+  'an edit of a note saved with the title %s gives it the title "%s"',
+  async (title, expectedTitle) => {
+    const { id } = await user.saveItem({ title, body: 'Old text' });
+
+    const response = await user.api.patch(`/v1/items/${id}`, {
+      body: 'New text',
+    });
+
+    expect(response.data.title).toBe(expectedTitle);
+  },
+);
+
 describe('a summary', () => {
   const upgradeUser = () =>
     server.createUser({ email: user.email, plan: 'pro' });

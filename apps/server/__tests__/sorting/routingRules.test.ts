@@ -83,6 +83,14 @@ describe('a move', () => {
     expect(await sorting.listRules()).toMatchObject([{ tags: ['japan'] }]);
   });
 
+  it('teaches only the tag that names its target, if there is one', async () => {
+    await sorting.createCategory('Yoga');
+
+    await teachRule('#yoga #workout', 'Yoga');
+
+    expect(await sorting.listRules()).toMatchObject([{ tags: ['yoga'] }]);
+  });
+
   it("is refused for another Space's category", async () => {
     const { id: categoryId } = await createSortingClient(
       await server.createUser(),

@@ -1,9 +1,13 @@
-import type { Item } from '@tuckaway/contract';
+import { deriveTitle, type Item } from '@tuckaway/contract';
 import type { Transaction } from '../db/database';
 import { enqueueItemRefresh } from '../pipeline/jobs';
 import { incrementEditCount } from '../pipeline/queries';
 import { indexItemKeywords } from '../search/indexing/indexItemKeywords';
-import { updateItemText, type ItemTextEdit } from './editQueries';
+import {
+  updateDerivedTitle,
+  updateItemText,
+  type ItemTextEdit,
+} from './editQueries';
 import { requireItem } from './requireItem';
 
 /** Writes a user's text and updates the search indexes. The caller checks the right to edit. */
@@ -16,6 +20,13 @@ export async function editItemText(
   }: { userId: string; itemId: string; edit: ItemTextEdit },
 ): Promise<Item> {
   await updateItemText(transaction, itemId, edit);
+  if (edit.body) {
+    await updateDerivedTitle(
+      transaction,
+      itemId,
+      deriveTitle({ kind: 'note', body: edit.body }),
+    );
+  }
   await incrementEditCount(transaction, itemId);
   const item = await requireItem(transaction, userId, itemId);
   await indexItemKeywords(transaction, item);

@@ -22,6 +22,16 @@ export async function updateItemText(
     WHERE id = ${itemId}`);
 }
 
+export async function updateDerivedTitle(
+  queryable: Queryable,
+  itemId: string,
+  title: string,
+): Promise<void> {
+  await queryable.execute(
+    sql`UPDATE items SET title = ${title} WHERE id = ${itemId} AND kind = 'note' AND NOT has_user_title`,
+  );
+}
+
 export async function setItemLike(
   queryable: Queryable,
   { userId, itemId, liked }: { userId: string; itemId: string; liked: boolean },

@@ -38,7 +38,7 @@ export function createPipelineJobHandlers(
       processItem(backlogDependencies, { itemId, attempt }),
     ),
     createJobHandler(refreshItemJob, ({ itemId }) =>
-      refreshItem(dependencies, itemId),
+      refreshItem(backlogDependencies, itemId),
     ),
     createJobHandler(backfillSummariesJob, payload =>
       backfillSummaries(backlogDependencies, payload),

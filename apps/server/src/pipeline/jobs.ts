@@ -27,7 +27,8 @@ export const processBacklogItemJob = defineJob<ItemPayload>({
 
 export const refreshItemJob = defineJob<ItemPayload>({
   name: 'refresh_item',
-  pool: 'pipeline',
+  // It runs ahead of the backlog there, and a burst of edits delays no save.
+  pool: 'backlog',
   maxAttempts: 3,
 });
 
@@ -74,7 +75,7 @@ export function enqueueItemRefresh(
     queryable,
     refreshItemJob,
     { itemId },
-    { jobKey: `${refreshItemJob.name}:${itemId}`, priority: 1 },
+    { jobKey: `${refreshItemJob.name}:${itemId}` },
   );
 }
 

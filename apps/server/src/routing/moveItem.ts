@@ -3,8 +3,8 @@ import { listCategories } from '../categories/queries';
 import { requireCategory } from '../categories/requireCategory';
 import type { Transaction } from '../db/database';
 import { enqueueJob } from '../jobs/job';
-import { getPhraseKey } from '../nlp/getPhraseKey';
 import { suggestSubcategoryJob } from '../suggestions/jobs';
+import { findBroadTags } from './findBroadTags';
 import {
   deleteEarlierMoves,
   deleteRules,
@@ -13,18 +13,6 @@ import {
   type Move,
 } from './moveQueries';
 import { listRoutingRules } from './queries';
-
-/**
- * Two moves tagged "japan" and "travel" must not redirect all of Travel. A tag
- * that names another category is too broad if a narrower tag explains the moves.
- */
-function findBroadTags(tags: string[], otherCategories: Category[]): string[] {
-  const nameKeys = new Set(
-    otherCategories.map(({ name }) => getPhraseKey(name)),
-  );
-  const broadTags = tags.filter(tag => nameKeys.has(getPhraseKey(tag)));
-  return broadTags.length < tags.length ? broadTags : [];
-}
 
 /** Only an item's latest move counts, so a corrected mistake teaches nothing. */
 async function learnFromMove(
@@ -36,7 +24,7 @@ async function learnFromMove(
   const activeRules = await insertMove(transaction, move);
   const broadTags = findBroadTags(
     activeRules.map(({ tag }) => tag),
-    categories.filter(({ id }) => id !== move.categoryId),
+    { categories, targetId: move.categoryId },
   );
   const newTags = activeRules
     .filter(({ wasActive }) => !wasActive)

@@ -1,4 +1,9 @@
-import type { Category, SubcategorySuggestion } from '@tuckaway/contract';
+import {
+  MAX_CATEGORY_NAME_LENGTH,
+  truncateText,
+  type Category,
+  type SubcategorySuggestion,
+} from '@tuckaway/contract';
 import { getSpaceLimits, selectChildren } from '../categories/categoryRules';
 import { listCategories, lockSpaceCategories } from '../categories/queries';
 import {
@@ -75,7 +80,10 @@ export async function suggestSubcategory(
     since: addDuration(now, { days: -WINDOW_DAYS }),
   });
   if (!tag) return;
-  const proposedName = tag.charAt(0).toUpperCase() + tag.slice(1);
+  const proposedName = truncateText(
+    tag.charAt(0).toUpperCase() + tag.slice(1),
+    MAX_CATEGORY_NAME_LENGTH,
+  );
   await replaceOpenSuggestion(transaction, {
     spaceId,
     categoryId,

@@ -29,7 +29,7 @@ const TIME_WORDS = `
 
 const VAGUE_NOUNS = `
   amount anyone anything area back bit bottom case chance change choice couple cup end everyone
-  everything form front group guy half hand home hundred issue item kind level life line lot
+  everything form front group guy half hand home hundred issue item kind kit level life line lot
   man matter middle million name need nobody nothing number order others pair part people
   percent person piece place point problem process rest result round set setup side size
   someone something sort spot start stuff style system thanks thing thousand top total type
@@ -37,7 +37,7 @@ const VAGUE_NOUNS = `
 
 const MODIFIERS = `
   amazing awesome bad beautiful best better big cheap classic complete cool cute easy fast
-  favorite favourite first free fresh full fun good great hard hello high huge important last
+  favorite favourite first free fresh full fun good great hard hello high huge important killer last
   lazy little long love low new next nice old perfect please quick real right short simple
   small special tiny ultimate worth wrong`;
 
