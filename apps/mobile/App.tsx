@@ -5,6 +5,7 @@ import {
   type DeviceServices,
 } from './src/device/deviceServices';
 import AppNavigation from './src/navigation/AppNavigation';
+import NotificationSync from './src/reminders/notifications/NotificationSync';
 import ShareExtensionSync from './src/shareExtension/ShareExtensionSync';
 import StoreProvider from './src/store/StoreProvider';
 import AccountSync from './src/sync/AccountSync';
@@ -20,6 +21,7 @@ export default function App({ services }: Props) {
         <DeviceServicesProvider value={services}>
           <StoreProvider>
             <AccountSync />
+            <NotificationSync />
             <ShareExtensionSync />
             <AppNavigation />
           </StoreProvider>

@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 import type { DateTimePickerProps } from '../../apps/mobile/src/device/dateTimePicker';
 import type { DeviceServices } from '../../apps/mobile/src/device/deviceServices';
+import { createFakeCalendar } from './createFakeCalendar';
 import { createFakeCamera } from './createFakeCamera';
 import { createFakeClipboard } from './createFakeClipboard';
 import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeInAppBrowser } from './createFakeInAppBrowser';
 import { createFakeIncomingShares } from './createFakeIncomingShares';
+import { createFakeNotifications } from './createFakeNotifications';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakeShareExtension } from './createFakeShareExtension';
 import { createFakeShareSheet } from './createFakeShareSheet';
@@ -29,12 +31,14 @@ export function createFakeDeviceServices(options: {
 }) {
   return {
     appInfo: { apiUrl: options.apiUrl, version: '1.0.0 (1)' },
+    calendar: createFakeCalendar(),
     camera: createFakeCamera(),
     clipboard: createFakeClipboard(),
     documentPicker: createFakeDocumentPicker(),
     files: createFakeFiles(),
     inAppBrowser: createFakeInAppBrowser(),
     incomingShares: createFakeIncomingShares(),
+    notifications: createFakeNotifications(),
     photoLibrary: createFakePhotoLibrary(),
     randomIds: { createId: () => randomUUID() },
     shareExtension: createFakeShareExtension(),

@@ -1,9 +1,11 @@
 import type { DeviceServices } from '../../apps/mobile/src/device/deviceServices';
+import { createFakeCalendar } from '../device/createFakeCalendar';
 import BrowserDateTimePicker from './device/BrowserDateTimePicker';
 import BrowserPdfView from './device/BrowserPdfView';
 import { camera } from './device/camera';
 import { createBrowserFiles, saveToDisk } from './device/files';
 import { createSimulatedShares } from './device/incomingShares';
+import { createBrowserNotifications } from './device/notifications';
 import { documentPicker, photoLibrary } from './device/pickers';
 import { applyQueryParameters, readApiUrl, tokenStorage } from './settings';
 
@@ -12,6 +14,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
 
   return {
     appInfo: { apiUrl: readApiUrl(), version: 'Preview' },
+    calendar: createFakeCalendar(),
     camera,
     clipboard: {
       readText: () => navigator.clipboard.readText(),
@@ -26,6 +29,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
       },
     },
     incomingShares: createSimulatedShares(),
+    notifications: createBrowserNotifications(),
     photoLibrary,
     randomIds: { createId: () => crypto.randomUUID() },
     shareExtension: null,

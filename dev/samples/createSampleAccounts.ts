@@ -2,6 +2,7 @@ import { listItems } from '../../apps/server/src/items/listItems';
 import type { Services } from '../../apps/server/src/services';
 import { createTestLogin } from '../server/createTestLogin';
 import { loadSampleItems } from './loadSampleItems';
+import { loadSampleReminders } from './loadSampleReminders';
 import { loadSampleSpace } from './loadSampleSpace';
 
 export const SAMPLE_ACCOUNT_EMAIL = 'sample@tuckaway.example';
@@ -17,5 +18,6 @@ export async function createSampleAccounts(services: Services): Promise<void> {
   const { items } = await listItems(services.database, user.id, { limit: 1 });
   if (items.length > 0) return;
   await loadSampleItems(services, user.id);
+  await loadSampleReminders(services, user.id);
   await loadSampleSpace(services, user.id);
 }

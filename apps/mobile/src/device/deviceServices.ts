@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { AppInfo } from './appInfo';
+import type { Calendar } from './calendar';
 import type { Camera } from './camera';
 import type { Clipboard } from './clipboard';
 import type { DateTimePickerProps } from './dateTimePicker';
@@ -7,6 +8,7 @@ import type { DocumentPicker } from './documentPicker';
 import type { Files } from './files';
 import type { InAppBrowser } from './inAppBrowser';
 import type { IncomingShares } from './incomingShares';
+import type { Notifications } from './notifications';
 import type { PdfViewProps } from './pdfView';
 import type { PhotoLibrary } from './photoLibrary';
 import type { RandomIds } from './randomIds';
@@ -17,6 +19,7 @@ import type { TokenStorage } from './tokenStorage';
 /** Everything that needs native code. The entry point passes it to `App`. */
 export interface DeviceServices {
   appInfo: AppInfo;
+  calendar: Calendar;
   camera: Camera;
   clipboard: Clipboard;
   documentPicker: DocumentPicker;
@@ -24,6 +27,7 @@ export interface DeviceServices {
   inAppBrowser: InAppBrowser;
   /** `null` on iOS. */
   incomingShares: IncomingShares | null;
+  notifications: Notifications;
   photoLibrary: PhotoLibrary;
   randomIds: RandomIds;
   /** `null` except on iOS. */

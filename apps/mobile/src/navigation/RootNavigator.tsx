@@ -9,6 +9,8 @@ import EditItemScreen from '../screens/item/EditItemScreen';
 import FileViewerScreen from '../screens/item/FileViewerScreen';
 import ItemScreen from '../screens/item/ItemScreen';
 import ReaderScreen from '../screens/item/ReaderScreen';
+import NotificationsScreen from '../screens/reminders/NotificationsScreen';
+import RemindersScreen from '../screens/reminders/RemindersScreen';
 import PlanScreen from '../screens/settings/PlanScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import SortingRulesScreen from '../screens/settings/SortingRulesScreen';
@@ -48,9 +50,11 @@ export default function RootNavigator() {
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
           <Stack.Screen name="Item" component={ItemScreen} />
           <Stack.Screen name="JoinSpace" component={JoinSpaceScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="Plan" component={PlanScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Reader" component={ReaderScreen} />
+          <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="SaveFromChat" component={SaveFromChatScreen} />
           <Stack.Screen name="SharedItem" component={SharedItemScreen} />
           <Stack.Screen name="SortingRules" component={SortingRulesScreen} />

@@ -32,9 +32,12 @@ export type RootStackParamList = {
   FileViewer: { itemId: string };
   Item: { itemId: string };
   JoinSpace: { token: string };
+  Notifications: undefined;
   Plan: undefined;
   Privacy: undefined;
   Reader: { itemId: string; field: 'body' | 'ocrText' | 'pageText' };
+  /** With `reminderId`, that reminder's sheet opens. */
+  Reminders: { reminderId: string } | undefined;
   SaveFromChat: undefined;
   SharedItem: { slug: string };
   SortingRules: undefined;

@@ -6,6 +6,7 @@ import type { DeepLinkTarget } from '@tuckaway/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Linking } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useDeviceServices } from '../device/deviceServices';
 import { parseDeepLink, type DeepLink } from './parseDeepLink';
 import type { RootRoute, RootStackParamList } from './types';
 
@@ -16,6 +17,10 @@ const LINK_ROUTES: Record<DeepLinkTarget, (id: string) => RootRoute> = {
   category: id => ({
     name: 'Category',
     params: { categoryId: id.toLowerCase() },
+  }),
+  reminder: id => ({
+    name: 'Reminders',
+    params: { reminderId: id.toLowerCase() },
   }),
   space: id => ({ name: 'Space', params: { spaceId: id.toLowerCase() } }),
   invite: token => ({ name: 'JoinSpace', params: { token } }),
@@ -38,6 +43,7 @@ export function useDeepLinks(
   navigation: Navigation,
   routeNames: string[],
 ): void {
+  const { notifications } = useDeviceServices();
   const pendingLink = useRef<DeepLink | null>(null);
   const openedLink = useRef<DeepLink | null>(null);
   const isSignedIn = routeNames.includes('Tabs');
@@ -56,8 +62,12 @@ export function useDeepLinks(
     const subscription = Linking.addEventListener('url', ({ url }) =>
       openUrl(url),
     );
-    return () => subscription.remove();
-  }, []);
+    const unsubscribeFromTaps = notifications.subscribeToTaps(openUrl);
+    return () => {
+      subscription.remove();
+      unsubscribeFromTaps();
+    };
+  }, [notifications]);
 
   useEffect(() => {
     if (isOnTabs) openedLink.current = null;

@@ -1,18 +1,22 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../api/baseApi';
 import { outboxSlice } from '../offline/outbox';
+import { notificationSlice } from '../reminders/notifications/notificationState';
 import { clearSession, sessionSlice } from '../session/session';
 import { accountCacheSlice } from './accountCache';
 import { connectionSlice } from './connection';
 import { itemCacheSlice } from './itemCache';
 import { recentSearchesSlice } from './recentSearches';
+import { reminderCacheSlice } from './reminderCache';
 import { snackbarSlice } from './snackbar';
 
 /** The slices that survive a restart. The session and the outbox have their own storage. */
 export const PERSISTED_SLICES = [
   accountCacheSlice,
   itemCacheSlice,
+  notificationSlice,
   recentSearchesSlice,
+  reminderCacheSlice,
 ] as const;
 
 const combinedReducer = combineSlices(

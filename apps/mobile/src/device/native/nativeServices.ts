@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import type { DeviceServices } from '../deviceServices';
 import { readAppInfo } from './appInfo';
+import { calendar } from './calendar';
 import { camera } from './camera';
 import { clipboard } from './clipboard';
 import DateTimePicker from './DateTimePicker';
@@ -8,6 +9,7 @@ import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { inAppBrowser } from './inAppBrowser';
 import { incomingShares } from './incomingShares';
+import { createNotifications } from './notifications';
 import PdfView from './PdfView';
 import { photoLibrary } from './photoLibrary';
 import { randomIds } from './randomIds';
@@ -20,12 +22,14 @@ const isIos = Platform.OS === 'ios';
 
 export const nativeServices: DeviceServices = {
   appInfo,
+  calendar,
   camera,
   clipboard,
   documentPicker,
   files,
   inAppBrowser,
   incomingShares: isIos ? null : incomingShares,
+  notifications: createNotifications(),
   photoLibrary,
   randomIds,
   shareExtension: isIos ? createShareExtension(appInfo.apiUrl) : null,

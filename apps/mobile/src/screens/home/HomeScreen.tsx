@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import { useAccount } from '../../api/account';
 import { useCategories } from '../../api/categories';
 import CategoryGrid from '../../categories/CategoryGrid';
+import IconButton from '../../components/IconButton';
 import ItemList from '../../components/ItemList';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -11,6 +14,7 @@ import FirstSavePrompt from './FirstSavePrompt';
 import UsageCard from './UsageCard';
 
 export default function HomeScreen() {
+  const navigation = useNavigation();
   const account = useAccount();
   const categories = useCategories(account.data?.personalSpaceId);
   const items = useItemList();
@@ -25,7 +29,19 @@ export default function HomeScreen() {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader variant="tab" title="Tuckaway" />}
+      header={
+        <ScreenHeader
+          variant="tab"
+          title="Tuckaway"
+          actions={
+            <IconButton
+              icon={Bell}
+              label="Reminders"
+              onPress={() => navigation.navigate('Reminders')}
+            />
+          }
+        />
+      }
     >
       <ItemList
         query={items}

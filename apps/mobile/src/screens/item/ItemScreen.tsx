@@ -11,6 +11,7 @@ import { spacing } from '../../theme';
 import SharedNotice from '../sharing/SharedNotice';
 import ShareLinkButton from '../sharing/ShareLinkButton';
 import ItemSpaceCard from '../spaces/ItemSpaceCard';
+import CalendarAction from './CalendarAction';
 import CategoryCard from './CategoryCard';
 import EditAction from './EditAction';
 import ExtractedTextCard from './ExtractedTextCard';
@@ -21,6 +22,8 @@ import ItemPreview from './ItemPreview';
 import MoveAction from './MoveAction';
 import NoteCard from './NoteCard';
 import OpenOriginalButton from './OpenOriginalButton';
+import RemindAction from './RemindAction';
+import ReminderCard from './ReminderCard';
 import SimilarItems from './SimilarItems';
 import SummaryCard from './SummaryCard';
 
@@ -32,6 +35,7 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
 
   const isNote = item.kind === 'note';
   const isShareable = item.status !== 'queued';
+  const isOnServer = item.status !== 'queued';
   const headerActions = (
     <>
       <LikeButton item={item} />
@@ -49,8 +53,11 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
       {isNote ? <NoteCard item={item} /> : <OpenOriginalButton item={item} />}
       <View style={styles.actions}>
         {item.canEdit && <MoveAction item={item} />}
+        {isOnServer && <RemindAction itemId={item.id} />}
+        {isOnServer && <CalendarAction item={item} />}
         {item.canEdit && <EditAction item={item} />}
       </View>
+      <ReminderCard itemId={item.id} />
       {query.isPartial && query.error && (
         <Banner message="The rest of this save will load when Tuckaway can connect." />
       )}

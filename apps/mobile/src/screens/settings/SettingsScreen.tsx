@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Route from 'lucide-react-native/icons/route';
@@ -57,6 +58,11 @@ export default function SettingsScreen() {
 
       <SectionHeader title="Account" />
       <Card isPadded={false}>
+        <ListRow
+          icon={Bell}
+          title="Notifications"
+          onPress={() => navigation.navigate('Notifications')}
+        />
         <ListRow
           icon={ShieldCheck}
           title="Privacy"

@@ -1,0 +1,14 @@
+import Bell from 'lucide-react-native/icons/bell';
+import ActionTile from '../../components/ActionTile';
+import { useModal } from '../../components/useModal';
+import ReminderSheet from '../../reminders/sheet/ReminderSheet';
+
+export default function RemindAction({ itemId }: { itemId: string }) {
+  const sheet = useModal();
+  return (
+    <>
+      <ActionTile icon={Bell} label="Remind" onPress={sheet.open} />
+      <ReminderSheet modal={sheet} title="Remind me" itemId={itemId} />
+    </>
+  );
+}
