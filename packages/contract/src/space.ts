@@ -41,7 +41,7 @@ export const moveToSpaceRequestSchema = z.object({ spaceId: idSchema });
 export interface SpaceMember {
   spaceId: string;
   userId: string;
-  email: string;
+  email: string | null;
   role: SpaceRole;
   joinedAt: string;
 }
@@ -52,8 +52,8 @@ export interface MemberListResponse {
 }
 
 /** An account has no name, so the local part of its email address stands for it. */
-export function getDisplayName(email: string): string {
-  return email.slice(0, email.lastIndexOf('@'));
+export function getDisplayName(email: string | null): string {
+  return email?.slice(0, email.lastIndexOf('@')) ?? 'Someone';
 }
 
 export interface Invite {

@@ -1,22 +1,20 @@
+import type { Space } from '@tuckaway/contract';
 import type { Transaction } from '../db/database';
 import { ApiError } from '../http/ApiError';
 import { requireManagedSpace } from './access';
 import { revokeAllInvites } from './invites/queries';
 import { deleteMember, listMembers, setOwner } from './memberQueries';
-import { deleteSpaceRows, listSpaces, lockSpace } from './queries';
+import { listSpaces, lockSpace } from './queries';
 
-/** Returns false if there is no editor. The caller holds the Space's lock. */
-async function tryTransferToOldestEditor(
+/** The oldest editor, if there is one, becomes the owner. The caller holds the Space's lock. */
+async function removeOwner(
   transaction: Transaction,
-  spaceId: string,
-): Promise<boolean> {
-  const [owner, oldestEditor] = await listMembers(transaction, spaceId);
-  if (!owner || !oldestEditor) return false;
-
-  await deleteMember(transaction, owner);
-  await setOwner(transaction, oldestEditor);
+  { id: spaceId, ownerId }: Space,
+): Promise<void> {
+  await deleteMember(transaction, { spaceId, userId: ownerId });
   await revokeAllInvites(transaction, spaceId);
-  return true;
+  const [oldestEditor] = await listMembers(transaction, spaceId);
+  if (oldestEditor) await setOwner(transaction, oldestEditor);
 }
 
 export async function leaveSpace(
@@ -24,15 +22,22 @@ export async function leaveSpace(
   userId: string,
   spaceId: string,
 ): Promise<void> {
-  await requireManagedSpace(transaction, userId, spaceId);
-  if (await tryTransferToOldestEditor(transaction, spaceId)) return;
-  throw new ApiError(
-    'conflict',
-    'Nobody else is in this Space to take it over. Delete it instead.',
-  );
+  const space = await requireManagedSpace(transaction, userId, spaceId);
+  // `space.memberCount` was read before the lock was granted.
+  const members = await listMembers(transaction, spaceId);
+  if (members.length === 1) {
+    throw new ApiError(
+      'conflict',
+      'Nobody else is in this Space to take it over. Delete it instead.',
+    );
+  }
+  await removeOwner(transaction, space);
 }
 
-/** For account deletion. An owned Space goes to its oldest editor, or is deleted if it has none. */
+/**
+ * For account deletion. An owned Space goes to its oldest editor. One without
+ * editors is left with no member and no invite, and is deleted with the account's data.
+ */
 export async function leaveAllSharedSpaces(
   transaction: Transaction,
   userId: string,
@@ -45,10 +50,7 @@ export async function leaveAllSharedSpaces(
   // Several Spaces are always locked in id order.
   for (const spaceId of spaceIds.sort()) {
     const space = await lockSpace(transaction, userId, spaceId);
-    if (space?.role !== 'owner') {
-      await deleteMember(transaction, { spaceId, userId });
-    } else if (!(await tryTransferToOldestEditor(transaction, spaceId))) {
-      await deleteSpaceRows(transaction, spaceId);
-    }
+    if (space?.role === 'owner') await removeOwner(transaction, space);
+    else await deleteMember(transaction, { spaceId, userId });
   }
 }

@@ -1,4 +1,4 @@
-import type { SpaceMember } from '@tuckaway/contract';
+import { getDisplayName, type SpaceMember } from '@tuckaway/contract';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Text from '../../components/Text';
 import { radii, useColors } from '../../theme';
@@ -21,7 +21,7 @@ export default function MemberAvatar({ member, style }: Props) {
         allowFontScaling={false}
         style={{ color: tint.icon }}
       >
-        {member.email.charAt(0).toUpperCase()}
+        {getDisplayName(member.email).charAt(0).toUpperCase()}
       </Text>
     </View>
   );

@@ -28,7 +28,7 @@ export default function MemberRow({ member, canRemove }: Props) {
       <ListRow
         leading={<MemberAvatar member={member} />}
         title={isSelf ? 'You' : name}
-        subtitle={member.email}
+        subtitle={member.email ?? undefined}
         trailing={member.role === 'owner' && <Tag label="Owner" />}
         action={
           canRemove && (

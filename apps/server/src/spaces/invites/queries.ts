@@ -54,7 +54,7 @@ export async function revokeAllInvites(
 export interface InviteDetails {
   spaceId: string;
   spaceName: string;
-  ownerEmail: string;
+  ownerEmail: string | null;
   memberIds: string[];
   expiresAt: string;
   isRevoked: boolean;
