@@ -16,7 +16,8 @@ import type { ReminderRecord } from './reminderRecord';
 
 const MAX_YEARS_AHEAD = 100;
 
-export type Destination = { channel: 'push' } | { channel: 'email' } | Chat;
+export type Destination =
+  { channel: 'push' } | { channel: 'email'; address: string } | Chat;
 
 async function assertChatAvailable(
   { database, clock, channelAdapters }: ReminderDependencies,
@@ -50,6 +51,8 @@ export async function assertScheduleAllowed(
       `Pick a time within the next ${MAX_YEARS_AHEAD} years.`,
     );
   }
+  if (channel === 'email' && !user.email)
+    throw new ApiError('invalid_request', 'Your account has no email address.');
   if (isChatChannel(channel))
     await assertChatAvailable(dependencies, user, channel);
 }
@@ -60,7 +63,9 @@ export function selectDestination(
   user: UserRecord,
   { channel, externalId }: ReminderRecord,
 ): Destination {
-  if (!isChatChannel(channel)) return { channel };
+  if (channel === 'email' && user.email)
+    return { channel, address: user.email };
+  if (!isChatChannel(channel)) return { channel: 'push' };
   const isPro = isProUser(user, clock.getCurrentTime());
   return isPro && externalId && channelAdapters[channel]
     ? { channel, externalId }

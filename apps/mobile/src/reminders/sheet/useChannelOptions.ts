@@ -7,14 +7,17 @@ export interface ChannelOption {
   requiresUpgrade: boolean;
 }
 
-/** A chat channel appears only while it is linked. */
+/** Email appears only if the account has an address, and a chat only while it is linked. */
 export function useChannelOptions(): ChannelOption[] {
-  const isPro = useAccount().data?.plan === 'pro';
+  const user = useAccount().data;
+  const isPro = user?.plan === 'pro';
+  const freeChannels: ReminderChannel[] = user?.email
+    ? ['push', 'email']
+    : ['push'];
   const statuses = useListChannelsQuery(undefined).data?.channels ?? [];
 
   return [
-    { channel: 'push', requiresUpgrade: false },
-    { channel: 'email', requiresUpgrade: false },
+    ...freeChannels.map(channel => ({ channel, requiresUpgrade: false })),
     ...statuses
       .filter(({ state }) => state === 'connected')
       .map(({ channel }) => ({ channel, requiresUpgrade: !isPro })),

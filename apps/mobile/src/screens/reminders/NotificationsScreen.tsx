@@ -61,7 +61,9 @@ export default function NotificationsScreen({
 
       <SectionHeader title="Other ways to be reminded" />
       <Card isPadded={false}>
-        <ListRow icon={Mail} title="Email" subtitle={user?.email} />
+        {user?.email ? (
+          <ListRow icon={Mail} title="Email" subtitle={user.email} />
+        ) : null}
         <ListRow
           icon={MessageCircle}
           title="WhatsApp and Telegram"

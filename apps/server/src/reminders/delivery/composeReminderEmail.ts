@@ -15,9 +15,11 @@ export function composeReminderEmail(
   publicUrl: string,
   user: UserRecord,
   reminder: DueReminder,
-): Email {
+): Omit<Email, 'to'> {
   const title = formatReminderTitle(reminder.itemTitle);
-  const subject = `Reminder: ${title}`;
+  // The non-ASCII quotes make Nodemailer encode the header, so a mail client
+  // cannot decode a title of the form =?UTF-8?...?= as an encoded word.
+  const subject = `Reminder: “${title}”`;
   const description = truncateText(
     reminder.itemDescription ?? '',
     MAX_DESCRIPTION_LENGTH,
@@ -39,7 +41,6 @@ export function composeReminderEmail(
     `${notice}\nRemind me again: ${reminderLink}`,
   ];
   return {
-    to: user.email,
     subject,
     text: paragraphs.filter(Boolean).join('\n\n'),
     html: renderTemplate('email/reminder', {

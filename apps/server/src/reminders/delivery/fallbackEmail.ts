@@ -31,9 +31,11 @@ export async function sendFallbackEmail(
 ): Promise<void> {
   if (await isAcknowledgedByAnyDevice(database, messageId)) return;
   const reminder = await findDueReminder(database, occurrence);
-  const user = reminder && (await findUser(database, reminder.userId));
-  if (!user) return;
-  await emailSender.send(
-    composeReminderEmail(config.publicUrl, user, reminder),
-  );
+  if (!reminder) return;
+  const user = await findUser(database, reminder.userId);
+  if (!user?.email) return;
+  await emailSender.send({
+    to: user.email,
+    ...composeReminderEmail(config.publicUrl, user, reminder),
+  });
 }

@@ -35,7 +35,10 @@ export async function sendReminder(
       return pushSender.send(user.id, title, body, deepLink);
     }
     case 'email':
-      await emailSender.send(composeReminderEmail(publicUrl, user, reminder));
+      await emailSender.send({
+        to: destination.address,
+        ...composeReminderEmail(publicUrl, user, reminder),
+      });
       return {};
     case 'telegram': {
       const text = `Reminder: ${itemTitle}\n${itemLink}`;
