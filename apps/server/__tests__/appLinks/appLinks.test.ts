@@ -104,7 +104,12 @@ describe('with both stores configured', () => {
 
 describe('with no store configured', () => {
   const server = useTestServer({
-    environment: { APPLE_TEAM_ID: '', APP_STORE_URL: '', PLAY_STORE_URL: '' },
+    environment: {
+      APPLE_TEAM_ID: '',
+      APPLE_SERVICES_ID: '',
+      APP_STORE_URL: '',
+      PLAY_STORE_URL: '',
+    },
   });
 
   it.each([APPLE_PATH, ANDROID_PATH])('does not serve %s', async path => {

@@ -1,7 +1,7 @@
 import { DEEP_LINK_TARGETS } from '@tuckaway/contract';
 
 /** The iOS bundle id and the Android package name. */
-const APPLICATION_ID = 'app.tuckaway';
+export const APPLICATION_ID = 'app.tuckaway';
 
 export function buildAppleAssociation(teamId: string) {
   return {

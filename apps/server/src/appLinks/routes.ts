@@ -11,6 +11,7 @@ const LINK_PAGES = [
   { target: 'item', title: 'This save opens in the app' },
   { target: 'category', title: 'This category opens in the app' },
   { target: 'space', title: 'This Space opens in the app' },
+  { target: 'reminder', title: 'This reminder opens in the app' },
 ] as const;
 
 const LINK_PAGE_DESCRIPTION =
