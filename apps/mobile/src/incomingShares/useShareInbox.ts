@@ -74,9 +74,9 @@ export function useShareInbox() {
 
   /** Removes `share`, and returns to the sending app unless a newer share waits. */
   function closeShare(share: ReceivedShare) {
-    const lastEntry = entriesRef.current.findLast(
-      entry => entry.hasWaitingSender,
-    );
+    const lastEntry = entriesRef.current
+      .filter(entry => entry.hasWaitingSender)
+      .at(-1);
     removeShare(share);
     if (lastEntry?.share === share) returnToSender();
   }
