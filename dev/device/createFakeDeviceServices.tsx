@@ -13,6 +13,7 @@ import { createFakeNotifications } from './createFakeNotifications';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakeShareExtension } from './createFakeShareExtension';
 import { createFakeShareSheet } from './createFakeShareSheet';
+import { createFakeSignIn } from './createFakeSignIn';
 import { createFakeTokenStorage } from './createFakeTokenStorage';
 
 /** A test picks a date with `fireEvent(picker, 'confirm', date)`. */
@@ -43,6 +44,7 @@ export function createFakeDeviceServices(options: {
     randomIds: { createId: () => randomUUID() },
     shareExtension: createFakeShareExtension(),
     shareSheet: createFakeShareSheet(),
+    signIn: createFakeSignIn(),
     tokenStorage: createFakeTokenStorage(options.token),
     DateTimePicker: FakeDateTimePicker,
     PdfView: FakePdfView,

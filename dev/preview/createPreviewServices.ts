@@ -7,6 +7,7 @@ import { createBrowserFiles, saveToDisk } from './device/files';
 import { createSimulatedShares } from './device/incomingShares';
 import { createBrowserNotifications } from './device/notifications';
 import { documentPicker, photoLibrary } from './device/pickers';
+import { signIn } from './device/signIn';
 import { applyQueryParameters, readApiUrl, tokenStorage } from './settings';
 
 export async function createPreviewServices(): Promise<DeviceServices> {
@@ -37,6 +38,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
       shareLink: ({ url }) => navigator.clipboard.writeText(url),
       shareFile: saveToDisk,
     },
+    signIn,
     tokenStorage,
     DateTimePicker: BrowserDateTimePicker,
     PdfView: BrowserPdfView,

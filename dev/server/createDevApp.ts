@@ -34,6 +34,7 @@ export function createDevApp(
     });
   });
 
+  app.use(standIns.identity.router);
   app.use('/dev', createConsoleRouter(services.config.publicUrl, standIns));
   app.use('/dev', createErrorHandler(services.logger));
   return app.use(api);

@@ -1,5 +1,6 @@
 import type { Environment } from '../../apps/server/src/config';
 import { startFakeChatProviders } from '../chat/startFakeChatProviders';
+import { createFakeIdentityProviders } from '../identity/createFakeIdentityProviders';
 import { createPushCapture } from '../push/createFakePushSender';
 import { startSmtpCapture } from './startSmtpCapture';
 
@@ -7,15 +8,18 @@ import { startSmtpCapture } from './startSmtpCapture';
 export async function startStandIns(variables: Environment = {}) {
   const smtpCapture = await startSmtpCapture();
   const chat = await startFakeChatProviders(variables);
+  const identity = await createFakeIdentityProviders(variables);
 
   return {
     smtpCapture,
     chat,
+    identity,
     pushCapture: createPushCapture(),
     /** The variables that point the server at the stand-ins. */
     environment: {
       SMTP_URL: smtpCapture.url,
       ...chat.environment,
+      ...identity.environment,
     },
     async stop() {
       await Promise.all([smtpCapture.stop(), chat.stop()]);

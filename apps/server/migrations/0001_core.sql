@@ -2,7 +2,8 @@
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  email text NOT NULL,
+  -- Only an address that the user has proven to own.
+  email text,
   auth_provider text NOT NULL CHECK (auth_provider IN ('apple', 'google', 'email')),
   plan text NOT NULL DEFAULT 'free' CHECK (plan IN ('free', 'pro')),
   pro_expires_at timestamptz,

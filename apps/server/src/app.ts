@@ -1,6 +1,7 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './account/routes';
+import { createAccountDeletionRouter } from './accountDeletion/routes';
 import { createInboundRouter } from './agent/inbound/routes';
 import { createChannelRouter } from './agent/linking/routes';
 import { createAppLinkRouter } from './appLinks/routes';
@@ -13,6 +14,7 @@ import { ApiError } from './http/ApiError';
 import { createErrorHandler } from './http/errorHandler';
 import { createHealthRouter } from './http/healthRoutes';
 import { createRequestLogger } from './http/requestLogger';
+import { createProviderSignInRouter } from './identity/routes';
 import { createIncomingShareRouter } from './incomingShares/routes';
 import { createItemFileRouter } from './items/fileRoutes';
 import { createItemRouter } from './items/routes';
@@ -52,6 +54,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     '/v1/auth',
     express.json({ limit: MAX_ANONYMOUS_BODY_SIZE }),
     createEmailSignInRouter(services),
+    createProviderSignInRouter(services),
   );
 
   app.use(
@@ -72,6 +75,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     createPushRouter(services),
     createInviteRouter(services),
     createShareLinkRouter(services),
+    createAccountDeletionRouter(services),
     createAccountRouter(services),
     createSignOutRouter(services),
   );

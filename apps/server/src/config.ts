@@ -4,6 +4,10 @@ import {
   appLinkEnvironmentSchema,
   buildAppLinkConfig,
 } from './appLinks/config';
+import {
+  buildIdentityConfig,
+  identityEnvironmentSchema,
+} from './identity/config';
 import { StartupError } from './logging/StartupError';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
@@ -35,6 +39,7 @@ const environmentSchema = z.object({
     .default('info'),
   ...agentEnvironmentSchema.shape,
   ...appLinkEnvironmentSchema.shape,
+  ...identityEnvironmentSchema.shape,
 });
 
 export type Environment = Record<string, string | undefined>;
@@ -76,6 +81,7 @@ export function loadConfig(environment: Environment) {
     logLevel: variables.LOG_LEVEL,
     agent: buildAgentConfig(variables),
     appLinks: buildAppLinkConfig(variables),
+    identity: buildIdentityConfig(variables),
   };
 }
 

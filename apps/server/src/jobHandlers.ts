@@ -1,6 +1,8 @@
+import { createAccountDeletionJobHandlers } from './accountDeletion/jobHandlers';
 import { createAgentJobHandlers } from './agent/jobHandlers';
 import { createAuthJobHandlers } from './auth/jobHandlers';
 import { createFileJobHandlers } from './files/jobHandlers';
+import { createIdentityJobHandlers } from './identity/jobHandlers';
 import type { JobHandler } from './jobs/job';
 import { createPipelineJobHandlers } from './pipeline/jobHandlers';
 import { createPushJobHandlers } from './push/jobHandlers';
@@ -13,6 +15,8 @@ export function createJobHandlers(services: Services): JobHandler[] {
   return [
     ...createAuthJobHandlers(services),
     ...createFileJobHandlers(services),
+    ...createAccountDeletionJobHandlers(services),
+    ...createIdentityJobHandlers(services),
     ...createMovedItemJobHandlers(services),
     ...createAgentJobHandlers(services),
     ...createPipelineJobHandlers(services),

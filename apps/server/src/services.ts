@@ -3,6 +3,7 @@ import type { Config } from './config';
 import { createDatabase } from './db/database';
 import { createSmtpEmailSender } from './email/emailSender';
 import { createEncryptedFileStore } from './files/createEncryptedFileStore';
+import { createIdentityClients } from './identity/providers/identityClients';
 import { createLogger, type Logger } from './logging/logger';
 import type { Embedder } from './nlp/embedder';
 import { createSentenceEncoder } from './nlp/embedding/createSentenceEncoder';
@@ -60,6 +61,7 @@ export function createServices(
     emailSender: createSmtpEmailSender(config.smtp),
     pushSender: createDatabasePushSender(database, clock),
     ...createChannelServices(config),
+    identityClients: createIdentityClients(config, clock),
     pageFetcher,
     contentParser: createContentParser(),
     ocr,

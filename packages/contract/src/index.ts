@@ -5,6 +5,7 @@ export * from './channel';
 export * from './deepLinks';
 export * from './deriveTitle';
 export * from './errors';
+export * from './identity';
 export * from './incomingShare';
 export * from './item';
 export * from './itemRequests';

@@ -14,7 +14,8 @@ export interface Usage {
 
 export interface User {
   id: string;
-  email: string;
+  /** `null` when Apple or Google proved no address. */
+  email: string | null;
   authProvider: AuthProvider;
   /** The effective plan: `free` once `proExpiresAt` has passed. */
   plan: Plan;
@@ -43,3 +44,14 @@ export const timezoneSchema = z
 
 export const updateUserRequestSchema = z.object({ timezone: timezoneSchema });
 export type UpdateUserRequest = z.input<typeof updateUserRequestSchema>;
+
+export const DELETE_CONFIRMATION = 'DELETE';
+
+/** `DELETE /v1/me` responds with 204. */
+export const deleteAccountRequestSchema = z.object({
+  confirmation: z.literal(
+    DELETE_CONFIRMATION,
+    `Type ${DELETE_CONFIRMATION} to confirm.`,
+  ),
+});
+export type DeleteAccountRequest = z.input<typeof deleteAccountRequestSchema>;

@@ -14,6 +14,7 @@ import type { PhotoLibrary } from './photoLibrary';
 import type { RandomIds } from './randomIds';
 import type { ShareExtension } from './shareExtension';
 import type { ShareSheet } from './shareSheet';
+import type { SignIn } from './signIn';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that needs native code. The entry point passes it to `App`. */
@@ -33,6 +34,7 @@ export interface DeviceServices {
   /** `null` except on iOS. */
   shareExtension: ShareExtension | null;
   shareSheet: ShareSheet;
+  signIn: SignIn;
   tokenStorage: TokenStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfView: ComponentType<PdfViewProps>;

@@ -11,12 +11,14 @@ import ItemScreen from '../screens/item/ItemScreen';
 import ReaderScreen from '../screens/item/ReaderScreen';
 import NotificationsScreen from '../screens/reminders/NotificationsScreen';
 import RemindersScreen from '../screens/reminders/RemindersScreen';
+import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen';
 import PlanScreen from '../screens/settings/PlanScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import SortingRulesScreen from '../screens/settings/SortingRulesScreen';
 import SharedItemScreen from '../screens/sharing/SharedItemScreen';
 import EmailAddressScreen from '../screens/signIn/EmailAddressScreen';
 import EmailCodeScreen from '../screens/signIn/EmailCodeScreen';
+import GoogleSignInScreen from '../screens/signIn/GoogleSignInScreen';
 import WelcomeScreen from '../screens/signIn/WelcomeScreen';
 import JoinSpaceScreen from '../screens/spaces/JoinSpaceScreen';
 import MembersScreen from '../screens/spaces/MembersScreen';
@@ -46,6 +48,7 @@ export default function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AllCategories" component={AllCategoriesScreen} />
           <Stack.Screen name="Category" component={CategoryScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="EditItem" component={EditItemScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
           <Stack.Screen name="Item" component={ItemScreen} />
@@ -72,6 +75,7 @@ export default function RootNavigator() {
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="EmailAddress" component={EmailAddressScreen} />
           <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
+          <Stack.Screen name="GoogleSignIn" component={GoogleSignInScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SignInAttempt } from '@tuckaway/contract';
 import type { CameraPosition } from '../device/camera';
+import type { ProviderFailure } from '../session/providerSignIn';
 
 export type UpgradeReason =
   | 'saveLimit'
@@ -18,9 +20,10 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Welcome: undefined;
+  Welcome: { failure?: ProviderFailure } | undefined;
   EmailAddress: undefined;
   EmailCode: { email: string };
+  GoogleSignIn: { attempt: SignInAttempt };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddLink: { spaceId?: string };
@@ -28,6 +31,7 @@ export type RootStackParamList = {
   AllCategories: { spaceId: string };
   Camera: { spaceId?: string; positions: CameraPosition[] };
   Category: { categoryId: string };
+  DeleteAccount: undefined;
   EditItem: { itemId: string };
   FileViewer: { itemId: string };
   Item: { itemId: string };

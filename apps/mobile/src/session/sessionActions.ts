@@ -64,7 +64,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
 }
 
 /** Removes the account's data from the device, except for its outbox. */
-function endSession(): AppThunk<Promise<void>> {
+export function endSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     dispatch(clearSession());
     dispatch(api.util.resetApiState());

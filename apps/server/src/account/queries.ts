@@ -21,7 +21,7 @@ export function findUser(
 
 export function getUserByEmail(
   queryable: Queryable,
-  email: string,
+  email: UserRecord['email'],
 ): Promise<UserRecord> {
   return queryable.queryOneRow(
     sql`${SELECT_ACTIVE_USERS} AND email = ${email}`,
@@ -39,9 +39,16 @@ export function lockUser(
 }
 
 export interface NewUser {
-  email: string;
+  email: string | null;
   authProvider: AuthProvider;
   timezone?: string;
+}
+
+export function getUser(
+  queryable: Queryable,
+  userId: string,
+): Promise<UserRecord> {
+  return queryable.queryOneRow(sql`${SELECT_ACTIVE_USERS} AND id = ${userId}`);
 }
 
 /** Returns nothing if the email address already has an account. */

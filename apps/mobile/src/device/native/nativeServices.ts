@@ -15,6 +15,7 @@ import { photoLibrary } from './photoLibrary';
 import { randomIds } from './randomIds';
 import { createShareExtension } from './shareExtension';
 import { shareSheet } from './shareSheet';
+import { signIn } from './signIn';
 import { tokenStorage } from './tokenStorage';
 
 const appInfo = readAppInfo();
@@ -34,6 +35,7 @@ export const nativeServices: DeviceServices = {
   randomIds,
   shareExtension: isIos ? createShareExtension(appInfo.apiUrl) : null,
   shareSheet,
+  signIn,
   tokenStorage,
   DateTimePicker,
   PdfView,

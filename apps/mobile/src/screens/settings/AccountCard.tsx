@@ -23,7 +23,7 @@ export default function AccountCard({ user }: { user: User }) {
     <Card isPadded={false}>
       <ListRow
         leading={<IconTile icon={UserRound} />}
-        title={user.email}
+        title={user.email ?? 'Your account'}
         subtitle={`Signed in with ${PROVIDER_LABELS[user.authProvider]}`}
       />
       <ListRow

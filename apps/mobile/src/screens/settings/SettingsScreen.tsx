@@ -4,6 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/account';
 import Card from '../../components/Card';
@@ -69,6 +70,12 @@ export default function SettingsScreen() {
           onPress={() => navigation.navigate('Privacy')}
         />
         <SignOutRow />
+        <ListRow
+          icon={Trash2}
+          title="Delete account"
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Card>
 
       <Text

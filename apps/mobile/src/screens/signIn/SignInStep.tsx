@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Banner from '../../components/Banner';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import Text from '../../components/Text';
 import { spacing } from '../../theme';
-
-export interface SignInFailure {
-  message: string;
-  onRetry: () => void;
-}
+import RetryBanner, { type SignInFailure } from './RetryBanner';
 
 interface Props {
   title: string;
@@ -34,13 +29,7 @@ export default function SignInStep({
         </Text>
         <Text color="textMuted">{description}</Text>
       </View>
-      {failure && (
-        <Banner
-          tone="error"
-          message={failure.message}
-          actions={[{ label: 'Retry', onPress: failure.onRetry }]}
-        />
-      )}
+      {failure && <RetryBanner {...failure} />}
       {children}
     </Screen>
   );

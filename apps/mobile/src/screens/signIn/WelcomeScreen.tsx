@@ -1,19 +1,31 @@
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Mail from 'lucide-react-native/icons/mail';
 import { StyleSheet, View } from 'react-native';
+import { brandGlyphs } from '../../components/brandGlyphs';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import type { RootScreenProps } from '../../navigation/types';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
+import RetryBanner from './RetryBanner';
+import { useProviderSignIn } from './useProviderSignIn';
 
 const LOGO_SIZE = 72;
 
+const PROVIDER_BUTTONS = {
+  apple: { variant: 'monochrome', label: 'Continue with Apple' },
+  google: { variant: 'outlined', label: 'Continue with Google' },
+} as const;
+
 export default function WelcomeScreen({
   navigation,
+  route,
 }: RootScreenProps<'Welcome'>) {
   const styles = useStyles(createStyles);
+  const { providers, pendingProvider, failure, signInWith } = useProviderSignIn(
+    { navigation, route },
+  );
 
   return (
     <Screen>
@@ -29,6 +41,16 @@ export default function WelcomeScreen({
         </Text>
       </View>
       <View style={styles.methods}>
+        {failure && <RetryBanner {...failure} />}
+        {providers.map(provider => (
+          <Button
+            key={provider}
+            {...PROVIDER_BUTTONS[provider]}
+            icon={brandGlyphs[provider]}
+            isLoading={provider === pendingProvider}
+            onPress={() => void signInWith(provider)}
+          />
+        ))}
         <Button
           variant="tonal"
           icon={Mail}

@@ -11,7 +11,7 @@ import { toRequestError } from '../../api/requestError';
 import { startSession } from '../../session/sessionActions';
 import { useAppDispatch } from '../../store/hooks';
 import { getDeviceTimezone } from '../../utils/getDeviceTimezone';
-import type { SignInFailure } from './SignInStep';
+import type { SignInFailure } from './RetryBanner';
 
 /** Verifies and resends the code that was sent to `email`. */
 export function useEmailCode(email: string) {

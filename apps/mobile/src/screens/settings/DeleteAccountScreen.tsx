@@ -1,0 +1,81 @@
+import {
+  DELETE_CONFIRMATION,
+  deleteAccountRequestSchema,
+} from '@tuckaway/contract';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../api/account';
+import { toRequestError } from '../../api/requestError';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import Text from '../../components/Text';
+import TextField from '../../components/TextField';
+import { deleteAccount } from '../../session/deleteAccount';
+import { useAppDispatch } from '../../store/hooks';
+import { spacing } from '../../theme';
+import DeletionConsequences from './DeletionConsequences';
+
+export default function DeleteAccountScreen() {
+  const dispatch = useAppDispatch();
+  const email = useAccount().data?.email;
+  const [text, setText] = useState('');
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { data: request } = deleteAccountRequestSchema.safeParse({
+    confirmation: text.trim().toUpperCase(),
+  });
+
+  async function submitRequest() {
+    if (!request) return;
+    setErrorMessage(undefined);
+    setIsDeleting(true);
+    try {
+      await dispatch(deleteAccount(request));
+    } catch (error) {
+      setErrorMessage(toRequestError(error).message);
+      setIsDeleting(false);
+    }
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Delete account" />}
+      footer={
+        <>
+          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+          <Button
+            variant="destructive"
+            label="Delete my account"
+            isDisabled={!request}
+            isLoading={isDeleting}
+            onPress={() => void submitRequest()}
+          />
+        </>
+      }
+    >
+      <View style={styles.content}>
+        <Text color="textMuted" style={styles.introduction}>
+          This deletes {email ? `the account of ${email}` : 'your account'} for
+          good. It can't be undone.
+        </Text>
+        <DeletionConsequences />
+        <TextField
+          label={`Type ${DELETE_CONFIRMATION} to confirm`}
+          value={text}
+          onChangeText={setText}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  introduction: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,48 @@
+import type { Space } from '@tuckaway/contract';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Users from 'lucide-react-native/icons/users';
+import { useSpaces } from '../../api/spaces';
+import Card from '../../components/Card';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+
+function describeOwnedSpaces(spaces: Space[] = []): string {
+  const sentences = spaces
+    .filter(space => space.role === 'owner' && !space.isPersonal)
+    .map(({ name, memberCount }) =>
+      memberCount > 1
+        ? `“${name}” goes to the editor who joined first.`
+        : `“${name}” has no editors, so it is deleted.`,
+    );
+  return sentences.length > 0
+    ? sentences.join('\n')
+    : 'Each goes to the editor who joined first, or is deleted if it has none.';
+}
+
+export default function DeletionConsequences() {
+  const spaces = useSpaces().data;
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        accessible
+        leading={<IconTile icon={Trash2} tint="red" />}
+        title="Everything you saved is removed"
+        subtitle="Your saves and files, also in shared Spaces, and your categories, reminders, share links and chat connections."
+      />
+      <ListRow
+        accessible
+        leading={<IconTile icon={Users} tint="blue" />}
+        title="Spaces you own"
+        subtitle={describeOwnedSpaces(spaces)}
+      />
+      <ListRow
+        accessible
+        leading={<IconTile icon={CreditCard} tint="yellow" />}
+        title="Pro isn't cancelled"
+        subtitle="If you subscribe, cancel in the App Store or Google Play, or the store keeps charging you."
+      />
+    </Card>
+  );
+}

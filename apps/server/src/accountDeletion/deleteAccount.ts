@@ -1,0 +1,33 @@
+import { lockUser } from '../account/queries';
+import type { Transaction } from '../db/database';
+import { unlinkIdentities } from '../identity/unlinkIdentities';
+import { enqueueJob } from '../jobs/job';
+import { leaveAllSharedSpaces } from '../spaces/leaveSpace';
+import { deleteMember } from '../spaces/memberQueries';
+import { purgeAccountJob } from './jobs';
+import {
+  deleteCredentials,
+  deleteShareLinksToItems,
+  markUserDeleted,
+} from './queries';
+
+/** Ends every kind of access to the account, and leaves its content to a job. */
+export async function deleteAccount(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const user = await lockUser(transaction, userId);
+  // A concurrent request has deleted the account.
+  if (!user) return;
+
+  // A membership takes the user's share links and reminders in that Space with it.
+  await leaveAllSharedSpaces(transaction, userId);
+  await deleteMember(transaction, { spaceId: user.personalSpaceId, userId });
+
+  await deleteShareLinksToItems(transaction, userId);
+  await deleteCredentials(transaction, user);
+  await unlinkIdentities(transaction, userId);
+  await markUserDeleted(transaction, userId, now);
+  await enqueueJob(transaction, purgeAccountJob, { userId });
+}
