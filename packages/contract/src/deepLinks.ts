@@ -1,3 +1,6 @@
+/** The iOS bundle id and the Android package name. */
+export const APPLICATION_ID = 'app.tuckaway';
+
 export const APP_SCHEME = 'tuckaway';
 
 /**

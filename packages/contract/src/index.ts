@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './billing';
 export * from './category';
 export * from './changes';
 export * from './channel';

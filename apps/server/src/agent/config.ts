@@ -1,9 +1,5 @@
 import { z } from 'zod';
-import { StartupError } from '../logging/StartupError';
-
-const apiUrlSchema = z
-  .url({ protocol: /^https?$/ })
-  .overwrite(url => url.replace(/\/$/, ''));
+import { baseUrlSchema, requireVariable } from '../configVariables';
 
 /** docs/messaging-agent.md describes each variable. */
 export const agentEnvironmentSchema = z.object({
@@ -13,7 +9,7 @@ export const agentEnvironmentSchema = z.object({
     .string()
     .regex(/^[\w-]{1,256}$/, 'Expected letters, digits, "_" and "-" only')
     .optional(),
-  TELEGRAM_API_URL: apiUrlSchema.default('https://api.telegram.org'),
+  TELEGRAM_API_URL: baseUrlSchema.default('https://api.telegram.org'),
   WHATSAPP_ACCESS_TOKEN: z.string().optional(),
   WHATSAPP_APP_SECRET: z.string().optional(),
   WHATSAPP_VERIFY_TOKEN: z.string().optional(),
@@ -24,7 +20,7 @@ export const agentEnvironmentSchema = z.object({
   WHATSAPP_PHONE_NUMBER: z
     .e164('Expected a number such as +12025550100')
     .optional(),
-  WHATSAPP_API_URL: apiUrlSchema.default('https://graph.facebook.com/v25.0'),
+  WHATSAPP_API_URL: baseUrlSchema.default('https://graph.facebook.com/v25.0'),
   WHATSAPP_REMINDER_TEMPLATE: z.string().default('saved_item_reminder'),
   WHATSAPP_REMINDER_LANGUAGE: z.string().default('en'),
 });
@@ -54,32 +50,22 @@ export interface AgentConfig {
 }
 
 export function buildAgentConfig(variables: AgentVariables): AgentConfig {
-  function requireVariable(name: keyof AgentVariables): string {
-    const value = variables[name];
-    if (!value) {
-      throw new StartupError(
-        `${name} is required when that channel's token is set.`,
-      );
-    }
-    return value;
-  }
-
   const config: AgentConfig = { inboundSecret: variables.AGENT_INBOUND_SECRET };
   if (variables.TELEGRAM_BOT_TOKEN) {
     config.telegram = {
       apiUrl: variables.TELEGRAM_API_URL,
       botToken: variables.TELEGRAM_BOT_TOKEN,
-      webhookSecret: requireVariable('TELEGRAM_WEBHOOK_SECRET'),
+      webhookSecret: requireVariable(variables, 'TELEGRAM_WEBHOOK_SECRET'),
     };
   }
   if (variables.WHATSAPP_ACCESS_TOKEN) {
     config.whatsapp = {
       apiUrl: variables.WHATSAPP_API_URL,
       accessToken: variables.WHATSAPP_ACCESS_TOKEN,
-      appSecret: requireVariable('WHATSAPP_APP_SECRET'),
-      verifyToken: requireVariable('WHATSAPP_VERIFY_TOKEN'),
-      phoneNumberId: requireVariable('WHATSAPP_PHONE_NUMBER_ID'),
-      phoneNumber: requireVariable('WHATSAPP_PHONE_NUMBER'),
+      appSecret: requireVariable(variables, 'WHATSAPP_APP_SECRET'),
+      verifyToken: requireVariable(variables, 'WHATSAPP_VERIFY_TOKEN'),
+      phoneNumberId: requireVariable(variables, 'WHATSAPP_PHONE_NUMBER_ID'),
+      phoneNumber: requireVariable(variables, 'WHATSAPP_PHONE_NUMBER'),
       reminderTemplate: {
         name: variables.WHATSAPP_REMINDER_TEMPLATE,
         languageCode: variables.WHATSAPP_REMINDER_LANGUAGE,
