@@ -18,6 +18,7 @@ function saveImage(bytes, name = 'IMG_0001') {
   return saveFile(name, bytes, { kind: 'image' });
 }
 
+// sharp cannot encode HEIC, so these files were made with ImageMagick and libheif.
 function readFixture(name) {
   return readFile(new URL(`./fixtures/${name}`, import.meta.url));
 }

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Extraction, ExtractionServices } from './extractedContent';
 import { extractUpload } from './extractUpload';
 import { extractLink } from './pages/extractLink';
@@ -9,6 +10,19 @@ import {
 
 export type ExtractionDependencies = ExtractionServices & StorageDependencies;
 
+/** Without shared memory, each thread task would receive its own copy of the file. */
+async function readIntoSharedMemory(
+  stream: Readable,
+  byteCount: number,
+): Promise<Buffer> {
+  const bytes = Buffer.from(new SharedArrayBuffer(byteCount));
+  let offset = 0;
+  for await (const chunk of stream as AsyncIterable<Buffer>) {
+    offset += chunk.copy(bytes, offset);
+  }
+  return bytes;
+}
+
 async function* extractContent(
   dependencies: ExtractionDependencies,
   item: ExtractionInput,
@@ -17,11 +31,12 @@ async function* extractContent(
     yield* extractLink(dependencies, { ...item, url: item.url });
     return;
   }
-  if (!item.fileRef) {
-    throw new Error(`Item of kind ${item.kind} has no file_ref.`);
+  if (!item.fileRef || !item.fileSize) {
+    throw new Error(`Item of kind ${item.kind} has no stored file.`);
   }
+  const stream = dependencies.fileStore.createReadStream(item.fileRef);
   const file = {
-    bytes: await dependencies.fileStore.readFile(item.fileRef),
+    bytes: await readIntoSharedMemory(stream, item.fileSize),
     name: item.fileName ?? '',
     mimeType: item.fileMimeType ?? '',
   };

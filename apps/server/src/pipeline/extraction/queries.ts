@@ -1,6 +1,8 @@
-import type { Item, ItemKind, Source } from '@tuckaway/contract';
+import type { ItemKind } from '@tuckaway/contract';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/queryable';
+import type { IndexableItem } from '../../search/indexing/listItemChunks';
+import type { ExtractedContent } from './extractedContent';
 
 export interface ExtractionInput {
   kind: ItemKind;
@@ -8,48 +10,28 @@ export interface ExtractionInput {
   previewImageUrl: string | null;
   hasPageText: boolean;
   fileRef: string | null;
+  fileSize: number | null;
   fileName: string | null;
   fileMimeType: string | null;
 }
 
 /** An absent value keeps the stored one. */
-export interface ExtractedColumns {
-  title?: string;
-  fallbackTitle?: string;
-  description?: string;
-  pageText?: string;
-  ocrText?: string;
-  kind?: ItemKind;
-  source?: Source;
-  isVideo?: boolean;
-  isUnreadable?: boolean;
+export interface ExtractedColumns extends Omit<
+  ExtractedContent,
+  'resolvedUrl' | 'thumbnail' | 'file'
+> {
   resolvedUrlHash?: string;
   thumbnailRef?: string;
   fileRef?: string;
   fileHash?: string;
   fileSize?: number;
   fileName?: string;
-  fileMimeType?: string;
 }
-
-type UpdatedItem = Pick<
-  Item,
-  | 'id'
-  | 'spaceId'
-  | 'title'
-  | 'tags'
-  | 'body'
-  | 'description'
-  | 'pageText'
-  | 'ocrText'
-  | 'fileName'
-  | 'url'
->;
 
 export function findExtractionInput(queryable: Queryable, itemId: string) {
   return queryable.queryFirstRow<ExtractionInput>(sql`
     SELECT kind, url, preview_image_url, page_text IS NOT NULL AS has_page_text,
-      file_ref, file_name, file_mime_type
+      file_ref, file_size, file_name, file_mime_type
     FROM items
     WHERE id = ${itemId}
   `);
@@ -61,7 +43,7 @@ export function updateExtractedColumns(
   itemId: string,
   columns: ExtractedColumns,
 ) {
-  return queryable.queryFirstRow<UpdatedItem>(sql`
+  return queryable.queryFirstRow<IndexableItem>(sql`
     UPDATE items SET
       title = CASE
         WHEN has_user_title THEN title

@@ -30,13 +30,8 @@ function prepareLine(text = '') {
 }
 
 function getValueColumns(content: ExtractedContent): ExtractedColumns {
-  const { kind, source, isVideo, isUnreadable, fileMimeType } = content;
   return {
-    kind,
-    source,
-    isVideo,
-    isUnreadable,
-    fileMimeType,
+    ...content,
     title: prepareLine(content.title),
     fallbackTitle: prepareLine(content.fallbackTitle),
     fileName: prepareLine(content.file?.name),

@@ -4,15 +4,15 @@ import { withPdf } from './withPdf';
 const LONG_SIDE = 2260;
 const JPEG_QUALITY = 92;
 
+interface CanvasAndContext {
+  canvas: { encodeSync(format: 'jpeg', quality: number): Buffer };
+  context: unknown;
+}
+
 /** PDF.js leaves its factory untyped. On Node it creates @napi-rs/canvas canvases. */
 interface CanvasFactory {
-  create(
-    width: number,
-    height: number,
-  ): {
-    canvas: { encodeSync(format: 'jpeg', quality: number): Buffer };
-    context: unknown;
-  };
+  create(width: number, height: number): CanvasAndContext;
+  destroy(target: CanvasAndContext): void;
 }
 
 export interface PdfPageInput {
@@ -30,12 +30,20 @@ export function renderPdfPage({
     const { width, height } = page.getViewport({ scale: 1 });
     const scale = LONG_SIDE / Math.max(width, height);
     const viewport = page.getViewport({ scale });
-    const { canvas, context } = (pdf.canvasFactory as CanvasFactory).create(
+    const canvasFactory = pdf.canvasFactory as CanvasFactory;
+    const target = canvasFactory.create(
       Math.ceil(viewport.width),
       Math.ceil(viewport.height),
     );
-    await page.render({ canvas: null, canvasContext: context, viewport })
-      .promise;
-    return canvas.encodeSync('jpeg', JPEG_QUALITY);
+    try {
+      await page.render({
+        canvas: null,
+        canvasContext: target.context,
+        viewport,
+      }).promise;
+      return target.canvas.encodeSync('jpeg', JPEG_QUALITY);
+    } finally {
+      canvasFactory.destroy(target);
+    }
   });
 }

@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import {
   getDocument,
+  PDFDataRangeTransport,
   VerbosityLevel,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
@@ -13,13 +14,24 @@ const packageDirectory = path.dirname(
   createRequire(import.meta.url).resolve('pdfjs-dist/package.json'),
 );
 
+/** Gives PDF.js a copy of only the byte ranges that it reads. */
+function createRangeTransport(bytes: Uint8Array): PDFDataRangeTransport {
+  const transport = new PDFDataRangeTransport(bytes.length, null);
+  transport.requestDataRange = (begin, end) => {
+    queueMicrotask(() => transport.onDataRange(begin, bytes.slice(begin, end)));
+  };
+  return transport;
+}
+
 /** Runs `readPdf` on the opened document. Returns nothing if it is protected or corrupt. */
 export async function withPdf<Result>(
   bytes: Uint8Array,
   readPdf: (pdf: PDFDocumentProxy) => Promise<Result>,
 ): Promise<Result | undefined> {
   const loadingTask = getDocument({
-    data: bytes,
+    range: createRangeTransport(bytes),
+    disableAutoFetch: true,
+    disableStream: true,
     cMapUrl: `${packageDirectory}/cmaps/`,
     standardFontDataUrl: `${packageDirectory}/standard_fonts/`,
     wasmUrl: `${packageDirectory}/wasm/`,

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import path from 'node:path';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 import type { OcrLine } from './ocr';
 import {
@@ -12,13 +13,14 @@ import { selectConfidentLines } from './selectConfidentLines';
 const MAX_SPARSE_CHARACTER_COUNT = 60;
 const LARGE_TEXT_DOWNSCALE = 4;
 
-const { langPath } = createRequire(import.meta.url)(
-  '@tesseract.js-data/eng',
-) as { langPath: string };
+// This variant omits the legacy engine's data, and is a quarter of the size.
+const languageFile = createRequire(import.meta.url).resolve(
+  '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+);
 
 // Tesseract starts a thread of its own, which ends when this one is terminated.
 const tesseract = await createWorker('eng', OEM.LSTM_ONLY, {
-  langPath,
+  langPath: path.dirname(languageFile),
   cacheMethod: 'none',
 });
 await tesseract.setParameters({
