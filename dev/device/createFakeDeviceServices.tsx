@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 import type { DateTimePickerProps } from '../../apps/mobile/src/device/dateTimePicker';
 import type { DeviceServices } from '../../apps/mobile/src/device/deviceServices';
+import { createFakeBilling } from './createFakeBilling';
 import { createFakeCalendar } from './createFakeCalendar';
 import { createFakeCamera } from './createFakeCamera';
 import { createFakeClipboard } from './createFakeClipboard';
@@ -32,6 +33,7 @@ export function createFakeDeviceServices(options: {
 }) {
   return {
     appInfo: { apiUrl: options.apiUrl, version: '1.0.0 (1)' },
+    billing: createFakeBilling({ apiUrl: options.apiUrl }),
     calendar: createFakeCalendar(),
     camera: createFakeCamera(),
     clipboard: createFakeClipboard(),

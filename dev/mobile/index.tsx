@@ -1,5 +1,14 @@
 import { registerRootComponent } from 'expo';
 import App from '../../apps/mobile/App';
 import { nativeServices } from '../../apps/mobile/src/device/native/nativeServices';
+import { createFakeBilling } from '../device/createFakeBilling';
 
-registerRootComponent(() => <App services={nativeServices} />);
+const services = {
+  ...nativeServices,
+  billing: createFakeBilling({
+    apiUrl: nativeServices.appInfo.apiUrl,
+    store: nativeServices.billing.store,
+  }),
+};
+
+registerRootComponent(() => <App services={services} />);

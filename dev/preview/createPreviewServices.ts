@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../../apps/mobile/src/device/deviceServices';
+import { createFakeBilling } from '../device/createFakeBilling';
 import { createFakeCalendar } from '../device/createFakeCalendar';
 import BrowserDateTimePicker from './device/BrowserDateTimePicker';
 import BrowserPdfView from './device/BrowserPdfView';
@@ -15,6 +16,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
 
   return {
     appInfo: { apiUrl: readApiUrl(), version: 'Preview' },
+    billing: createFakeBilling({ apiUrl: readApiUrl() }),
     calendar: createFakeCalendar(),
     camera,
     clipboard: {

@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { AppInfo } from './appInfo';
+import type { Billing } from './billing';
 import type { Calendar } from './calendar';
 import type { Camera } from './camera';
 import type { Clipboard } from './clipboard';
@@ -20,6 +21,7 @@ import type { TokenStorage } from './tokenStorage';
 /** Everything that needs native code. The entry point passes it to `App`. */
 export interface DeviceServices {
   appInfo: AppInfo;
+  billing: Billing;
   calendar: Calendar;
   camera: Camera;
   clipboard: Clipboard;

@@ -22,6 +22,7 @@ const SCREEN_READER_DURATION_MS = 20_000;
 const CLEARANCE_BY_ROUTE: Record<string, number> = {
   Tabs: TAB_BAR_HEIGHT + FAB_CLEARANCE,
   Category: FAB_CLEARANCE,
+  Upgrade: FAB_CLEARANCE + spacing.lg,
   Space: FAB_CLEARANCE,
   SharedItem: FAB_CLEARANCE,
   AddLink: FAB_CLEARANCE,

@@ -1,5 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../api/baseApi';
+import { purchaseSlice } from '../billing/purchaseState';
 import { outboxSlice } from '../offline/outbox';
 import { notificationSlice } from '../reminders/notifications/notificationState';
 import { clearSession, sessionSlice } from '../session/session';
@@ -24,6 +25,7 @@ const combinedReducer = combineSlices(
   api,
   connectionSlice,
   outboxSlice,
+  purchaseSlice,
   sessionSlice,
   snackbarSlice,
 );

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useCategories } from '../api/categories';
 import { useSpaces } from '../api/spaces';
+import { usePurchaseSync } from '../billing/usePurchaseSync';
 import { selectSession } from '../session/session';
 import { useAppSelector, useAppStore } from '../store/hooks';
 import { pollChanges } from './pollChanges';
@@ -31,6 +32,7 @@ function SessionSync() {
   useReachability();
   useLiveUpdates();
   useOutbox();
+  usePurchaseSync();
   useTimezoneSync();
   const { data: spaces } = useSpaces();
 

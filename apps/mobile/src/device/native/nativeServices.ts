@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import type { DeviceServices } from '../deviceServices';
 import { readAppInfo } from './appInfo';
+import { createBilling } from './billing';
 import { calendar } from './calendar';
 import { camera } from './camera';
 import { clipboard } from './clipboard';
@@ -23,6 +24,7 @@ const isIos = Platform.OS === 'ios';
 
 export const nativeServices: DeviceServices = {
   appInfo,
+  billing: createBilling(),
   calendar,
   camera,
   clipboard,

@@ -1,5 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useAccount } from '../../api/account';
+import SubscriptionSection from '../../billing/SubscriptionSection';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import FallbackScreen from '../../components/FallbackScreen';
@@ -24,7 +25,7 @@ export default function PlanScreen({ navigation }: RootScreenProps<'Plan'>) {
   const account = useAccount();
   if (!account.data) return <FallbackScreen title={TITLE} query={account} />;
 
-  const { plan, proExpiresAt, usage } = account.data;
+  const { plan, usage } = account.data;
   return (
     <Screen header={<ScreenHeader title={TITLE} />}>
       <ConnectionBanner error={account.error} />
@@ -33,11 +34,6 @@ export default function PlanScreen({ navigation }: RootScreenProps<'Plan'>) {
           {PLAN_LABELS[plan]}
         </Text>
         <Text color="textMuted">{PLAN_DESCRIPTIONS[plan]}</Text>
-        {plan === 'pro' && proExpiresAt !== null && (
-          <Text variant="label" color="primary">
-            Active until {formatDay(proExpiresAt)}
-          </Text>
-        )}
       </Card>
       {plan === 'free' && (
         <Button
@@ -46,6 +42,7 @@ export default function PlanScreen({ navigation }: RootScreenProps<'Plan'>) {
           onPress={() => navigation.navigate('Upgrade')}
         />
       )}
+      <SubscriptionSection />
 
       <SectionHeader title="Usage" />
       <UsageMeter
