@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createSharedSpace } from '../../../../test/support/sharing';
+import { createUser } from '../support';
 import {
   createPastaLibrary,
   INSTAGRAM_TITLE,
@@ -74,17 +76,17 @@ describe('chips', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a chosen Space is sent with the search', async () => {
-    const app = await openSearch(user);
+  test('a chosen Space limits the results to its items', async () => {
+    const member = await createUser();
+    const space = await createSharedSpace(member);
+    await member.createItem({ title: 'Bin days', spaceId: space.id });
+    await member.createItem({ title: 'Diary' });
+    await openSearch(member);
 
     await pressControl('Space');
-    await selectOption('Personal');
+    await selectOption(space.name);
 
-    await waitForResults(ALL_TITLES);
-    const { url } = app.network.requests.findLast(request =>
-      request.url.startsWith('/v1/search'),
-    );
-    expect(url).toContain(`spaceId=${user.personalSpaceId}`);
+    await waitForResults(['Bin days']);
   });
 
   test.each(['Work', 'Canteen'])(
