@@ -35,6 +35,7 @@ export function createDevApp(
   });
 
   app.use(standIns.identity.router);
+  app.use('/dev', standIns.stores.checkoutRouter);
   app.use('/dev', createConsoleRouter(services.config.publicUrl, standIns));
   app.use('/dev', createErrorHandler(services.logger));
   return app.use(api);

@@ -1,4 +1,5 @@
 import type { Environment } from '../../apps/server/src/config';
+import { startFakeStores } from '../billing/startFakeStores';
 import { startFakeChatProviders } from '../chat/startFakeChatProviders';
 import { createFakeIdentityProviders } from '../identity/createFakeIdentityProviders';
 import { createPushCapture } from '../push/createFakePushSender';
@@ -8,21 +9,24 @@ import { startSmtpCapture } from './startSmtpCapture';
 export async function startStandIns(variables: Environment = {}) {
   const smtpCapture = await startSmtpCapture();
   const chat = await startFakeChatProviders(variables);
+  const stores = await startFakeStores();
   const identity = await createFakeIdentityProviders(variables);
 
   return {
     smtpCapture,
     chat,
+    stores,
     identity,
     pushCapture: createPushCapture(),
     /** The variables that point the server at the stand-ins. */
     environment: {
       SMTP_URL: smtpCapture.url,
       ...chat.environment,
+      ...stores.environment,
       ...identity.environment,
     },
     async stop() {
-      await Promise.all([smtpCapture.stop(), chat.stop()]);
+      await Promise.all([smtpCapture.stop(), chat.stop(), stores.stop()]);
     },
   };
 }

@@ -7,6 +7,8 @@ import { createChannelRouter } from './agent/linking/routes';
 import { createAppLinkRouter } from './appLinks/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { createEmailSignInRouter, createSignOutRouter } from './auth/routes';
+import { createStoreNotificationRouter } from './billing/notificationRoutes';
+import { createBillingRouter } from './billing/routes';
 import { createCategoryRouter } from './categories/routes';
 import type { ChangeFeed } from './changes/changeFeed';
 import { createChangeRouter } from './changes/routes';
@@ -49,6 +51,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
   app.use(createInvitePageRouter(services));
   app.use(createAppLinkRouter(services));
   app.use(createInboundRouter(services));
+  app.use(createStoreNotificationRouter(services));
 
   app.use(
     '/v1/auth',
@@ -76,6 +79,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     createInviteRouter(services),
     createShareLinkRouter(services),
     createAccountDeletionRouter(services),
+    createBillingRouter(services),
     createAccountRouter(services),
     createSignOutRouter(services),
   );

@@ -4,6 +4,7 @@ import {
   appLinkEnvironmentSchema,
   buildAppLinkConfig,
 } from './appLinks/config';
+import { billingEnvironmentSchema, buildBillingConfig } from './billing/config';
 import {
   buildIdentityConfig,
   identityEnvironmentSchema,
@@ -39,6 +40,7 @@ const environmentSchema = z.object({
     .default('info'),
   ...agentEnvironmentSchema.shape,
   ...appLinkEnvironmentSchema.shape,
+  ...billingEnvironmentSchema.shape,
   ...identityEnvironmentSchema.shape,
 });
 
@@ -81,6 +83,7 @@ export function loadConfig(environment: Environment) {
     logLevel: variables.LOG_LEVEL,
     agent: buildAgentConfig(variables),
     appLinks: buildAppLinkConfig(variables),
+    billing: buildBillingConfig(variables),
     identity: buildIdentityConfig(variables),
   };
 }

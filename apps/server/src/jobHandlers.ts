@@ -1,6 +1,7 @@
 import { createAccountDeletionJobHandlers } from './accountDeletion/jobHandlers';
 import { createAgentJobHandlers } from './agent/jobHandlers';
 import { createAuthJobHandlers } from './auth/jobHandlers';
+import { createBillingJobHandlers } from './billing/jobHandlers';
 import { createFileJobHandlers } from './files/jobHandlers';
 import { createIdentityJobHandlers } from './identity/jobHandlers';
 import type { JobHandler } from './jobs/job';
@@ -15,6 +16,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
   return [
     ...createAuthJobHandlers(services),
     ...createFileJobHandlers(services),
+    ...createBillingJobHandlers(services),
     ...createAccountDeletionJobHandlers(services),
     ...createIdentityJobHandlers(services),
     ...createMovedItemJobHandlers(services),

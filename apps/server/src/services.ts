@@ -1,4 +1,5 @@
 import { createChannelServices } from './agent/enabledChannels';
+import { createStoreClients } from './billing/stores/storeClients';
 import type { Config } from './config';
 import { createDatabase } from './db/database';
 import { createSmtpEmailSender } from './email/emailSender';
@@ -62,6 +63,7 @@ export function createServices(
     pushSender: createDatabasePushSender(database, clock),
     ...createChannelServices(config),
     identityClients: createIdentityClients(config, clock),
+    storeClients: createStoreClients(config.billing),
     pageFetcher,
     contentParser: createContentParser(),
     ocr,
