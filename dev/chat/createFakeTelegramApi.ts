@@ -23,6 +23,8 @@ const MAX_CALLBACK_DATA_BYTES = 64;
 const sendMessageSchema = z.object({
   chat_id: z.coerce.string(),
   text: z.string().min(1).max(MAX_MESSAGE_LENGTH),
+  // This fake renders no markup, so it refuses a message that Telegram would parse.
+  parse_mode: z.never().optional(),
 });
 const buttonSchema = z.union([
   z.object({ text: z.string(), url: z.url({ protocol: /^(https?|tg)$/ }) }),
