@@ -1,7 +1,7 @@
+import { APPLICATION_ID } from '@tuckaway/contract';
 import express from 'express';
 import { exportPKCS8, generateKeyPair, jwtVerify } from 'jose';
 import { z } from 'zod';
-import { APPLICATION_ID } from '../../apps/server/src/appLinks/associationFiles';
 import { hashText } from '../../apps/server/src/crypto/secrets';
 import { APPLE_ISSUER } from '../../apps/server/src/identity/providers/createAppleTokenApi';
 import { createConsentRouter } from './createConsentRouter';

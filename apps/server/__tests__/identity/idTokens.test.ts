@@ -1,7 +1,7 @@
+import { APPLICATION_ID } from '@tuckaway/contract';
 import { decodeJwt, generateKeyPair, UnsecuredJWT } from 'jose';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { useTestServer } from '../../../../test/support/useTestServer';
-import { APPLICATION_ID } from '../../src/appLinks/associationFiles';
 import { createSignInClient } from './support';
 
 const REFUSAL = { error: 'failed' };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { APPLICATION_ID } from '@tuckaway/contract';
 import { getSuccessBody } from '../../../../test/support/createTestUser';
-import { APPLICATION_ID } from '../../src/appLinks/associationFiles';
 
 export function createEmail(domain = 'users.example') {
   return `${randomUUID()}@${domain}`;

@@ -1,7 +1,4 @@
-import { DEEP_LINK_TARGETS } from '@tuckaway/contract';
-
-/** The iOS bundle id and the Android package name. */
-export const APPLICATION_ID = 'app.tuckaway';
+import { APPLICATION_ID, DEEP_LINK_TARGETS } from '@tuckaway/contract';
 
 export function buildAppleAssociation(teamId: string) {
   return {

@@ -1,33 +1,26 @@
-import { createPrivateKey, type KeyObject } from 'node:crypto';
+import type { KeyObject } from 'node:crypto';
 import { z } from 'zod';
-import { StartupError } from '../logging/StartupError';
-
-const urlSchema = z
-  .url({ protocol: /^https?$/ })
-  .overwrite(url => url.replace(/\/$/, ''));
-
-const privateKeySchema = z.string().transform((pem, context) => {
-  try {
-    return createPrivateKey(pem.replaceAll('\\n', '\n'));
-  } catch {
-    context.addIssue('Expected the PEM text of a .p8 file');
-    return z.NEVER;
-  }
-});
+import {
+  baseUrlSchema,
+  privateKeySchema,
+  requireVariable,
+} from '../configVariables';
 
 /** docs/accounts.md describes each variable. */
 export const identityEnvironmentSchema = z.object({
   APPLE_SERVICES_ID: z.string().optional(),
   APPLE_SIGN_IN_KEY_ID: z.string().optional(),
   APPLE_SIGN_IN_PRIVATE_KEY: privateKeySchema.optional(),
-  APPLE_SIGN_IN_URL: urlSchema.default('https://appleid.apple.com/auth'),
+  APPLE_SIGN_IN_URL: baseUrlSchema.default('https://appleid.apple.com/auth'),
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),
-  GOOGLE_AUTHORIZATION_URL: urlSchema.default(
+  GOOGLE_AUTHORIZATION_URL: baseUrlSchema.default(
     'https://accounts.google.com/o/oauth2/v2/auth',
   ),
-  GOOGLE_TOKEN_URL: urlSchema.default('https://oauth2.googleapis.com/token'),
-  GOOGLE_KEYS_URL: urlSchema.default(
+  GOOGLE_TOKEN_URL: baseUrlSchema.default(
+    'https://oauth2.googleapis.com/token',
+  ),
+  GOOGLE_KEYS_URL: baseUrlSchema.default(
     'https://www.googleapis.com/oauth2/v3/certs',
   ),
 });
@@ -60,22 +53,14 @@ export interface IdentityConfig {
 export function buildIdentityConfig(
   variables: IdentityVariables,
 ): IdentityConfig {
-  function requireVariable<Name extends keyof IdentityVariables>(name: Name) {
-    const value = variables[name];
-    if (value) return value;
-    throw new StartupError(
-      `${name} is required when that sign-in provider is enabled.`,
-    );
-  }
-
   const config: IdentityConfig = {};
   if (variables.APPLE_SERVICES_ID) {
     config.apple = {
       baseUrl: variables.APPLE_SIGN_IN_URL,
       servicesId: variables.APPLE_SERVICES_ID,
-      teamId: requireVariable('APPLE_TEAM_ID'),
-      keyId: requireVariable('APPLE_SIGN_IN_KEY_ID'),
-      privateKey: requireVariable('APPLE_SIGN_IN_PRIVATE_KEY'),
+      teamId: requireVariable(variables, 'APPLE_TEAM_ID'),
+      keyId: requireVariable(variables, 'APPLE_SIGN_IN_KEY_ID'),
+      privateKey: requireVariable(variables, 'APPLE_SIGN_IN_PRIVATE_KEY'),
     };
   }
   if (variables.GOOGLE_CLIENT_ID) {
@@ -84,7 +69,7 @@ export function buildIdentityConfig(
       tokenUrl: variables.GOOGLE_TOKEN_URL,
       keysUrl: variables.GOOGLE_KEYS_URL,
       clientId: variables.GOOGLE_CLIENT_ID,
-      clientSecret: requireVariable('GOOGLE_CLIENT_SECRET'),
+      clientSecret: requireVariable(variables, 'GOOGLE_CLIENT_SECRET'),
     };
   }
   return config;

@@ -1,6 +1,8 @@
-import type { AppleCredentialRequest } from '@tuckaway/contract';
+import {
+  APPLICATION_ID,
+  type AppleCredentialRequest,
+} from '@tuckaway/contract';
 import { decodeJwt } from 'jose';
-import { APPLICATION_ID } from '../../appLinks/associationFiles';
 import type { Clock } from '../../time/clock';
 import type { AppleSignInConfig } from '../config';
 import { APPLE_ISSUER, createAppleTokenApi } from './createAppleTokenApi';
