@@ -1,0 +1,232 @@
+import { describe, expect, test } from 'vitest';
+import { createFakeGoogleAuthentication } from '../../../../dev/billing/createFakeGoogleAuthentication';
+import {
+  disableRenewal,
+  expireSubscription,
+  refundSubscription,
+  renewSubscription,
+  startAccountHold,
+  startGracePeriod,
+} from './storeChanges';
+import {
+  addDaysToNow,
+  getPlan,
+  getSubscription,
+  submitReceipt,
+  useStoreServer,
+  YEARLY_ID,
+} from './support';
+
+const {
+  server,
+  createPurchase,
+  createSubscriber,
+  postGoogleNotification,
+  sendNotification,
+  failNextRequest,
+  waitForBillingJobs,
+} = useStoreServer('google');
+
+const isAcknowledged = ({ subscription }) =>
+  subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+
+function pauseSubscription({ subscription }) {
+  subscription.subscriptionState = 'SUBSCRIPTION_STATE_PAUSED';
+}
+
+async function createReplacement({ receipt }) {
+  const replacement = await createPurchase(undefined, YEARLY_ID);
+  replacement.subscription.linkedPurchaseToken = receipt;
+  return replacement;
+}
+
+describe('a purchase', () => {
+  test('is acknowledged', async () => {
+    const { purchase } = await createSubscriber();
+
+    expect(isAcknowledged(purchase)).toBe(true);
+  });
+
+  test('is acknowledged although the first attempt fails', async () => {
+    failNextRequest(':acknowledge');
+
+    const { purchase } = await createSubscriber();
+
+    expect(isAcknowledged(purchase)).toBe(true);
+  });
+
+  test('that no account owns is not acknowledged, so that Google refunds it', async () => {
+    const purchase = await createPurchase(undefined);
+
+    await sendNotification(purchase);
+
+    expect(isAcknowledged(purchase)).toBe(false);
+  });
+
+  test('that awaits payment grants nothing', async () => {
+    const user = await server.createUser();
+    const purchase = await createPurchase(user);
+    purchase.subscription.subscriptionState = 'SUBSCRIPTION_STATE_PENDING';
+
+    const response = await submitReceipt(user, purchase);
+
+    expect(response.data).toMatchObject({
+      status: 'pending',
+      user: { plan: 'free' },
+    });
+  });
+
+  test('that replaces another goes to the same account', async () => {
+    const { user, purchase } = await createSubscriber();
+
+    await sendNotification(await createReplacement(purchase));
+
+    expect((await getSubscription(user)).productId).toBe(YEARLY_ID);
+  });
+
+  test('that was replaced cannot outlast the refund of its replacement', async () => {
+    const { user, purchase } = await createSubscriber();
+    const replacement = await createReplacement(purchase);
+    refundSubscription(replacement);
+    await sendNotification(replacement);
+
+    expect((await submitReceipt(user, purchase)).status).toBe(410);
+  });
+
+  test("made again in the Play Store goes to the expired subscription's buyer", async () => {
+    const user = await server.createUser();
+    const purchase = await createPurchase(undefined);
+    purchase.subscription.outOfAppPurchaseContext = {
+      expiredExternalAccountIdentifiers: {
+        obfuscatedExternalAccountId: user.id,
+      },
+    };
+
+    await sendNotification(purchase);
+
+    expect(await getPlan(user)).toBe('pro');
+  });
+});
+
+describe('a notification', () => {
+  test.each([
+    [3, 'active', { plan: 'pro', isProRenewing: false }, disableRenewal],
+    [6, 'grace_period', { plan: 'pro' }, startGracePeriod],
+    [5, 'on_hold', { plan: 'free' }, startAccountHold],
+    [10, 'paused', { plan: 'free' }, pauseSubscription],
+  ])(
+    'of type %i leaves the status %s, with %o',
+    async (type, status, expectedAccount, applyChange) => {
+      const { user, purchase } = await createSubscriber();
+      applyChange(purchase);
+
+      await sendNotification(purchase, type);
+
+      expect(await user.getAccount()).toMatchObject(expectedAccount);
+      expect((await getSubscription(user)).status).toBe(status);
+    },
+  );
+
+  test.each([
+    ['a revocation', 12, refundSubscription],
+    ['an expiry', 13, expireSubscription],
+  ])('of %s ends Pro', async (_name, type, applyChange) => {
+    const { user, purchase } = await createSubscriber();
+    applyChange(purchase);
+
+    await sendNotification(purchase, type);
+
+    expect(await getPlan(user)).toBe('free');
+  });
+
+  test.each([
+    ['a recovery', 1],
+    ['a renewal', 2],
+    ['a purchase', 4],
+    ['a restart', 7],
+    ['a deferral', 9],
+  ])('of %s moves the expiry', async (_name, type) => {
+    const { user, purchase } = await createSubscriber();
+    const expiryDate = addDaysToNow(60);
+    renewSubscription(purchase, expiryDate);
+
+    await sendNotification(purchase, type);
+
+    expect((await getSubscription(user)).expiresAt).toBe(
+      expiryDate.toISOString(),
+    );
+  });
+
+  test('of a voided purchase ends Pro', async () => {
+    const { user, purchase } = await createSubscriber();
+    refundSubscription(purchase);
+
+    await postGoogleNotification({
+      voidedPurchaseNotification: { purchaseToken: purchase.receipt },
+    });
+    await waitForBillingJobs();
+
+    expect(await getPlan(user)).toBe('free');
+  });
+
+  test('of an account hold that is repeated after the recovery keeps Pro', async () => {
+    const { user, purchase } = await createSubscriber();
+    startAccountHold(purchase);
+    await sendNotification(purchase, 5);
+    renewSubscription(purchase);
+    await sendNotification(purchase, 1);
+
+    await sendNotification(purchase, 5);
+
+    expect(await getPlan(user)).toBe('pro');
+  });
+
+  test('for another app is ignored', async () => {
+    const user = await server.createUser();
+    const { receipt } = await createPurchase(user);
+
+    await postGoogleNotification({
+      packageName: 'example.other',
+      subscriptionNotification: { purchaseToken: receipt },
+    });
+    await waitForBillingJobs();
+
+    expect(await getPlan(user)).toBe('free');
+  });
+
+  test("from Play Console's test button is accepted", async () => {
+    expect(
+      (await postGoogleNotification({ testNotification: {} })).status,
+    ).toBe(200);
+  });
+});
+
+describe('a push token', () => {
+  const getAudience = () => `${server.url}/webhooks/google-play`;
+
+  test.each([
+    { aud: 'https://other.example' },
+    { iss: 'https://other.example' },
+    { email: 'other@service-accounts.example' },
+    { email_verified: false },
+    { exp: 1 },
+  ])('with %o is refused', async claims => {
+    const token = await server.standIns.stores.google.signPushToken({
+      aud: getAudience(),
+      ...claims,
+    });
+
+    expect((await postGoogleNotification({}, token)).status).toBe(401);
+  });
+
+  test('signed with another key is refused', async () => {
+    const otherIssuer = await createFakeGoogleAuthentication(server.url);
+    const token = await otherIssuer.signPushToken({ aud: getAudience() });
+
+    expect((await postGoogleNotification({}, token)).status).toBe(401);
+  });
+
+  test('is required', async () => {
+    expect((await postGoogleNotification({}, '')).status).toBe(401);
+  });
+});
