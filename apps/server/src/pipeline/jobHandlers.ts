@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createJobHandler, type JobHandler } from '../jobs/job';
 import {
   createCachingEmbedder,
@@ -16,6 +17,28 @@ import { processItem } from './processItem';
 import { refreshItem } from './refreshItem';
 import type { PipelineDependencies } from './steps';
 
+/** The backlog submits one task at a time to each model, so a new save waits for at most one. */
+function createBacklogDependencies(
+  services: PipelineDependencies,
+): PipelineDependencies {
+  const { embedder, tagger, summarizer } = services;
+  const limitTagger = pLimit(1);
+  const limitSummarizer = pLimit(1);
+  return {
+    ...services,
+    embedder: createCachingEmbedder(createLowPriorityEmbedder(embedder)),
+    tagger: {
+      ...tagger,
+      generateTags: input => limitTagger(() => tagger.generateTags(input)),
+    },
+    summarizer: {
+      ...summarizer,
+      summarizeArticle: article =>
+        limitSummarizer(() => summarizer.summarizeArticle(article)),
+    },
+  };
+}
+
 export function createPipelineJobHandlers(
   services: PipelineDependencies,
 ): JobHandler[] {
@@ -25,10 +48,7 @@ export function createPipelineJobHandlers(
     ...services,
     embedder: createCachingEmbedder(embedder),
   };
-  const backlogDependencies = {
-    ...services,
-    embedder: createCachingEmbedder(createLowPriorityEmbedder(embedder)),
-  };
+  const backlogDependencies = createBacklogDependencies(services);
 
   return [
     createJobHandler(processItemJob, ({ itemId }, { attempt }) =>
