@@ -3,7 +3,7 @@ import {
   deleteAccountRequestSchema,
 } from '@tuckaway/contract';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/account';
 import { toRequestError } from '../../api/requestError';
 import Banner from '../../components/Banner';
@@ -45,6 +45,15 @@ export default function DeleteAccountScreen() {
       footer={
         <>
           {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+          <TextField
+            label={`Type ${DELETE_CONFIRMATION} to confirm`}
+            value={text}
+            onChangeText={setText}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
           <Button
             variant="destructive"
             label="Delete my account"
@@ -55,27 +64,15 @@ export default function DeleteAccountScreen() {
         </>
       }
     >
-      <View style={styles.content}>
-        <Text color="textMuted" style={styles.introduction}>
-          This deletes {email ? `the account of ${email}` : 'your account'} for
-          good. It can't be undone.
-        </Text>
-        <DeletionConsequences />
-        <TextField
-          label={`Type ${DELETE_CONFIRMATION} to confirm`}
-          value={text}
-          onChangeText={setText}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
-      </View>
+      <Text color="textMuted" style={styles.introduction}>
+        This deletes {email ? `the account of ${email}` : 'your account'} for
+        good. It can't be undone.
+      </Text>
+      <DeletionConsequences />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-  introduction: { paddingHorizontal: spacing.xs },
+  introduction: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
 });
