@@ -20,6 +20,7 @@ const SCREEN_READER_DURATION_MS = 20_000;
 
 /** Raises the message above a route's tab bar and bottom buttons. */
 const CLEARANCE_BY_ROUTE: Record<string, number> = {
+  Welcome: spacing.sm,
   Tabs: TAB_BAR_HEIGHT + FAB_CLEARANCE,
   Category: FAB_CLEARANCE,
   Upgrade: FAB_CLEARANCE + spacing.lg,
