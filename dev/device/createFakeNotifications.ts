@@ -10,6 +10,7 @@ export function createFakeNotifications(
     settings: { isAllowed: false, canScheduleExactly: true },
     isPromptAccepted: true,
     promptCount: 0,
+    openedSettings: [] as ('notifications' | 'alarms')[],
     scheduled: new Map<string, NotificationContent & { time: Date }>(),
     shown: [] as NotificationContent[],
   };
@@ -32,8 +33,12 @@ export function createFakeNotifications(
       system.settings.isAllowed ||= system.isPromptAccepted;
       return getSettings();
     },
+    openSettings() {
+      system.openedSettings.push('notifications');
+      return Promise.resolve();
+    },
     openAlarmSettings() {
-      system.settings.canScheduleExactly = true;
+      system.openedSettings.push('alarms');
       return Promise.resolve();
     },
     scheduleNotification(content, time) {

@@ -17,6 +17,7 @@ function createFakeNativeModule() {
     getNotificationSettings: async () => settings,
     requestPermission: jest.fn(async () => settings),
     isChannelBlocked: jest.fn(async () => false),
+    openNotificationSettings: jest.fn(async () => {}),
     createChannel: jest.fn(async () => {}),
     displayNotification: jest.fn(async () => {}),
     createTriggerNotification: jest.fn(async () => {}),
@@ -106,6 +107,14 @@ it.each([
     isAllowed,
     canScheduleExactly: true,
   });
+});
+
+it('opens the notification settings directly on Android', async () => {
+  const { notifications, nativeModule } = loadNotifications('android');
+
+  await notifications.openSettings();
+
+  expect(nativeModule.openNotificationSettings).toHaveBeenCalled();
 });
 
 it('treats a blocked Android channel as not allowed', async () => {

@@ -11,6 +11,7 @@ export interface Notifications {
   getSettings: () => Promise<NotificationSettings>;
   /** Shows the system's prompt, unless the user's answer is already final. */
   requestPermission: () => Promise<NotificationSettings>;
+  openSettings: () => Promise<void>;
   openAlarmSettings: () => Promise<void>;
   showNotification: (content: NotificationContent) => Promise<void>;
   /** Replaces a scheduled notification with the same link. `time` must be in the future. */

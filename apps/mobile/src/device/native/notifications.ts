@@ -11,7 +11,7 @@ import notifee, {
 } from '@notifee/react-native';
 import type { NotificationContent } from '@tuckaway/contract';
 import escapeHtml from 'escape-html';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Notifications, NotificationSettings } from '../notifications';
 
 const ANDROID_CHANNEL = {
@@ -101,6 +101,10 @@ export function createNotifications(): Notifications {
     getSettings,
     scheduleNotification,
     requestPermission: () => notifee.requestPermission().then(getSettings),
+    openSettings: () =>
+      Platform.OS === 'android'
+        ? notifee.openNotificationSettings()
+        : Linking.openSettings(),
     openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     async showNotification(content) {
       await notifee.displayNotification(await prepareNotification(content));

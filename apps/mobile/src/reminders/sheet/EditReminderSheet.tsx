@@ -1,4 +1,5 @@
 import { formatReminderTitle } from '@tuckaway/contract';
+import { useListChannelsQuery } from '../../api/channels';
 import {
   useCancelReminderMutation,
   useDeleteReminderMutation,
@@ -33,6 +34,8 @@ export default function EditReminderSheet({
   const reportOutcome = useReportOutcome();
   const [cancelReminder] = useCancelReminderMutation();
   const [deleteReminder] = useDeleteReminderMutation();
+  // Preloaded, so that a chat reminder's sheet opens with its channel selected.
+  useListChannelsQuery(undefined);
   if (!reminder) return null;
 
   const isUpcoming = reminder.state === 'scheduled';
@@ -44,7 +47,7 @@ export default function EditReminderSheet({
       <ReminderSheet
         modal={modal}
         title={texts.sheetTitle}
-        itemId={reminder.itemId}
+        item={reminder.item}
         reminder={reminder}
         headerAction={
           <Button

@@ -1,14 +1,17 @@
-import type { Reminder } from '@tuckaway/contract';
+import type { ItemSummary, Reminder } from '@tuckaway/contract';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import BottomSheet from '../../components/BottomSheet';
+import Text from '../../components/Text';
 import type { ModalController } from '../../components/useModal';
+import { spacing } from '../../theme';
 import ReminderForm from './ReminderForm';
 import { useChannelOptions } from './useChannelOptions';
 
 interface Props {
   modal: ModalController;
   title: string;
-  itemId: string;
+  item: ItemSummary;
   /** The reminder to edit. Without it, the sheet creates one. */
   reminder?: Reminder;
   headerAction?: ReactNode;
@@ -17,7 +20,7 @@ interface Props {
 export default function ReminderSheet({
   modal,
   title,
-  itemId,
+  item,
   reminder,
   headerAction,
 }: Props) {
@@ -26,12 +29,19 @@ export default function ReminderSheet({
 
   return (
     <BottomSheet modal={modal} title={title} headerAction={headerAction}>
+      <Text color="textMuted" numberOfLines={1} style={styles.itemTitle}>
+        {item.title}
+      </Text>
       <ReminderForm
         modal={modal}
-        itemId={itemId}
+        itemId={item.id}
         reminder={reminder}
         channelOptions={channelOptions}
       />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  itemTitle: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
+});

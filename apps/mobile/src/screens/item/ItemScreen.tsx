@@ -53,7 +53,7 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
       {isNote ? <NoteCard item={item} /> : <OpenOriginalButton item={item} />}
       <View style={styles.actions}>
         {item.canEdit && <MoveAction item={item} />}
-        {isOnServer && <RemindAction itemId={item.id} />}
+        {isOnServer && <RemindAction item={item} />}
         {isOnServer && <CalendarAction item={item} />}
         {item.canEdit && <EditAction item={item} />}
       </View>

@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/account';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -40,7 +40,7 @@ export default function NotificationsScreen({
             icon={Bell}
             title="Notifications are on"
             subtitle="Change sounds and banners"
-            onPress={() => void Linking.openSettings()}
+            onPress={() => void notifications.openSettings()}
           />
         ) : (
           <ListRow
