@@ -92,6 +92,8 @@ CREATE TABLE items (
   -- The pipeline never overwrites a title or tags that a user has set.
   has_user_title boolean NOT NULL,
   has_user_tags boolean NOT NULL DEFAULT false,
+  -- A title that is neither the user's nor extracted may be the first line of body.
+  has_extracted_title boolean NOT NULL DEFAULT false,
   -- A fetch never overwrites page text that the client has sent.
   has_client_page_text boolean NOT NULL DEFAULT false,
   is_unreadable boolean NOT NULL DEFAULT false,
