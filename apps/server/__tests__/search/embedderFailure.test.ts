@@ -35,7 +35,7 @@ it.each([
   ['a word of its definition', 'Guacamole', 'avocado'],
   ['a synonym', 'Sofa', 'couch'],
   ['a broader term', 'Beagle', 'dog'],
-  ['the whole that it is part of', 'Kyoto', 'japan'],
+  ['the whole that it is part of', 'Mombasa', 'africa'],
 ])(
   'finds a word by %s without the embedder',
   async (_relation, title, query) => {

@@ -108,13 +108,13 @@ describe('a word beginning', () => {
   });
 
   it('ranks below the whole word', async () => {
-    const user = await createUserWithItems(server, ['Car', 'Carbonara']);
+    const user = await createUserWithItems(server, ['Car', 'Cardamom']);
 
-    expect(await searchTitles(user, 'car')).toEqual(['Car', 'Carbonara']);
+    expect(await searchTitles(user, 'car')).toEqual(['Car', 'Cardamom']);
   });
 
   it('is a whole word once a space follows it', async () => {
-    const user = await createUserWithItems(server, ['Car', 'Carbonara']);
+    const user = await createUserWithItems(server, ['Car', 'Cardamom']);
 
     expect(await searchTitles(user, 'car ')).toEqual(['Car']);
   });

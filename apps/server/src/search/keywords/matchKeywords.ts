@@ -27,7 +27,7 @@ export interface KeywordMatch {
   hitGroups: HitGroup[];
 }
 
-/** "carbona" surely stands for "carbonara"; "car" is a word itself, so it only may. */
+/** "cardam" surely stands for "cardamom"; "car" is a word itself, so it only may. */
 const KNOWN_WORD_ALTERNATIVE_CONFIDENCE = 0.5;
 const CATEGORY_CONFIDENCE = 0.6;
 

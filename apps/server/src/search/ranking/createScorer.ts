@@ -19,7 +19,7 @@ const SEMANTIC_WEIGHT = 0.6;
 const KEYWORD_WEIGHT = 0.4;
 const MIN_STRONG_SCORE = 0.28;
 const MIN_RELATED_SCORE = 0.08;
-/** Shorter tokens, such as "5k", occur by chance. */
+/** Shorter tokens, such as "a4", occur by chance. */
 const MIN_NAME_LENGTH = 4;
 /** Makes an item with every keyword in one chunk strong, however many such items there are. */
 const MIN_EXACTNESS = 0.1;
