@@ -35,11 +35,11 @@ test('Share passes a new link to the system share sheet', async () => {
   expect(sharedLinks).toEqual([{ url, title: 'Packing' }]);
 });
 
-test('Copy link reuses the live link', async () => {
+test('Copy reuses the live link', async () => {
   const { url } = await createShareLink(user, item);
 
   await pressButton('Share link');
-  await pressButton('Copy link');
+  await pressButton('Copy');
 
   await screen.findByText('Copied');
   expect(await app.services.clipboard.readText()).toBe(url);

@@ -3,7 +3,7 @@ import { getDisplayName } from '@tuckaway/contract';
 import { removeMember } from '../../../../test/support/sharing';
 import { writeNote } from '../capture/support';
 import { enterText } from '../screens/support/interactions';
-import { pressButton, waitUntilStored } from '../support';
+import { pressButton, waitForServerTitles, waitUntilStored } from '../support';
 import { createSpaceWithEditor, listSharedSpaces, openSpace } from './support';
 
 let owner, editor, space;
@@ -77,6 +77,21 @@ test('an open Space shows "Not found" once the member is removed', async () => {
   await removeMember(owner, space, editor);
 
   expect(await screen.findByText('Not found')).toBeVisible();
+});
+
+test('a save queued before the member was removed can go to Personal', async () => {
+  const app = await openSpace(editor, space);
+  await writeNote({ title: 'Bin days', body: 'Tuesday' });
+  await app.network.disconnect();
+  await pressButton('Save');
+  await screen.findByText('Queued');
+  await pressButton('Back');
+  await removeMember(owner, space, editor);
+  await app.network.connect();
+
+  await pressButton('Save to Personal');
+
+  await waitForServerTitles(editor, ['Bin days']);
 });
 
 test('an editor has no Space options', async () => {

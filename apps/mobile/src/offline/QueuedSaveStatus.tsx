@@ -6,7 +6,7 @@ import { deleteItem } from '../items/itemActions';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { spacing } from '../theme';
 import { selectQueuedSave, selectUploadFraction } from './outbox';
-import { retrySave } from './outboxActions';
+import { retrySave, retrySaveInPersonalSpace } from './outboxActions';
 
 interface Props {
   itemId: string;
@@ -37,9 +37,16 @@ export default function QueuedSaveStatus({ itemId }: Props) {
   }
 
   const isOverQuota = save.failure.code === 'save_limit_reached';
+  const hasLostSpace =
+    save.failure.code === 'not_found' && save.request.spaceId !== undefined;
   const actions = [
     { label: 'Remove', onPress: removeSave },
-    { label: 'Retry', onPress: () => dispatch(retrySave(save)) },
+    hasLostSpace
+      ? {
+          label: 'Save to Personal',
+          onPress: () => dispatch(retrySaveInPersonalSpace(save)),
+        }
+      : { label: 'Retry', onPress: () => dispatch(retrySave(save)) },
   ];
   const upgradeAction = {
     label: 'Upgrade',

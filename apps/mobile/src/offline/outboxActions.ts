@@ -44,6 +44,13 @@ export function retrySave(save: SaveOperation) {
   return putOperations([{ ...save, failure: null }]);
 }
 
+export function retrySaveInPersonalSpace(save: SaveOperation) {
+  return retrySave({
+    ...save,
+    request: { ...save.request, spaceId: undefined },
+  });
+}
+
 export function retryFailedSaves(
   shouldRetry: (failure: RequestError) => boolean,
 ): AppThunk {

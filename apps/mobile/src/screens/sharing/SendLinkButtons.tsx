@@ -1,14 +1,10 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Share2 from 'lucide-react-native/icons/share-2';
-import { StyleSheet, View } from 'react-native';
 import { toRequestError } from '../../api/requestError';
 import { useCreateShareLinkMutation } from '../../api/shareLinks';
 import Banner from '../../components/Banner';
-import Button from '../../components/Button';
 import { useCopyText } from '../../components/useCopyText';
 import type { ModalController } from '../../components/useModal';
 import { useShareLink } from '../../components/useShareLink';
-import { spacing } from '../../theme';
+import CopyShareButtons from './CopyShareButtons';
 
 interface Props {
   modal: ModalController;
@@ -30,28 +26,11 @@ export default function SendLinkButtons({ modal, itemId, title }: Props) {
   return (
     <>
       {error && <Banner tone="error" message={toRequestError(error).message} />}
-      <View style={styles.buttons}>
-        <Button
-          variant="tonal"
-          icon={Copy}
-          label="Copy link"
-          isDisabled={isLoading}
-          onPress={() => void sendLink(copyText)}
-          style={styles.button}
-        />
-        <Button
-          icon={Share2}
-          label="Share"
-          isDisabled={isLoading}
-          onPress={() => void sendLink(url => shareLink({ url, title }))}
-          style={styles.button}
-        />
-      </View>
+      <CopyShareButtons
+        isDisabled={isLoading}
+        onCopy={() => void sendLink(copyText)}
+        onShare={() => void sendLink(url => shareLink({ url, title }))}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.lg },
-});

@@ -1,10 +1,15 @@
 import { getDisplayHost, type SharePreview } from '@tuckaway/contract';
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAuthenticatedSource } from '../../api/useAuthenticatedSource';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import { spacing, useStyles, type Palette } from '../../theme';
+
+const INITIAL_ASPECT_RATIO = 16 / 10;
+// A taller image is shown whole within a square.
+const MIN_ASPECT_RATIO = 1;
 
 interface Props {
   preview: SharePreview;
@@ -15,6 +20,7 @@ interface Props {
 export default function SharePreviewCard({ preview, style }: Props) {
   const styles = useStyles(createStyles);
   const imageSource = useAuthenticatedSource(preview.imagePath);
+  const [aspectRatio, setAspectRatio] = useState(INITIAL_ASPECT_RATIO);
 
   return (
     <Card isPadded={false} style={style}>
@@ -23,7 +29,12 @@ export default function SharePreviewCard({ preview, style }: Props) {
           source={imageSource}
           accessibilityLabel="Preview image"
           contentFit="contain"
-          style={styles.image}
+          onLoad={({ source }) =>
+            setAspectRatio(
+              Math.max(source.width / source.height, MIN_ASPECT_RATIO),
+            )
+          }
+          style={[styles.image, { aspectRatio }]}
         />
       )}
       <View style={styles.text}>
@@ -45,6 +56,6 @@ export default function SharePreviewCard({ preview, style }: Props) {
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    image: { aspectRatio: 1200 / 630, backgroundColor: colors.surfaceVariant },
+    image: { backgroundColor: colors.surfaceVariant },
     text: { gap: spacing.xs, padding: spacing.lg },
   });

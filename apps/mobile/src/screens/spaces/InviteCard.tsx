@@ -1,6 +1,4 @@
 import type { Invite } from '@tuckaway/contract';
-import Copy from 'lucide-react-native/icons/copy';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 import { useRevokeInviteMutation } from '../../api/spaceMembers';
 import Button from '../../components/Button';
@@ -14,6 +12,7 @@ import { useReportOutcome } from '../../components/useReportOutcome';
 import { useShareLink } from '../../components/useShareLink';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
 import { formatDay } from '../../utils/formatDate';
+import CopyShareButtons from '../sharing/CopyShareButtons';
 
 interface Props {
   invite: Invite;
@@ -33,7 +32,7 @@ export default function InviteCard({ invite, spaceName }: Props) {
     <Card isPadded={false}>
       <ListRow
         title="Invite link"
-        subtitle={`Anyone with it can join until ${formatDay(invite.expiresAt)}`}
+        subtitle={`Works until ${formatDay(invite.expiresAt)}`}
         action={
           <Button
             variant="text"
@@ -50,23 +49,12 @@ export default function InviteCard({ invite, spaceName }: Props) {
             {url}
           </Text>
         </View>
-        <View style={styles.buttons}>
-          <Button
-            variant="tonal"
-            icon={Copy}
-            label="Copy"
-            onPress={() => copyText(url)}
-            style={styles.button}
-          />
-          <Button
-            icon={Share2}
-            label="Share"
-            onPress={() =>
-              shareLink({ url, title: `Join ${spaceName} on Tuckaway` })
-            }
-            style={styles.button}
-          />
-        </View>
+        <CopyShareButtons
+          onCopy={() => copyText(url)}
+          onShare={() =>
+            shareLink({ url, title: `Join ${spaceName} on Tuckaway` })
+          }
+        />
       </View>
       <ConfirmDialog
         modal={dialog}
@@ -88,6 +76,4 @@ const createStyles = (colors: Palette) =>
       borderRadius: radii.chip,
       backgroundColor: colors.background,
     },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    button: { flexGrow: 1, paddingHorizontal: spacing.lg },
   });

@@ -37,7 +37,7 @@ export default function InviteSection({ space }: { space: Space }) {
         <Button
           icon={UserPlus}
           label="Create invite link"
-          isLoading={creation.isLoading || query.isFetching}
+          isLoading={creation.isLoading || query.isLoading}
           onPress={addInvite}
           style={styles.button}
         />
