@@ -19,12 +19,12 @@ const tokenRequestSchema = z.object({
   assertion: z.string(),
 });
 
+// RSA keys are slow to generate, so one serves the service account and Google, in every test.
+const keyPair = generateKeyPair('RS256', { extractable: true });
+
 /** Plays Google's OAuth token endpoint and the signer of Pub/Sub's push tokens. */
 export async function createFakeGoogleAuthentication(baseUrl: string) {
-  // RSA keys are slow to generate, so the service account and Google share one.
-  const { publicKey, privateKey } = await generateKeyPair('RS256', {
-    extractable: true,
-  });
+  const { publicKey, privateKey } = await keyPair;
   const accessToken = randomUUID();
   const tokenUrl = `${baseUrl}/token`;
 

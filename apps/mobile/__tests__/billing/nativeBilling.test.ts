@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 import { createBilling } from '../../src/device/native/billing';
+import { resolveProjectPath } from '../nativeProjects/readProjectFile';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 
@@ -103,7 +104,7 @@ test.each(['apple', 'android'])(
       process.execPath,
       [cliPath, 'resolve', '--platform', platform, '--json'],
       {
-        cwd: `${__dirname}/../..`,
+        cwd: resolveProjectPath('.'),
         encoding: 'utf8',
       },
     );

@@ -114,6 +114,18 @@ test('Retry loads the prices once the store is available', async () => {
   expect(await screen.findByText('$39.99')).toBeVisible();
 });
 
+test('Upgrade opened offline shows the prices on reconnection', async () => {
+  const { app } = await launchApp();
+  await screen.findByRole('button', { name: 'Upgrade' });
+  app.network.disconnect();
+  await pressButton('Upgrade');
+  await screen.findByText("Can't reach Tuckaway. Check your connection.");
+
+  app.network.connect();
+
+  expect(await screen.findByText('$39.99')).toBeVisible();
+});
+
 test('nothing is sold through a store that the server cannot validate', async () => {
   const { app } = await launchApp();
   replaceBillingResponse(app, { stores: ['google'] });

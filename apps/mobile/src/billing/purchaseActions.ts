@@ -53,10 +53,22 @@ function submitStoreResult(
     const outcomes = await Promise.all(
       result.purchases.map(purchase => dispatch(submitPurchase(purchase))),
     );
-    const unconfirmed = outcomes.find(({ status }) => status === 'unconfirmed');
-    dispatch(setPurchaseUnconfirmed(unconfirmed !== undefined));
-    const active = outcomes.find(({ status }) => status === 'active');
-    return active ?? unconfirmed ?? outcomes[0] ?? { status: 'empty' };
+    return (
+      outcomes.find(({ status }) => status === 'active') ??
+      outcomes.find(({ status }) => status === 'unconfirmed') ??
+      outcomes[0] ?? { status: 'empty' }
+    );
+  };
+}
+
+function trackConfirmation(submission: PurchaseThunk): PurchaseThunk {
+  return async dispatch => {
+    const outcome = await dispatch(submission);
+    // A store error says nothing about an earlier purchase.
+    if (outcome.status !== 'failed') {
+      dispatch(setPurchaseUnconfirmed(outcome.status === 'unconfirmed'));
+    }
+    return outcome;
   };
 }
 
@@ -64,16 +76,20 @@ export function purchaseProduct(
   productId: ProductId,
   userId: string,
 ): PurchaseThunk {
-  return submitStoreResult(billing => billing.purchase(productId, userId));
+  return trackConfirmation(
+    submitStoreResult(billing => billing.purchase(productId, userId)),
+  );
+}
+
+export function submitUnfinishedPurchases(): PurchaseThunk {
+  return trackConfirmation(
+    submitStoreResult(async billing => ({
+      status: 'completed',
+      purchases: await billing.listUnfinishedPurchases(),
+    })),
+  );
 }
 
 export function restorePurchases(): PurchaseThunk {
   return submitStoreResult(billing => billing.restore());
-}
-
-export function submitUnfinishedPurchases(): PurchaseThunk {
-  return submitStoreResult(async billing => ({
-    status: 'completed',
-    purchases: await billing.listUnfinishedPurchases(),
-  }));
 }

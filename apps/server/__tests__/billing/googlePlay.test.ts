@@ -1,5 +1,5 @@
+import { decodeJwt, generateKeyPair, SignJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
-import { createFakeGoogleAuthentication } from '../../../../dev/billing/createFakeGoogleAuthentication';
 import {
   disableRenewal,
   expireSubscription,
@@ -220,8 +220,13 @@ describe('a push token', () => {
   });
 
   test('signed with another key is refused', async () => {
-    const otherIssuer = await createFakeGoogleAuthentication(server.url);
-    const token = await otherIssuer.signPushToken({ aud: getAudience() });
+    const validToken = await server.standIns.stores.google.signPushToken({
+      aud: getAudience(),
+    });
+    const { privateKey } = await generateKeyPair('RS256');
+    const token = await new SignJWT(decodeJwt(validToken))
+      .setProtectedHeader({ alg: 'RS256' })
+      .sign(privateKey);
 
     expect((await postGoogleNotification({}, token)).status).toBe(401);
   });

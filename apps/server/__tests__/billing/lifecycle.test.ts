@@ -155,4 +155,19 @@ describe.each(STORES)('with a subscription from %s', store => {
 
     expect(await getPlan(user)).toBe('pro');
   });
+
+  test('the hourly job ends an account hold that the store no longer knows', async () => {
+    const { user, purchase } = await createSubscriber();
+    startAccountHold(purchase);
+    await sendNotification(purchase);
+    server.clock.advanceTime({ days: 2 });
+    server.standIns.stores.interceptRequests((_request, response) =>
+      response.sendStatus(404),
+    );
+
+    await enqueueJob(server.database, syncStaleSubscriptionsJob, {});
+    await waitForBillingJobs();
+
+    expect(await getSubscription(user)).toBeNull();
+  });
 });

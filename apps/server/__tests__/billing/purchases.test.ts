@@ -107,6 +107,16 @@ describe.each(STORES)('a purchase from %s', store => {
     expect((await submitReceipt(user, { store, receipt })).status).toBe(400);
   });
 
+  test('is limited to 60 submissions in ten minutes', async () => {
+    const user = await server.createUser();
+    const purchase = { store, receipt: '..' };
+    await Promise.all(
+      Array.from({ length: 60 }, () => submitReceipt(user, purchase)),
+    );
+
+    expect((await submitReceipt(user, purchase)).status).toBe(429);
+  });
+
   test('can be submitted again after a store outage', async () => {
     const user = await server.createUser();
     const purchase = await createPurchase(user);

@@ -73,6 +73,17 @@ export async function upsertSubscription(
     WHERE stored.read_number < excluded.read_number`);
 }
 
+/** Does nothing before the subscription's expiry. */
+export async function markLapsedSubscriptionExpired(
+  queryable: Queryable,
+  { store, externalId }: SubscriptionKey,
+  now: Date,
+): Promise<void> {
+  await queryable.execute(sql`
+    UPDATE subscriptions SET status = 'expired'
+    WHERE store = ${store} AND external_id = ${externalId} AND expires_at < ${now}`);
+}
+
 /** Returns the user's subscriptions that are neither expired nor replaced, latest expiry first. */
 export function listSubscriptions(
   queryable: Queryable,
@@ -88,10 +99,7 @@ export function listSubscriptions(
     ORDER BY expires_at DESC`);
 }
 
-/**
- * Returns the subscriptions that reached their expiry in the last day or were
- * not read in it. Google drops a purchase token 60 days after its expiry.
- */
+/** Returns the subscriptions that reached their expiry in the last day, or were not read in it. */
 export function listStaleSubscriptions(
   queryable: Queryable,
   now: Date,
@@ -100,7 +108,6 @@ export function listStaleSubscriptions(
   return queryable.queryRows(sql`
     SELECT store, external_id FROM subscriptions
     WHERE status <> 'expired'
-      AND expires_at > ${now}::timestamptz - interval '60 days'
       AND (read_at < ${dayAgo} OR expires_at BETWEEN ${dayAgo} AND ${now})`);
 }
 

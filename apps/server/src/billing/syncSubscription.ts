@@ -12,6 +12,7 @@ import {
   findOwnerId,
   listSubscriptions,
   lockSubscription,
+  markLapsedSubscriptionExpired,
   updatePlan,
   upsertSubscription,
   type SubscriptionKey,
@@ -94,14 +95,15 @@ export async function syncSubscription(
 
   const readNumber = await allocateReadNumber(database);
   const lookup = await client.readSubscription(key.externalId);
-  if (lookup === 'pending' || lookup === 'unknown') return lookup;
+  const readAt = clock.getCurrentTime();
+  if (lookup === 'pending') return lookup;
+  if (lookup === 'unknown') {
+    // Google drops a purchase token 60 days after its expiry.
+    await markLapsedSubscriptionExpired(database, key, readAt);
+    return lookup;
+  }
 
-  const snapshot = {
-    ...key,
-    ...lookup,
-    readNumber,
-    readAt: clock.getCurrentTime(),
-  };
+  const snapshot = { ...key, ...lookup, readNumber, readAt };
   await database.runTransaction(transaction =>
     saveSnapshot(transaction, snapshot, submitterId),
   );

@@ -71,6 +71,7 @@ export default function CheckoutFooter({ checkout }: { checkout: Checkout }) {
       {outcome && <OutcomeBanner outcome={outcome} />}
       <Button
         label="Subscribe"
+        isDisabled={outcome?.status === 'pending'}
         isLoading={isPurchasing}
         onPress={() => checkout.startPurchase(selectedProduct)}
       />
