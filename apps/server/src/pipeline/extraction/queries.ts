@@ -50,6 +50,8 @@ export function updateExtractedColumns(
         WHEN body <> '' THEN coalesce(${columns.title}, title)
         ELSE coalesce(${columns.title}, ${columns.fallbackTitle}, title)
       END,
+      has_extracted_title = has_extracted_title OR ${columns.title !== undefined}
+        OR (body IS NULL AND ${columns.fallbackTitle !== undefined}),
       page_text = CASE
         WHEN has_client_page_text THEN page_text
         ELSE coalesce(${columns.pageText}, page_text)
