@@ -35,10 +35,11 @@ export function createFakeSites(): FakeSites {
   const loopbackFetcher = createPageFetcher({ allowLoopback: true });
 
   const server = createServer((request, response) => {
-    const url = new URL(getSiteUrl(request.url ?? ''));
-    requestedUrls.push(url.href);
+    const url = URL.parse(getSiteUrl(request.url ?? ''));
+    if (url) requestedUrls.push(url.href);
     const listener =
-      listeners.get(url.href) ?? listeners.get(url.origin + url.pathname);
+      url &&
+      (listeners.get(url.href) ?? listeners.get(url.origin + url.pathname));
     if (listener) listener(request, response);
     else response.writeHead(404).end();
   });
