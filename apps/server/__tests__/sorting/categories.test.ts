@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createSortingClient } from '../../../../test/support/createSortingClient';
 import { useTestServer } from '../../../../test/support/useTestServer';
-import { createSharedSpace } from './createSharedSpace';
+import { createSharedSpace } from '../../../../test/support/sharing';
 
 const server = useTestServer({ environment: { ROLE: 'api' } });
 let user;
@@ -205,7 +205,7 @@ describe('access to categories', () => {
 
   it('is 403 for a change by an editor', async () => {
     const editor = await server.createUser();
-    const spaceId = await createSharedSpace(server, { owner: user, editor });
+    const { id: spaceId } = await createSharedSpace(user, editor);
     const category = await createSortingClient(editor, spaceId).getCategory(
       'Work',
     );

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { describeRoutingRule } from '@tuckaway/contract';
 import { createSortingClient } from '../../../../test/support/createSortingClient';
 import { useTestServer } from '../../../../test/support/useTestServer';
-import { createSharedSpace } from './createSharedSpace';
+import { createSharedSpace } from '../../../../test/support/sharing';
 
 const server = useTestServer();
 let user;
@@ -168,7 +168,7 @@ describe('in a shared Space', () => {
   let spaceId;
   beforeEach(async () => {
     editor = await server.createUser();
-    spaceId = await createSharedSpace(server, { owner: user, editor });
+    spaceId = (await createSharedSpace(user, editor)).id;
   });
 
   it('a rule of the Personal Space does not apply', async () => {

@@ -3,7 +3,7 @@ import { createSortingClient } from '../../../../test/support/createSortingClien
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { addDuration } from '../../src/time/addDuration';
-import { createSharedSpace } from './createSharedSpace';
+import { createSharedSpace } from '../../../../test/support/sharing';
 
 const server = useTestServer();
 let user;
@@ -123,7 +123,7 @@ describe('a suggestion', () => {
 
   it("is offered to a Space's owner and not to its editors", async () => {
     const editor = await server.createUser();
-    const spaceId = await createSharedSpace(server, { owner: user, editor });
+    const { id: spaceId } = await createSharedSpace(user, editor);
 
     await saveFitnessNotes(5, '#running', { spaceId });
 
