@@ -7,15 +7,27 @@ export const baseUrlSchema = z
   .url({ protocol: /^https?$/ })
   .overwrite(url => url.replace(/\/$/, ''));
 
-/** Accepts `\n` for a line break, so that the key fits on one line. */
-export const privateKeySchema = z.string().transform((pem, context) => {
-  try {
-    return createPrivateKey(pem.replaceAll('\\n', '\n'));
-  } catch {
-    context.addIssue('Expected a private key in PEM format');
-    return z.NEVER;
+/** The schema's output is the result of `parseText`. It reports `message` if that throws. */
+export function createParsingSchema<Value>(
+  parseText: (text: string) => Value,
+  message: string,
+) {
+  function canParse(text: string): boolean {
+    try {
+      parseText(text);
+      return true;
+    } catch {
+      return false;
+    }
   }
-});
+  return z.string().refine(canParse, message).transform(parseText);
+}
+
+/** Accepts `\n` for a line break, so that the key fits on one line. */
+export const privateKeySchema = createParsingSchema(
+  pem => createPrivateKey(pem.replaceAll('\\n', '\n')),
+  'Expected a private key in PEM format',
+);
 
 /** Reads a variable that is optional until another variable enables its service. */
 export function requireVariable<

@@ -3,6 +3,7 @@ import type { Store } from '@tuckaway/contract';
 import { z } from 'zod';
 import {
   baseUrlSchema,
+  createParsingSchema,
   privateKeySchema,
   requireVariable,
 } from '../configVariables';
@@ -12,16 +13,13 @@ export const NOTIFICATION_PATHS: Record<Store, string> = {
   google: '/webhooks/google-play',
 };
 
-const certificateListSchema = z.string().transform((list, context) => {
-  try {
-    return list
+const certificateListSchema = createParsingSchema(
+  list =>
+    list
       .split(',')
-      .map(base64 => new X509Certificate(Buffer.from(base64, 'base64')).raw);
-  } catch {
-    context.addIssue('Expected comma-separated .cer files in base64');
-    return z.NEVER;
-  }
-});
+      .map(base64 => new X509Certificate(Buffer.from(base64, 'base64')).raw),
+  'Expected comma-separated .cer files in base64',
+);
 
 const pageUrlSchema = z.url({ protocol: /^https$/ });
 
