@@ -12,6 +12,11 @@ import { createBillingRouter } from './billing/routes';
 import { createCategoryRouter } from './categories/routes';
 import type { ChangeFeed } from './changes/changeFeed';
 import { createChangeRouter } from './changes/routes';
+import {
+  createPairedBrowserRouter,
+  createPairingRouter,
+} from './extension/routes';
+import { createExtensionScopeGuard } from './extension/tokenScope';
 import { ApiError } from './http/ApiError';
 import { createErrorHandler } from './http/errorHandler';
 import { createHealthRouter } from './http/healthRoutes';
@@ -58,11 +63,13 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     express.json({ limit: MAX_ANONYMOUS_BODY_SIZE }),
     createEmailSignInRouter(services),
     createProviderSignInRouter(services),
+    createPairingRouter(services),
   );
 
   app.use(
     '/v1',
     createAuthenticator(services),
+    createExtensionScopeGuard(services),
     express.json({ limit: MAX_AUTHENTICATED_BODY_SIZE }),
     createItemRouter(services),
     createItemFileRouter(services),
@@ -80,6 +87,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     createShareLinkRouter(services),
     createAccountDeletionRouter(services),
     createBillingRouter(services),
+    createPairedBrowserRouter(services),
     createAccountRouter(services),
     createSignOutRouter(services),
   );

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const CHANGE_TOPICS = [
   'account',
+  'browsers',
   'categories',
   'channels',
   'items',

@@ -6,6 +6,7 @@ export * from './channel';
 export * from './deepLinks';
 export * from './deriveTitle';
 export * from './errors';
+export * from './extension';
 export * from './identity';
 export * from './incomingShare';
 export * from './item';

@@ -3,18 +3,20 @@ import { USER_COLUMNS } from '../account/queries';
 import type { UserRecord } from '../account/user';
 import type { Queryable } from '../db/database';
 
-export async function insertSession(
+export function insertSession(
   queryable: Queryable,
   { userId, tokenHash, now }: { userId: string; tokenHash: string; now: Date },
-): Promise<void> {
-  await queryable.execute(sql`
+): Promise<{ id: string }> {
+  return queryable.queryOneRow(sql`
     INSERT INTO sessions (user_id, token_hash, created_at, last_used_at)
-    VALUES (${userId}, ${tokenHash}, ${now}, ${now})`);
+    VALUES (${userId}, ${tokenHash}, ${now}, ${now})
+    RETURNING id`);
 }
 
 interface SessionRow extends UserRecord {
   sessionId: string;
   lastUsedAt: string;
+  isExtension: boolean;
 }
 
 export function findSessionRow(
@@ -22,7 +24,8 @@ export function findSessionRow(
   tokenHash: string,
 ): Promise<SessionRow | undefined> {
   return queryable.queryFirstRow(sql`
-    SELECT sessions.id AS session_id, sessions.last_used_at, ${USER_COLUMNS}
+    SELECT sessions.id AS session_id, sessions.last_used_at, ${USER_COLUMNS},
+      EXISTS (SELECT FROM paired_browsers WHERE session_id = sessions.id) AS is_extension
     FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE sessions.token_hash = ${tokenHash} AND users.deleted_at IS NULL`);
 }

@@ -16,10 +16,26 @@ const MAX_IDLE_DAYS = 180;
 export interface Session {
   id: string;
   user: UserRecord;
+  /** The session of a paired browser, whose scope is restricted. */
+  isExtension: boolean;
 }
 
 function getExpiryThreshold(now: Date): Date {
   return addDuration(now, { days: -MAX_IDLE_DAYS });
+}
+
+export async function issueSessionToken(
+  queryable: Queryable,
+  userId: string,
+  now: Date,
+): Promise<{ sessionId: string; token: string }> {
+  const token = generateToken();
+  const { id } = await insertSession(queryable, {
+    userId,
+    tokenHash: hashText(token),
+    now,
+  });
+  return { sessionId: id, token };
 }
 
 export async function createSession(
@@ -27,12 +43,7 @@ export async function createSession(
   user: UserRecord,
   now: Date,
 ): Promise<SessionResponse> {
-  const token = generateToken();
-  await insertSession(queryable, {
-    userId: user.id,
-    tokenHash: hashText(token),
-    now,
-  });
+  const { token } = await issueSessionToken(queryable, user.id, now);
   return { token, user: await describeUser(queryable, user, now) };
 }
 
@@ -46,11 +57,11 @@ export async function resumeSession(
   if (!row || new Date(row.lastUsedAt) < getExpiryThreshold(now))
     return undefined;
 
-  const { sessionId, lastUsedAt, ...user } = row;
+  const { sessionId, lastUsedAt, isExtension, ...user } = row;
   if (new Date(lastUsedAt) < addDuration(now, { hours: -1 })) {
     await updateLastUsedAt(queryable, sessionId, now);
   }
-  return { id: sessionId, user };
+  return { id: sessionId, user, isExtension };
 }
 
 export function deleteExpiredSessions(

@@ -20,15 +20,16 @@ export function createItemRouter(dependencies: SaveItemDependencies): Router {
   const router = Router();
 
   router.post('/items', async (request, response) => {
-    const userId = getSession(request).user.id;
+    const { user, isExtension } = getSession(request);
     const file = await receiveUpload(request, response, {
       fileStore,
       maxMegabytes: MAX_FILE_MEGABYTES,
     });
     const { item, isDuplicate, isCreated } = await saveItem(dependencies, {
-      userId,
+      userId: user.id,
       fields: request.body,
       file,
+      isExtension,
     });
     response
       .status(isCreated ? 201 : 200)

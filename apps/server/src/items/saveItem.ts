@@ -1,4 +1,7 @@
-import { createItemRequestSchema } from '@tuckaway/contract';
+import {
+  createItemRequestSchema,
+  extensionSaveRequestSchema,
+} from '@tuckaway/contract';
 import { ZodError } from 'zod';
 import type { Database } from '../db/database';
 import type { FileStore } from '../files/fileStore';
@@ -21,10 +24,19 @@ export async function saveItem(
     userId,
     fields,
     file,
-  }: { userId: string; fields: unknown; file?: UploadedFile },
+    isExtension = false,
+  }: {
+    userId: string;
+    fields: unknown;
+    file?: UploadedFile;
+    isExtension?: boolean;
+  },
 ): Promise<CreateItemResult> {
+  const schema = isExtension
+    ? extensionSaveRequestSchema
+    : createItemRequestSchema;
   try {
-    const newItem = { ...createItemRequestSchema.parse(fields), file };
+    const newItem = { ...schema.parse(fields), file };
     if (file?.mimeType.startsWith('image/')) {
       await assertImageWithinLimit(await fileStore.readFile(file.ref));
     }

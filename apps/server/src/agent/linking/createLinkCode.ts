@@ -4,7 +4,7 @@ import {
   type Channel,
   type LinkCodeResponse,
 } from '@tuckaway/contract';
-import { hashCode } from '../../crypto/secrets';
+import { generateOneTimeCode, hashOneTimeCode } from '../../crypto/oneTimeCode';
 import type { Database } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
@@ -17,7 +17,6 @@ import {
   type ChannelAdapters,
 } from '../enabledChannels';
 import { insertLinkCode } from './codeQueries';
-import { generateLinkCode, normalizeLinkCode } from './linkCode';
 
 const CODE_CREATION_LIMIT: RateLimit = {
   name: 'link_code_creation',
@@ -57,9 +56,9 @@ export async function createLinkCode(
   assertChannelEnabled(channelAdapters, channel);
   await enforceRateLimit(dependencies, CODE_CREATION_LIMIT, userId);
 
-  const code = generateLinkCode();
+  const code = generateOneTimeCode();
   const chatUrl = await getChatUrl(dependencies, channel, code);
-  const codeHash = hashCode(config.encryptionKey, normalizeLinkCode(code));
+  const codeHash = hashOneTimeCode(config.encryptionKey, code);
   const expiresAt = addDuration(clock.getCurrentTime(), {
     minutes: LINK_CODE_LIFETIME_MINUTES,
   }).toISOString();

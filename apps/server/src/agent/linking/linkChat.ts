@@ -1,4 +1,4 @@
-import { hashCode } from '../../crypto/secrets';
+import { hashOneTimeCode } from '../../crypto/oneTimeCode';
 import type { Transaction } from '../../db/database';
 import { countRateLimitedEvent, type RateLimit } from '../../http/rateLimit';
 import { getChatKey } from '../channelAdapter';
@@ -11,7 +11,7 @@ import {
   tryConsumeLinkCode,
   type LinkCodeRecord,
 } from './codeQueries';
-import { isLinkCodeCandidate, normalizeLinkCode } from './linkCode';
+import { isLinkCodeCandidate } from './linkCode';
 import { findChannelLink, replaceChannelLink } from './linkQueries';
 
 const LINK_ATTEMPT_LIMIT: RateLimit = {
@@ -40,7 +40,7 @@ export async function recordLinkAttempt(
     getChatKey(chat),
   );
   if (isExceeded) return { isLimitExceeded: true };
-  const codeHash = hashCode(config.encryptionKey, normalizeLinkCode(text));
+  const codeHash = hashOneTimeCode(config.encryptionKey, text);
   return {
     isLimitExceeded: false,
     linkCode: await findLinkCode(database, codeHash),
