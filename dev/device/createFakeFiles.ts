@@ -76,10 +76,12 @@ export function createFakeFiles(): FakeFiles {
       return { status, body: data };
     },
 
-    async downloadFile({ url, headers, ...metadata }) {
+    async downloadFile({ url, headers, signal, onProgress, ...metadata }) {
       const { data } = await axios.get<Buffer>(url, {
         headers,
+        signal,
         responseType: 'arraybuffer',
+        onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
       });
       return { ...metadata, ...writeFile(DOWNLOADS_DIRECTORY, data) };
     },

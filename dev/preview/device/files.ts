@@ -71,10 +71,12 @@ export async function createBrowserFiles(): Promise<Files> {
       return { status, body: data };
     },
 
-    async downloadFile({ url, headers, name, mimeType }) {
+    async downloadFile({ url, headers, name, mimeType, signal, onProgress }) {
       const { data } = await axios.get<Blob>(url, {
         headers,
+        signal,
         responseType: 'blob',
+        onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
       });
       const file = toLocalFile(new File([data], name, { type: mimeType }));
       downloadUris.push(file.uri);

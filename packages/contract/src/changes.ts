@@ -5,6 +5,7 @@ export const CHANGE_TOPICS = [
   'browsers',
   'categories',
   'channels',
+  'imports',
   'items',
   'notifications',
   'reminders',

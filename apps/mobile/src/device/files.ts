@@ -30,6 +30,9 @@ export interface DownloadRequest {
   headers: Record<string, string>;
   name: string;
   mimeType: string;
+  signal?: AbortSignal;
+  /** Receives the number of bytes so far. */
+  onProgress?: (byteCount: number) => void;
 }
 
 export interface Files {

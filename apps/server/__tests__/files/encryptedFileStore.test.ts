@@ -21,6 +21,22 @@ it('reads what it wrote', async () => {
   expect(await fileStore.readFile(ref)).toEqual(CONTENT);
 });
 
+it.each([
+  [0, 4],
+  [16, 16],
+  [4091, 909],
+])('reads the range at %i of length %i', async (position, length) => {
+  const content = randomBytes(5000);
+  const file = await fileStore.openFile(
+    (await fileStore.writeFile(content)).ref,
+  );
+
+  const range = await file.readRange(position, length);
+  await file.close();
+
+  expect(range).toEqual(content.subarray(position, position + length));
+});
+
 it('writes no plaintext to disk', async () => {
   await fileStore.writeFile(CONTENT);
 

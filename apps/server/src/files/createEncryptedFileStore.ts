@@ -15,6 +15,9 @@ import type { FileStore } from './fileStore';
 const ALGORITHM = 'aes-256-gcm';
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
+const BLOCK_BYTES = 16;
+// GCM encrypts in counter mode, and its first block has this counter (NIST SP 800-38D).
+const FIRST_BLOCK_COUNTER = 2;
 const READ_CHUNK_BYTES = 256 * 1024;
 
 async function readRange(
@@ -24,6 +27,19 @@ async function readRange(
 ): Promise<Buffer> {
   const { buffer } = await file.read(Buffer.alloc(length), 0, length, position);
   return buffer;
+}
+
+/** Returns a decipher for the ciphertext from `position` on. */
+function createRangeDecipher(key: Buffer, iv: Buffer, position: number) {
+  const counterBlock = Buffer.concat([iv], BLOCK_BYTES);
+  counterBlock.writeUInt32BE(
+    FIRST_BLOCK_COUNTER + Math.floor(position / BLOCK_BYTES),
+    IV_BYTES,
+  );
+  const decipher = createDecipheriv('aes-256-ctr', key, counterBlock);
+  // Skips the bytes of the block that precede `position`.
+  decipher.update(Buffer.alloc(position % BLOCK_BYTES));
+  return decipher;
 }
 
 export function createEncryptedFileStore(
@@ -96,6 +112,17 @@ export function createEncryptedFileStore(
     },
     createReadStream: ref =>
       Readable.from(decryptFile(ref), { objectMode: false }),
+    async openFile(ref) {
+      const file = await open(getFilePath(ref));
+      const iv = await readRange(file, 0, IV_BYTES);
+      return {
+        async readRange(position, length) {
+          const ciphertext = await readRange(file, IV_BYTES + position, length);
+          return createRangeDecipher(key, iv, position).update(ciphertext);
+        },
+        close: () => file.close(),
+      };
+    },
     deleteFile,
   };
 }

@@ -20,6 +20,9 @@ const MIME_TYPE = /^[\w.+-]{1,127}\/[\w.+-]{1,127}/;
 export interface NewItem extends CreateItemRequest {
   file?: UploadedFile;
   agentChannel?: Channel;
+  /** The user's own tags, normalized. With any, the pipeline generates none. */
+  tags?: string[];
+  description?: string;
   /** Stands in for `file` when the channel's download has failed. */
   attachment?: Pick<UploadedFile, 'ref' | 'name' | 'mimeType'>;
 }
@@ -57,7 +60,10 @@ function getSource({ kind, url, savedVia, agentChannel }: NewItem): Source {
   return kind === 'document' ? 'other' : 'photos';
 }
 
-function getFileColumns({ file, attachment }: NewItem): Partial<NewItemRow> {
+export function getFileColumns({
+  file,
+  attachment,
+}: Pick<NewItem, 'file' | 'attachment'>): Partial<NewItemRow> {
   const claims = file ?? attachment;
   if (!claims) return {};
   return {
@@ -105,6 +111,8 @@ export function buildItemRow(
     title:
       title ?? deriveTitle({ kind, body, url, fileName: fileColumns.fileName }),
     hasUserTitle: title !== undefined,
+    tags: newItem.tags ?? [],
+    description: omitBlank(newItem.description),
     body,
     pageText: omitBlank(newItem.pageText),
     url,

@@ -40,6 +40,8 @@ export interface NewItemRow {
   savedAt: Date;
   title: string;
   hasUserTitle: boolean;
+  tags: string[];
+  description?: string;
   body?: string;
   pageText?: string;
   url?: string;
@@ -80,12 +82,14 @@ export function insertItem(
       id,
       space_id, creator_id, kind, source, saved_via, agent_channel, saved_at,
       title, has_user_title, body, page_text, has_client_page_text,
+      tags, has_user_tags, description,
       url, url_hash, preview_image_url,
       file_ref, file_hash, file_name, file_mime_type, file_size, attachment_ref
     ) VALUES (
       CASE WHEN EXISTS (SELECT FROM items WHERE id = ${row.id}) THEN gen_random_uuid() ELSE ${row.id} END,
       ${row.spaceId}, ${row.creatorId}, ${row.kind}, ${row.source}, ${row.savedVia}, ${row.agentChannel}, ${row.savedAt},
       ${row.title}, ${row.hasUserTitle}, ${row.body}, ${row.pageText}, ${row.pageText !== undefined},
+      ${row.tags}, ${row.tags.length > 0}, ${row.description},
       ${row.url}, ${row.urlHash}, ${row.previewImageUrl},
       ${row.fileRef}, ${row.fileHash}, ${row.fileName}, ${row.fileMimeType}, ${row.fileSize}, ${row.attachmentRef}
     )

@@ -5,9 +5,10 @@ import {
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import { sanitizeFileName } from '@tuckaway/contract';
 import type { DocumentPicker } from '../documentPicker';
 import type { LocalFile } from '../files';
-import { describeLocalFile, sanitizeFileName } from './localFiles';
+import { describeLocalFile } from './localFiles';
 
 /** A picked URI is readable only briefly, and its provider may report no size. */
 async function copyToCache({

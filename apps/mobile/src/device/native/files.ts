@@ -1,9 +1,10 @@
+import { sanitizeFileName } from '@tuckaway/contract';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { Files } from '../files';
-import { deleteDirectory, sanitizeFileName } from './localFiles';
+import { deleteDirectory } from './localFiles';
 
 // An upload takes its file name from the path. Each queued file therefore
 // keeps its name, in a directory of its own.
@@ -48,13 +49,17 @@ export const files: Files = {
     return { status, body };
   },
 
-  async downloadFile({ url, headers, name, mimeType }) {
+  async downloadFile({ url, headers, name, mimeType, signal, onProgress }) {
     const directory = new Directory(getDownloadsDirectory(), randomUUID());
     directory.create({ intermediates: true });
     const { uri, size } = await File.downloadFileAsync(
       url,
       new File(directory, sanitizeFileName(name)),
-      { headers },
+      {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+      },
     );
     return { uri, name, mimeType, size };
   },

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { sanitizeFileName } from '../../src/device/native/localFiles';
+import { expect, it } from 'vitest';
+import { sanitizeFileName } from '../src';
 
 it.each([
   ['Café menu.pdf', 'Café menu.pdf'],
