@@ -25,6 +25,12 @@ async function shareItem(fields) {
   return { item, link, html, document: parseHTML(html).document };
 }
 
+test("the page's own title is shown even if the private note repeats it", async () => {
+  const { document } = await shareItem({ url, body: 'Porto guide' });
+
+  expect(document.querySelector('h1').textContent).toBe('Porto guide');
+});
+
 describe('the excerpt', () => {
   test("of a link is the page's description", async () => {
     const { document } = await shareItem({ url });
@@ -95,6 +101,16 @@ describe('the page omits', () => {
 
     expect(item.title).toBe('Surprise trip');
     expect(document.querySelector('h1').textContent).toBe('travel.example');
+  });
+
+  test('a title derived from a private note that has since been removed', async () => {
+    sites.serve(url, { status: 500, body: '' });
+    const { item, link } = await shareItem({ url, body: 'Surprise trip' });
+
+    await user.api.patch(`/v1/items/${item.id}`, { body: '' });
+
+    const { data: html } = await server.api.get(`/s/${link.slug}`);
+    expect(html).not.toContain('Surprise');
   });
 
   test('a summary of the private note', async () => {

@@ -15,13 +15,9 @@ const MAX_EXCERPT_LENGTH = 400;
 
 /** Until a title is extracted or typed, an item is titled with the first line of its private note. */
 function getPublicTitle(source: PreviewSource): string {
-  const isFromPrivateNote =
-    source.kind !== 'note' &&
-    !source.hasUserTitle &&
-    source.title === deriveTitle(source);
-  return isFromPrivateNote
-    ? deriveTitle({ ...source, body: null })
-    : source.title;
+  const isPublic =
+    source.kind === 'note' || source.hasUserTitle || source.hasExtractedTitle;
+  return isPublic ? source.title : deriveTitle({ ...source, body: null });
 }
 
 /** Without a long page or image text, the pipeline summarizes a long private note. */

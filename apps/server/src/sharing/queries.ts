@@ -58,6 +58,7 @@ export interface PreviewSource extends Pick<
   | 'ocrText'
 > {
   hasUserTitle: boolean;
+  hasExtractedTitle: boolean;
   thumbnailRef: string | null;
 }
 
@@ -66,7 +67,8 @@ export function findPreviewSource(
   itemId: string,
 ): Promise<PreviewSource | undefined> {
   return queryable.queryFirstRow(sql`
-    SELECT id, kind, title, has_user_title, url, file_name, thumbnail_ref, summary, description,
+    SELECT id, kind, title, has_user_title, has_extracted_title,
+      url, file_name, thumbnail_ref, summary, description,
       substr(body, 1, ${TEXT_PREFIX_LENGTH}) AS body,
       substr(page_text, 1, ${TEXT_PREFIX_LENGTH}) AS page_text,
       substr(ocr_text, 1, ${TEXT_PREFIX_LENGTH}) AS ocr_text
