@@ -17,11 +17,13 @@ import {
   createPairingRouter,
 } from './extension/routes';
 import { createExtensionScopeGuard } from './extension/tokenScope';
+import { createExportRouter } from './exports/routes';
 import { ApiError } from './http/ApiError';
 import { createErrorHandler } from './http/errorHandler';
 import { createHealthRouter } from './http/healthRoutes';
 import { createRequestLogger } from './http/requestLogger';
 import { createProviderSignInRouter } from './identity/routes';
+import { createImportRouter } from './imports/routes';
 import { createIncomingShareRouter } from './incomingShares/routes';
 import { createItemFileRouter } from './items/fileRoutes';
 import { createItemRouter } from './items/routes';
@@ -85,6 +87,8 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     createPushRouter(services),
     createInviteRouter(services),
     createShareLinkRouter(services),
+    createImportRouter(services),
+    createExportRouter(services),
     createAccountDeletionRouter(services),
     createBillingRouter(services),
     createPairedBrowserRouter(services),

@@ -4,6 +4,7 @@ import { createAuthJobHandlers } from './auth/jobHandlers';
 import { createBillingJobHandlers } from './billing/jobHandlers';
 import { createFileJobHandlers } from './files/jobHandlers';
 import { createIdentityJobHandlers } from './identity/jobHandlers';
+import { createImportJobHandlers } from './imports/jobHandlers';
 import type { JobHandler } from './jobs/job';
 import { createPipelineJobHandlers } from './pipeline/jobHandlers';
 import { createPushJobHandlers } from './push/jobHandlers';
@@ -21,6 +22,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
     ...createIdentityJobHandlers(services),
     ...createMovedItemJobHandlers(services),
     ...createAgentJobHandlers(services),
+    ...createImportJobHandlers(services),
     ...createPipelineJobHandlers(services),
     ...createSearchJobHandlers(services),
     ...createReminderJobHandlers(services),

@@ -5,6 +5,7 @@ import { createDatabase } from './db/database';
 import { createSmtpEmailSender } from './email/emailSender';
 import { createEncryptedFileStore } from './files/createEncryptedFileStore';
 import { createIdentityClients } from './identity/providers/identityClients';
+import { createImportParser } from './imports/parsing/importParser';
 import { createLogger, type Logger } from './logging/logger';
 import type { Embedder } from './nlp/embedder';
 import { createSentenceEncoder } from './nlp/embedding/createSentenceEncoder';
@@ -66,6 +67,7 @@ export function createServices(
     storeClients: createStoreClients(config.billing),
     pageFetcher,
     contentParser: createContentParser(),
+    importParser: createImportParser(),
     ocr,
     embedder,
     tagger,
@@ -80,6 +82,7 @@ export async function closeServices(services: Services): Promise<void> {
   services.emailSender.close();
   await Promise.all([
     services.contentParser.close(),
+    services.importParser.close(),
     services.ocr.close(),
     services.embedder.close(),
     services.tagger.close(),

@@ -5,6 +5,8 @@ import CameraScreen from '../screens/add/CameraScreen';
 import AllCategoriesScreen from '../screens/category/AllCategoriesScreen';
 import CategoryScreen from '../screens/category/CategoryScreen';
 import SaveFromChatScreen from '../screens/channels/SaveFromChatScreen';
+import ExportScreen from '../screens/export/ExportScreen';
+import ImportScreen from '../screens/import/ImportScreen';
 import EditItemScreen from '../screens/item/EditItemScreen';
 import FileViewerScreen from '../screens/item/FileViewerScreen';
 import ItemScreen from '../screens/item/ItemScreen';
@@ -50,7 +52,9 @@ export default function RootNavigator() {
           <Stack.Screen name="Category" component={CategoryScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="EditItem" component={EditItemScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Item" component={ItemScreen} />
           <Stack.Screen name="JoinSpace" component={JoinSpaceScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />

@@ -26,6 +26,8 @@ const CLEARANCE_BY_ROUTE: Record<string, number> = {
   Upgrade: FAB_CLEARANCE + spacing.lg,
   Space: FAB_CLEARANCE,
   SharedItem: FAB_CLEARANCE,
+  Import: FAB_CLEARANCE,
+  Export: FAB_CLEARANCE,
   AddLink: FAB_CLEARANCE,
   AddNote: FAB_CLEARANCE,
   Camera: FAB_CLEARANCE + spacing.xxl,

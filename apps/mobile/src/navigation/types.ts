@@ -6,6 +6,7 @@ import type { ProviderFailure } from '../session/providerSignIn';
 
 export type UpgradeReason =
   | 'saveLimit'
+  | 'importLimit'
   | 'categoryLimit'
   | 'subcategoryLimit'
   | 'agentLimit'
@@ -33,7 +34,9 @@ export type RootStackParamList = {
   Category: { categoryId: string };
   DeleteAccount: undefined;
   EditItem: { itemId: string };
+  Export: undefined;
   FileViewer: { itemId: string };
+  Import: undefined;
   Item: { itemId: string };
   JoinSpace: { token: string };
   Notifications: undefined;

@@ -6,6 +6,7 @@ import { notificationSlice } from '../reminders/notifications/notificationState'
 import { clearSession, sessionSlice } from '../session/session';
 import { accountCacheSlice } from './accountCache';
 import { connectionSlice } from './connection';
+import { importUploadSlice } from './importUpload';
 import { itemCacheSlice } from './itemCache';
 import { recentSearchesSlice } from './recentSearches';
 import { reminderCacheSlice } from './reminderCache';
@@ -24,6 +25,7 @@ const combinedReducer = combineSlices(
   ...PERSISTED_SLICES,
   api,
   connectionSlice,
+  importUploadSlice,
   outboxSlice,
   purchaseSlice,
   sessionSlice,

@@ -7,8 +7,10 @@ import {
 import { suggestSubcategoryJob } from '../suggestions/jobs';
 import { suggestSubcategory } from '../suggestions/suggestSubcategory';
 import { backfillSummaries } from './backfillSummaries';
+import { completeRestoredItem } from './completeRestoredItem';
 import {
   backfillSummariesJob,
+  completeRestoredItemJob,
   processBacklogItemJob,
   processItemJob,
   refreshItemJob,
@@ -59,6 +61,9 @@ export function createPipelineJobHandlers(
     ),
     createJobHandler(refreshItemJob, ({ itemId }) =>
       refreshItem(backlogDependencies, itemId),
+    ),
+    createJobHandler(completeRestoredItemJob, ({ itemId }) =>
+      completeRestoredItem(backlogDependencies, itemId),
     ),
     createJobHandler(backfillSummariesJob, payload =>
       backfillSummaries(backlogDependencies, payload),

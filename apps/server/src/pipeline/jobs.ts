@@ -32,6 +32,12 @@ export const refreshItemJob = defineJob<ItemPayload>({
   maxAttempts: 3,
 });
 
+export const completeRestoredItemJob = defineJob<ItemPayload>({
+  name: 'complete_restored_item',
+  pool: 'backlog',
+  maxAttempts: 3,
+});
+
 export interface SummaryBackfillPayload {
   userId: string;
   afterItemId?: string;
@@ -76,6 +82,19 @@ export function enqueueItemRefresh(
     refreshItemJob,
     { itemId },
     { jobKey: `${refreshItemJob.name}:${itemId}` },
+  );
+}
+
+/** Runs at the end of the backlog: a restored item is already sorted and keyword-searchable. */
+export function enqueueRestoredItem(
+  queryable: Queryable,
+  itemId: string,
+): Promise<void> {
+  return enqueueJob(
+    queryable,
+    completeRestoredItemJob,
+    { itemId },
+    { priority: 2 * MAX_BACKLOG_INDEX },
   );
 }
 

@@ -11,6 +11,7 @@ import {
 } from './classification/categorizeItem';
 import {
   extractItemContent,
+  extractItemThumbnail,
   type ExtractionDependencies,
 } from './extraction/extractItemContent';
 import type { Step } from './runSteps';
@@ -40,6 +41,12 @@ export const extractStep: PipelineStep = {
       await downloadPendingAttachment(dependencies, item.id);
     await extractItemContent(dependencies, item.id);
   },
+};
+
+export const thumbnailStep: PipelineStep = {
+  name: 'thumbnail',
+  timeoutMs: EXTRACTION_TIMEOUT_MS,
+  run: (dependencies, item) => extractItemThumbnail(dependencies, item.id),
 };
 
 export const tagStep: PipelineStep = {

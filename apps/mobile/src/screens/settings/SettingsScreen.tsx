@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Route from 'lucide-react-native/icons/route';
@@ -54,6 +56,20 @@ export default function SettingsScreen() {
           icon={Route}
           title="Sorting rules"
           onPress={() => navigation.navigate('SortingRules')}
+        />
+      </Card>
+
+      <SectionHeader title="Your data" />
+      <Card isPadded={false}>
+        <ListRow
+          icon={FileUp}
+          title="Import"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <ListRow
+          icon={Download}
+          title="Export"
+          onPress={() => navigation.navigate('Export')}
         />
       </Card>
 

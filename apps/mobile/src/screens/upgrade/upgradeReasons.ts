@@ -11,6 +11,10 @@ export const UPGRADE_REASONS: Record<
     title: 'Monthly limit reached',
     message: `You've used your ${free.savesPerMonth} free saves this month. With Pro, you can save as much as you like.`,
   },
+  importLimit: {
+    title: 'Room for all your bookmarks',
+    message: `The free plan has ${free.savesPerMonth} saves a month, imported ones included. With Pro, you can bring in everything.`,
+  },
   categoryLimit: {
     title: 'Room for more categories',
     message: `The free plan has ${free.categoriesPerSpace} categories. Pro has ${pro.categoriesPerSpace}.`,

@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { readIntoSharedMemory } from '../../files/readIntoSharedMemory';
 import type { Extraction, ExtractionServices } from './extractedContent';
 import { extractUpload } from './extractUpload';
 import { extractLink } from './pages/extractLink';
@@ -9,19 +9,6 @@ import {
 } from './storeExtractedContent';
 
 export type ExtractionDependencies = ExtractionServices & StorageDependencies;
-
-/** Without shared memory, each thread task would receive its own copy of the file. */
-async function readIntoSharedMemory(
-  stream: Readable,
-  byteCount: number,
-): Promise<Buffer> {
-  const bytes = Buffer.from(new SharedArrayBuffer(byteCount));
-  let offset = 0;
-  for await (const chunk of stream as AsyncIterable<Buffer>) {
-    offset += chunk.copy(bytes, offset);
-  }
-  return bytes;
-}
 
 async function* extractContent(
   dependencies: ExtractionDependencies,
@@ -57,5 +44,20 @@ export async function extractItemContent(
   for await (const content of extractContent(dependencies, item)) {
     const isStored = await storeExtractedContent(dependencies, itemId, content);
     if (!isStored) return;
+  }
+}
+
+/** Stores only the thumbnail, and leaves the item's title and text as they are. */
+export async function extractItemThumbnail(
+  dependencies: ExtractionDependencies,
+  itemId: string,
+): Promise<void> {
+  const item = await findExtractionInput(dependencies.database, itemId);
+  if (!item || item.kind === 'note') return;
+
+  for await (const { thumbnail } of extractContent(dependencies, item)) {
+    if (!thumbnail) continue;
+    await storeExtractedContent(dependencies, itemId, { thumbnail });
+    return;
   }
 }

@@ -1,0 +1,9 @@
+import { defineJob } from '../jobs/job';
+
+/** Saves one batch, and enqueues itself for the next, so that concurrent imports take turns. */
+export const saveImportBatchJob = defineJob<{ importId: string }>({
+  name: 'save_import_batch',
+  pool: 'background',
+  // Far more than a batch gets, so that a database outage leaves no import running.
+  maxAttempts: 25,
+});

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_TAGS_PER_ITEM, type Item } from '@tuckaway/contract';
+import type { Transaction } from '../../db/database';
+import { ApiError } from '../../http/ApiError';
+import type { UploadedFile } from '../../http/receiveUpload';
+import { createItem } from '../../items/createItem';
+import { editItemText } from '../../items/editItemText';
+import { setItemLike } from '../../items/editQueries';
+import type { NewItem } from '../../items/newItem';
+import type { ImportedItem } from '../importEntry';
+import type { StagedEntry } from './batchQueries';
+import { restoreItem } from './restoreItem';
+
+export interface PreparedEntry extends StagedEntry {
+  /** The item's file, already in the file store. */
+  file?: UploadedFile;
+}
+
+export type SaveOutcome =
+  { type: 'created' | 'duplicate' } | { type: 'failed'; reason: string };
+
+interface SaveContext {
+  userId: string;
+  now: Date;
+}
+
+function mergeTags(tags: string[], addedTags: string[] = []): string[] {
+  return [...new Set([...tags, ...addedTags])].slice(0, MAX_TAGS_PER_ITEM);
+}
+
+function buildNewItem(
+  { liked, restored, ...fields }: ImportedItem,
+  { spaceId, categoryTarget, file }: PreparedEntry,
+): NewItem {
+  return {
+    ...fields,
+    id: randomUUID(),
+    savedVia: 'import',
+    spaceId,
+    tags: mergeTags(fields.tags, categoryTarget?.tags),
+    // A new link cannot have a file, so `restoreItem` attaches its copy of the linked document.
+    file: fields.kind === 'link' ? undefined : file,
+  };
+}
+
+/** A link that is in two bookmark folders gets the tags of both. */
+async function addMissingTags(
+  transaction: Transaction,
+  item: Item,
+  { userId, addedTags }: { userId: string; addedTags: string[] },
+): Promise<void> {
+  const tags = mergeTags(item.tags, addedTags);
+  if (item.canEdit && tags.length > item.tags.length) {
+    await editItemText(transaction, {
+      userId,
+      itemId: item.id,
+      edit: { tags },
+    });
+  }
+}
+
+async function saveImportedItem(
+  transaction: Transaction,
+  importedItem: ImportedItem,
+  { userId, now, ...entry }: PreparedEntry & SaveContext,
+): Promise<SaveOutcome> {
+  const { tags, liked, restored } = importedItem;
+  const newItem = buildNewItem(importedItem, entry);
+  const { item, isCreated } = await createItem(transaction, {
+    userId,
+    newItem,
+    now,
+  });
+
+  if (liked) await setItemLike(transaction, { userId, itemId: item.id, liked });
+  if (restored && isCreated) {
+    await restoreItem(transaction, item, {
+      state: restored,
+      categoryTarget: entry.categoryTarget,
+      file: entry.file,
+    });
+  }
+  if (!restored && !isCreated)
+    await addMissingTags(transaction, item, { userId, addedTags: tags });
+  return { type: isCreated ? 'created' : 'duplicate' };
+}
+
+export async function saveEntry(
+  transaction: Transaction,
+  preparedEntry: PreparedEntry,
+  context: SaveContext,
+): Promise<SaveOutcome> {
+  const { entry, isSavedNote, file } = preparedEntry;
+  if ('failureReason' in entry)
+    return { type: 'failed', reason: entry.failureReason };
+  if (isSavedNote) return { type: 'duplicate' };
+  if (entry.item.file && !file && entry.item.kind !== 'link') {
+    return {
+      type: 'failed',
+      reason: 'Its file is missing from the export, or damaged.',
+    };
+  }
+
+  try {
+    return await saveImportedItem(transaction, entry.item, {
+      ...preparedEntry,
+      ...context,
+    });
+  } catch (error) {
+    // `createItem` refuses before it writes, so the transaction can continue.
+    if (error instanceof ApiError)
+      return { type: 'failed', reason: error.message };
+    throw error;
+  }
+}

@@ -1,0 +1,108 @@
+import { lockUser } from '../../account/queries';
+import type { Transaction } from '../../db/database';
+import type { FileStore } from '../../files/fileStore';
+import { enqueueJob } from '../../jobs/job';
+import type { ImportDependencies } from '../dependencies';
+import { saveImportBatchJob } from '../jobs';
+import {
+  addBatchResult,
+  endImport,
+  findRunningImport,
+  listNextBatch,
+  tryDeleteBatch,
+  type BatchResult,
+  type RunningImport,
+  type StagedEntry,
+} from './batchQueries';
+import { extractFile } from './extractFile';
+import { saveEntry, type PreparedEntry, type SaveOutcome } from './saveEntry';
+
+type Outcomes = Map<PreparedEntry, SaveOutcome>;
+
+/** Runs before the transaction, so that no lock is held while a file is copied. */
+async function prepareEntry(
+  fileStore: FileStore,
+  runningImport: RunningImport,
+  stagedEntry: StagedEntry,
+): Promise<PreparedEntry> {
+  const { entry, zipEntry } = stagedEntry;
+  if (!('item' in entry) || !entry.item.file || !zipEntry) return stagedEntry;
+  const file = await extractFile(fileStore, runningImport, {
+    file: entry.item.file,
+    zipEntry,
+  });
+  return { ...stagedEntry, file };
+}
+
+function summarizeOutcomes(outcomes: Outcomes): BatchResult {
+  const result: BatchResult = {
+    createdCount: 0,
+    duplicateCount: 0,
+    failures: [],
+    warnings: [],
+  };
+  for (const [{ entry }, outcome] of outcomes) {
+    if (outcome.type === 'failed') {
+      result.failures.push({ ...entry.origin, reason: outcome.reason });
+    } else if (outcome.type === 'duplicate') {
+      result.duplicateCount++;
+    } else {
+      result.createdCount++;
+      if ('item' in entry && entry.warning)
+        result.warnings.push({ ...entry.origin, reason: entry.warning });
+    }
+  }
+  return result;
+}
+
+/** The items, the counts and the next job commit together, so a restart repeats nothing. */
+async function saveBatch(
+  transaction: Transaction,
+  batch: PreparedEntry[],
+  { importId, userId, now }: { importId: string; userId: string; now: Date },
+): Promise<Outcomes> {
+  const outcomes: Outcomes = new Map();
+  const user = await lockUser(transaction, userId);
+  if (!user || !(await tryDeleteBatch(transaction, importId, batch)))
+    return outcomes;
+
+  for (const entry of batch) {
+    outcomes.set(entry, await saveEntry(transaction, entry, { userId, now }));
+  }
+  const { remainingCount } = await addBatchResult(
+    transaction,
+    importId,
+    summarizeOutcomes(outcomes),
+  );
+  if (remainingCount > 0) {
+    await enqueueJob(transaction, saveImportBatchJob, { importId });
+  } else {
+    await endImport(transaction, importId, 'completed');
+  }
+  return outcomes;
+}
+
+export async function saveNextBatch(
+  { database, fileStore, clock }: ImportDependencies,
+  importId: string,
+): Promise<void> {
+  const runningImport = await findRunningImport(database, importId);
+  if (!runningImport) return;
+
+  const stagedEntries = await listNextBatch(database, importId);
+  const batch = await Promise.all(
+    stagedEntries.map(entry => prepareEntry(fileStore, runningImport, entry)),
+  );
+  const outcomes = await database.runTransaction(transaction =>
+    saveBatch(transaction, batch, {
+      importId,
+      userId: runningImport.userId,
+      now: clock.getCurrentTime(),
+    }),
+  );
+
+  for (const entry of batch) {
+    if (entry.file && outcomes.get(entry)?.type !== 'created')
+      await fileStore.deleteFile(entry.file.ref);
+  }
+}
