@@ -7,6 +7,7 @@ import CategoryScreen from '../screens/category/CategoryScreen';
 import SaveFromChatScreen from '../screens/channels/SaveFromChatScreen';
 import ExportScreen from '../screens/export/ExportScreen';
 import ImportScreen from '../screens/import/ImportScreen';
+import BrowserExtensionScreen from '../screens/extension/BrowserExtensionScreen';
 import EditItemScreen from '../screens/item/EditItemScreen';
 import FileViewerScreen from '../screens/item/FileViewerScreen';
 import ItemScreen from '../screens/item/ItemScreen';
@@ -49,6 +50,10 @@ export default function RootNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AllCategories" component={AllCategoriesScreen} />
+          <Stack.Screen
+            name="BrowserExtension"
+            component={BrowserExtensionScreen}
+          />
           <Stack.Screen name="Category" component={CategoryScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="EditItem" component={EditItemScreen} />

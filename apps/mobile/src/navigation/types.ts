@@ -31,6 +31,7 @@ export type RootStackParamList = {
   AddNote: { spaceId?: string };
   AllCategories: { spaceId: string };
   Camera: { spaceId?: string; positions: CameraPosition[] };
+  BrowserExtension: undefined;
   Category: { categoryId: string };
   DeleteAccount: undefined;
   EditItem: { itemId: string };

@@ -9,6 +9,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/account';
+import { brandGlyphs } from '../../components/brandGlyphs';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
@@ -36,6 +37,12 @@ export default function SettingsScreen() {
           title="Save from chat"
           subtitle="WhatsApp and Telegram"
           onPress={() => navigation.navigate('SaveFromChat')}
+        />
+        <ListRow
+          icon={brandGlyphs.chrome}
+          title="Browser extension"
+          subtitle="Save and search from Chrome"
+          onPress={() => navigation.navigate('BrowserExtension')}
         />
       </Card>
 
