@@ -33,48 +33,60 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Video from 'lucide-react-native/icons/video';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
+import type { Tint } from '../theme';
+import { CATEGORY_TINTS, ITEM_KIND_TINTS } from '../theme/tileTints';
+import type { Glyph } from './Icon';
 import type { TileAppearance } from './IconTile';
 
-export const categoryTiles: Record<CategoryIcon, TileAppearance> = {
-  folder: { icon: Folder, tint: 'blue' },
-  'chef-hat': { icon: ChefHat, tint: 'orange' },
-  dumbbell: { icon: Dumbbell, tint: 'green' },
-  plane: { icon: Plane, tint: 'blue' },
-  'shopping-bag': { icon: ShoppingBag, tint: 'red' },
-  briefcase: { icon: Briefcase, tint: 'purple' },
-  cpu: { icon: Cpu, tint: 'blue' },
-  wallet: { icon: Wallet, tint: 'yellow' },
-  house: { icon: House, tint: 'green' },
-  popcorn: { icon: Popcorn, tint: 'orange' },
-  video: { icon: Video, tint: 'red' },
-  archive: { icon: Archive, tint: 'purple' },
-  'book-open': { icon: BookOpen, tint: 'yellow' },
-  'graduation-cap': { icon: GraduationCap, tint: 'blue' },
-  'heart-pulse': { icon: HeartPulse, tint: 'red' },
-  music: { icon: Music, tint: 'purple' },
-  camera: { icon: Camera, tint: 'green' },
-  palette: { icon: Palette, tint: 'orange' },
-  sprout: { icon: Sprout, tint: 'green' },
-  'paw-print': { icon: PawPrint, tint: 'yellow' },
-  baby: { icon: Baby, tint: 'red' },
-  car: { icon: Car, tint: 'blue' },
-  shirt: { icon: Shirt, tint: 'purple' },
-  gift: { icon: Gift, tint: 'red' },
-  'gamepad-2': { icon: Gamepad2, tint: 'purple' },
-  lightbulb: { icon: Lightbulb, tint: 'yellow' },
-  newspaper: { icon: Newspaper, tint: 'blue' },
-  mountain: { icon: Mountain, tint: 'green' },
-  coffee: { icon: Coffee, tint: 'orange' },
-  wrench: { icon: Wrench, tint: 'yellow' },
-};
+function createTiles<Key extends string>(
+  tints: Record<Key, Tint>,
+  icons: Record<Key, Glyph>,
+): Record<Key, TileAppearance> {
+  const tiles = {} as Record<Key, TileAppearance>;
+  for (const key in tints) tiles[key] = { icon: icons[key], tint: tints[key] };
+  return tiles;
+}
 
-export const itemKindTiles: Record<ItemKind, TileAppearance> = {
-  link: { icon: Link, tint: 'blue' },
-  note: { icon: NotebookPen, tint: 'yellow' },
-  image: { icon: Image, tint: 'green' },
-  screenshot: { icon: Image, tint: 'green' },
-  document: { icon: FileText, tint: 'purple' },
-};
+export const categoryTiles = createTiles<CategoryIcon>(CATEGORY_TINTS, {
+  folder: Folder,
+  'chef-hat': ChefHat,
+  dumbbell: Dumbbell,
+  plane: Plane,
+  'shopping-bag': ShoppingBag,
+  briefcase: Briefcase,
+  cpu: Cpu,
+  wallet: Wallet,
+  house: House,
+  popcorn: Popcorn,
+  video: Video,
+  archive: Archive,
+  'book-open': BookOpen,
+  'graduation-cap': GraduationCap,
+  'heart-pulse': HeartPulse,
+  music: Music,
+  camera: Camera,
+  palette: Palette,
+  sprout: Sprout,
+  'paw-print': PawPrint,
+  baby: Baby,
+  car: Car,
+  shirt: Shirt,
+  gift: Gift,
+  'gamepad-2': Gamepad2,
+  lightbulb: Lightbulb,
+  newspaper: Newspaper,
+  mountain: Mountain,
+  coffee: Coffee,
+  wrench: Wrench,
+});
+
+export const itemKindTiles = createTiles<ItemKind>(ITEM_KIND_TINTS, {
+  link: Link,
+  note: NotebookPen,
+  image: Image,
+  screenshot: Image,
+  document: FileText,
+});
 
 /** Returns the tile of an item that has no thumbnail. */
 export function getItemTile(item: ItemSummary): TileAppearance {

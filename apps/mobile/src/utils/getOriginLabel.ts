@@ -5,6 +5,9 @@ import {
 } from '@tuckaway/contract';
 
 /** Returns a link's host, or the kind of any other item. */
-export function getOriginLabel({ url, kind }: ItemSummary): string {
+export function getOriginLabel({
+  url,
+  kind,
+}: Pick<ItemSummary, 'url' | 'kind'>): string {
   return url ? getDisplayHost(url) : ITEM_KIND_LABELS[kind];
 }
