@@ -69,6 +69,17 @@ test('the screen says what happens to each owned Space', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the subscription warning leads to the plan', async () => {
+  await renderApp({ user });
+  await openDeleteAccount();
+
+  await pressButton(/Cancel Pro separately/);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Plan and usage' }),
+  ).toBeOnTheScreen();
+});
+
 test('deleting ends the session and leads to Welcome', async () => {
   const app = await renderApp({ user });
 

@@ -1,7 +1,10 @@
+import { PRODUCT_IDS } from '@tuckaway/contract';
 import sharp from 'sharp';
+import sql from 'sql-template-tag';
 import { expect, it } from 'vitest';
 import { createLinkedChat } from '../../../../test/support/createTestChat';
 import { getSuccessBody } from '../../../../test/support/createTestUser';
+import { runImport } from '../../../../test/support/imports';
 import { listStoredFiles } from '../../../../test/support/listStoredFiles';
 import { listTablesContaining } from '../../../../test/support/listTablesContaining';
 import {
@@ -29,10 +32,30 @@ async function createPhoto() {
   });
 }
 
-/** Uses each feature that stores something, and returns the values that identify the user's data. */
-async function populateAccount(user) {
+async function postBody(user, path, body) {
+  return getSuccessBody(await user.api.post(path, body));
+}
+
+async function connectServices(user) {
   const { signIn } = createSignInClient(server, 'apple');
   await signIn({ sub: APPLE_SUBJECT, email: user.email, email_verified: true });
+
+  const { code } = await postBody(user, '/v1/pairing-codes');
+  await postBody(user, '/v1/auth/browser-sessions', {
+    code,
+    browserName: PRIVATE_WORD,
+  });
+
+  const { receipt } = await server.standIns.stores.apple.createPurchase({
+    productId: PRODUCT_IDS[0],
+    accountId: user.id,
+  });
+  await postBody(user, '/v1/billing/purchases', { store: 'apple', receipt });
+}
+
+/** Uses each feature that stores something, and returns the values that identify the user's data. */
+async function populateAccount(user) {
+  await connectServices(user);
 
   const ownSpace = await createSharedSpace(user);
   const survivingSpace = await createSharedSpace(
@@ -42,6 +65,11 @@ async function populateAccount(user) {
   await createInvite(user, ownSpace);
   await user.saveItem({ body: PRIVATE_WORD, spaceId: ownSpace.id });
   await user.saveItem({ body: PRIVATE_WORD, spaceId: survivingSpace.id });
+
+  await runImport(
+    user,
+    `url,title\nhttps://bookmarks.example/,${PRIVATE_WORD}`,
+  );
 
   const chat = await createLinkedChat(server, user, 'telegram');
   await chat.requestReply(`Forwarded ${PRIVATE_WORD}`);
@@ -61,13 +89,11 @@ async function populateAccount(user) {
   );
   await createShareLink(user, photo);
   const fireAt = new Date(Date.now() + 3_600_000).toISOString();
-  getSuccessBody(
-    await user.api.post('/v1/reminders', {
-      itemId: photo.id,
-      fireAt,
-      channel: 'push',
-    }),
-  );
+  await postBody(user, '/v1/reminders', {
+    itemId: photo.id,
+    fireAt,
+    channel: 'push',
+  });
 
   const itemIds = (await user.listItems()).map(item => item.id);
   await Promise.all(itemIds.map(user.waitUntilProcessed));
@@ -100,6 +126,19 @@ it('leaves no row in any table, and no file', async () => {
   await expect
     .poll(findUserData, { timeout: 60_000, interval: 250 })
     .toEqual({ tables: [], files: [] });
+});
+
+it('cascades to every table with a user_id column', async () => {
+  const tablesWithoutCascade = await server.database.queryRows(sql`
+    WITH RECURSIVE cascaded_tables AS (
+      SELECT 'users'::regclass::oid AS id
+      UNION
+      SELECT conrelid FROM pg_constraint JOIN cascaded_tables ON id = confrelid WHERE confdeltype = 'c'
+    )
+    SELECT relname FROM pg_stat_user_tables JOIN pg_attribute ON attrelid = relid
+    WHERE attname = 'user_id' AND relid NOT IN (SELECT id FROM cascaded_tables)`);
+
+  expect(tablesWithoutCascade).toEqual([]);
 });
 
 it("removes only the user's own items from a Space that survives", async () => {

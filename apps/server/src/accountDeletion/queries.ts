@@ -19,6 +19,7 @@ export async function deleteCredentials(
   const statements = [
     sql`DELETE FROM sessions WHERE user_id = ${id}`,
     sql`DELETE FROM email_codes WHERE email = ${email}`,
+    sql`DELETE FROM pairing_codes WHERE user_id = ${id}`,
     sql`DELETE FROM channel_link_codes WHERE user_id = ${id}`,
     sql`DELETE FROM channel_links WHERE user_id = ${id}`,
   ];

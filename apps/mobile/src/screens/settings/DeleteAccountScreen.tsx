@@ -65,8 +65,8 @@ export default function DeleteAccountScreen() {
       }
     >
       <Text color="textMuted" style={styles.introduction}>
-        This deletes {email ? `the account of ${email}` : 'your account'} for
-        good. It can't be undone.
+        This deletes your account{email ? ` (${email})` : ''} for good. It can't
+        be undone.
       </Text>
       <DeletionConsequences />
     </Screen>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Space } from '@tuckaway/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -21,6 +22,7 @@ function describeOwnedSpaces(spaces: Space[] = []): string {
 }
 
 export default function DeletionConsequences() {
+  const navigation = useNavigation();
   const spaces = useSpaces().data;
 
   return (
@@ -28,20 +30,20 @@ export default function DeletionConsequences() {
       <ListRow
         accessible
         leading={<IconTile icon={Trash2} tint="red" />}
-        title="Everything you saved is removed"
-        subtitle="Your saves and files, also in shared Spaces, and your categories, reminders, share links and chat connections."
+        title="Your saves are removed"
+        subtitle="Also from shared Spaces. So are your files, categories, reminders, share links and chat connections."
+      />
+      <ListRow
+        leading={<IconTile icon={CreditCard} tint="yellow" />}
+        title="Cancel Pro separately"
+        subtitle="If you subscribe, cancel in the App Store or Google Play, or the store keeps charging you."
+        onPress={() => navigation.navigate('Plan')}
       />
       <ListRow
         accessible
         leading={<IconTile icon={Users} tint="blue" />}
         title="Spaces you own"
         subtitle={describeOwnedSpaces(spaces)}
-      />
-      <ListRow
-        accessible
-        leading={<IconTile icon={CreditCard} tint="yellow" />}
-        title="Pro isn't cancelled"
-        subtitle="If you subscribe, cancel in the App Store or Google Play, or the store keeps charging you."
       />
     </Card>
   );
