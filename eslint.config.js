@@ -89,7 +89,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/mobile/**/*.{ts,tsx}', 'dev/**/*.tsx'],
+    files: ['apps/{mobile,extension}/**/*.{ts,tsx}', 'dev/**/*.tsx'],
     ignores: TEST_FILES,
     extends: [reactHooks.configs.flat.recommended],
   },
