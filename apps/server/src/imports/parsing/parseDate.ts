@@ -19,6 +19,7 @@ const NUMBER = /^\d+([.,]\d+)?$/;
 const PRECISE_EXPONENTIAL = /^\d[.,]\d{5,}e\+?\d+$/i;
 
 const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
+const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th)( of)?/i;
 const TIME =
   /(?:T|\bat |\b)(?<hour>\d{1,2}):(?<minute>\d\d)(?::(?<second>\d\d)(?:[.,]\d+)?)? ?(?<meridiem>[ap]m)? ?(?<utc>z|utc|gmt)?(?<offset>[+-]\d\d(?::?\d\d)?)?/i;
 const MONTH_NAMES = Info.months('long', { locale: 'en' }).map(name =>
@@ -46,7 +47,8 @@ function listNumberCandidates(text: string, zone: string): DateTime[] {
 }
 
 function parseMonth(token: string): number {
-  if (NUMBER.test(token)) return Number(token);
+  // A shorter abbreviation, such as "Ma", is ambiguous, and gives NaN.
+  if (token.length < 3) return Number(token);
   return (
     MONTH_NAMES.findIndex(name => name.startsWith(token.toLowerCase())) + 1
   );
@@ -61,7 +63,10 @@ function parseYear(token: string): number {
 /** Reads 2024/03/05, 5 March 2024, Mar 5th, 2024, 05-Mar-24, 5.3.2024 and the like. */
 function parseCalendarDay(text: string, isDayFirst: boolean) {
   const [first, second, third, ...rest] =
-    text.replace(WEEKDAY, '').match(/\d+|\p{L}{3,}/gu) ?? [];
+    text
+      .replace(WEEKDAY, '')
+      .replace(ORDINAL_SUFFIX, '')
+      .match(/\d+|\p{L}+/gu) ?? [];
   if (!first || !second || !third || rest.length > 0) return undefined;
 
   if (/^\d{4}$/.test(first)) {

@@ -1,0 +1,50 @@
+import sql from 'sql-template-tag';
+import { getSuccessBody } from '../../../../test/support/createTestUser';
+import { downloadExport, runImport } from '../../../../test/support/imports';
+import { waitUntil } from '../../../../test/support/waitUntil';
+
+export async function listCategories(user, spaceId = user.personalSpaceId) {
+  return getSuccessBody(await user.api.get(`/v1/spaces/${spaceId}/categories`))
+    .categories;
+}
+
+export async function createCategory(user, fields) {
+  return getSuccessBody(
+    await user.api.post(
+      `/v1/spaces/${user.personalSpaceId}/categories`,
+      fields,
+    ),
+  );
+}
+
+/** Saves an item, waits for the pipeline, and applies the user's `changes`. */
+export async function saveEditedItem(user, fields, changes) {
+  const { id } = await user.saveProcessedItem(fields);
+  return getSuccessBody(await user.api.patch(`/v1/items/${id}`, changes));
+}
+
+export async function downloadItemFile(user, { id }) {
+  return getSuccessBody(
+    await user.api.get(`/v1/items/${id}/file`, { responseType: 'arraybuffer' }),
+  );
+}
+
+/** Returns the user's items in full, once no job is left that could change them. */
+export async function listSettledItems(server, user) {
+  await waitUntil(
+    async () =>
+      (await server.database.execute(
+        sql`SELECT FROM graphile_worker.jobs WHERE run_at <= now()`,
+      )) === 0,
+  );
+  return Promise.all(
+    (await user.listItems()).map(({ id }) => user.getItem(id)),
+  );
+}
+
+/** Imports the user's export into a new free account, and returns its user. */
+export async function restoreIntoNewAccount(server, user) {
+  const newUser = await server.createUser();
+  await runImport(newUser, await downloadExport(user));
+  return newUser;
+}
