@@ -12,15 +12,16 @@ CREATE INDEX invites_space_index ON invites (space_id);
 CREATE TRIGGER publish_change AFTER INSERT OR UPDATE ON invites
   FOR EACH ROW EXECUTE FUNCTION publish_change_by_space_id('spaces');
 
--- Holds live links only: revoking a link deletes its row.
 CREATE TABLE share_links (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   item_id uuid NOT NULL REFERENCES items ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   slug text NOT NULL UNIQUE,
   created_at timestamptz NOT NULL,
-  UNIQUE (item_id, user_id)
+  revoked boolean NOT NULL DEFAULT false
 );
+CREATE UNIQUE INDEX share_links_live_index ON share_links (item_id, user_id) WHERE NOT revoked;
+CREATE INDEX share_links_item_index ON share_links (item_id);
 CREATE INDEX share_links_user_index ON share_links (user_id);
 
 CREATE FUNCTION publish_share_link_change() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -30,7 +31,7 @@ BEGIN
   RETURN NULL;
 END
 $$;
-CREATE TRIGGER publish_change AFTER INSERT OR DELETE ON share_links
+CREATE TRIGGER publish_change AFTER INSERT OR UPDATE OR DELETE ON share_links
   FOR EACH ROW EXECUTE FUNCTION publish_share_link_change();
 
 -- Joining or leaving a Space changes which items the user sees.

@@ -6,6 +6,7 @@ export interface ShareLink {
   slug: string;
   url: string;
   createdAt: string;
+  revoked: boolean;
 }
 
 /** Everything that the recipient of a share link sees. */
@@ -17,7 +18,7 @@ export interface SharePreview {
   imagePath: string | null;
 }
 
-/** The caller's own link and, if the caller may edit the item, those of other members. */
+/** Live links only: the caller's own and, if the caller may edit the item, those of other members. */
 export interface ShareLinkListResponse {
   shareLinks: ShareLink[];
   preview: SharePreview;

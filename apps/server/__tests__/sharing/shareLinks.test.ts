@@ -31,6 +31,35 @@ test('a link is the public URL with a slug of 10 characters', async () => {
   expect(url).toBe(`${server.services.config.publicUrl}/s/${slug}`);
 });
 
+test('a new link is not revoked', async () => {
+  expect(await createShareLink(owner, item)).toMatchObject({
+    itemId: item.id,
+    revoked: false,
+  });
+});
+
+test('revoking returns the link as revoked', async () => {
+  const link = await createShareLink(owner, item);
+
+  const { data } = await revokeLink(owner, link);
+
+  expect(data).toEqual({ ...link, revoked: true });
+});
+
+test('a repeated revocation succeeds', async () => {
+  const link = await createShareLink(owner, item);
+  await revokeLink(owner, link);
+
+  expect((await revokeLink(owner, link)).status).toBe(200);
+});
+
+test("a link cannot be revoked through another item's route", async () => {
+  const privateItem = await editor.saveItem({ title: 'Diary' });
+  const link = await createShareLink(editor, privateItem);
+
+  expect((await revokeLink(owner, link)).status).toBe(404);
+});
+
 test('concurrent requests by one user return one link', async () => {
   const [first, second] = await Promise.all([
     createShareLink(owner, item),

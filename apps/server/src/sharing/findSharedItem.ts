@@ -20,7 +20,8 @@ export async function findSharedItem(
 ): Promise<SharedItem | undefined> {
   if (!isSlug(slug)) return undefined;
   const link = await findShareLinkRow(queryable, slug);
-  const source = link && (await findPreviewSource(queryable, link.itemId));
+  if (!link || link.revoked) return undefined;
+  const source = await findPreviewSource(queryable, link.itemId);
   if (!source) return undefined;
 
   return {

@@ -14,13 +14,14 @@ import {
 import type { Clock } from '../time/clock';
 import { buildSharePreview } from './buildSharePreview';
 import {
-  deleteShareLink,
   findPreviewSource,
+  findShareLinkRow,
   insertShareLink,
-  listShareLinkRows,
+  listLiveShareLinkRows,
+  markShareLinkRevoked,
   type ShareLinkRow,
 } from './queries';
-import { generateSlug } from './slug';
+import { generateSlug, isSlug } from './slug';
 
 export interface ShareLinkDependencies {
   config: { publicUrl: string };
@@ -48,7 +49,7 @@ export function findOrCreateShareLink(
     await requireLockedSpace(transaction, userId, spaceId);
     await requireLockedItem(transaction, userId, itemId);
 
-    const rows = await listShareLinkRows(transaction, itemId);
+    const rows = await listLiveShareLinkRows(transaction, itemId);
     const row =
       rows.find(candidate => candidate.userId === userId) ??
       (await insertShareLink(transaction, {
@@ -70,7 +71,7 @@ export async function listShareLinks(
   if (!source)
     throw new ApiError('not_found', 'This save has just been deleted.');
 
-  const rows = await listShareLinkRows(database, itemId);
+  const rows = await listLiveShareLinkRows(database, itemId);
   return {
     shareLinks: rows
       .filter(row => canManageShareLink(item, row, userId))
@@ -79,16 +80,17 @@ export async function listShareLinks(
   };
 }
 
+/** Also succeeds for a link that is already revoked. */
 export async function revokeShareLink(
-  { database }: ShareLinkDependencies,
+  { config, database }: ShareLinkDependencies,
   { userId, itemId, slug }: ItemScope & { slug: string },
-): Promise<void> {
+): Promise<ShareLink> {
   const item = await requireItem(database, userId, itemId);
-  const rows = await listShareLinkRows(database, itemId);
-  const row = rows.find(candidate => candidate.slug === slug);
-  if (!row)
-    throw new ApiError('not_found', 'This link has already been revoked.');
+  const row = isSlug(slug) ? await findShareLinkRow(database, slug) : undefined;
+  if (row?.itemId !== item.id)
+    throw new ApiError('not_found', "This link doesn't exist.");
 
   assertCanManageShareLink(item, row, userId);
-  await deleteShareLink(database, row.id);
+  await markShareLinkRevoked(database, row.id);
+  return toShareLink(config.publicUrl, { ...row, revoked: true });
 }

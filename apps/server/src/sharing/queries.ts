@@ -7,15 +7,16 @@ const TEXT_PREFIX_LENGTH = 12_000;
 
 export type ShareLinkRow = Omit<ShareLink, 'url'>;
 
-const LINK_COLUMNS = sql`id, item_id, user_id, slug, created_at`;
+const LINK_COLUMNS = sql`id, item_id, user_id, slug, created_at, revoked`;
 
-export function listShareLinkRows(
+export function listLiveShareLinkRows(
   queryable: Queryable,
   itemId: string,
 ): Promise<ShareLinkRow[]> {
-  return queryable.queryRows(
-    sql`SELECT ${LINK_COLUMNS} FROM share_links WHERE item_id = ${itemId} ORDER BY created_at, id`,
-  );
+  return queryable.queryRows(sql`
+    SELECT ${LINK_COLUMNS} FROM share_links
+    WHERE item_id = ${itemId} AND NOT revoked
+    ORDER BY created_at, id`);
 }
 
 export function findShareLinkRow(
@@ -29,7 +30,7 @@ export function findShareLinkRow(
 
 export function insertShareLink(
   queryable: Queryable,
-  { itemId, userId, slug, createdAt }: Omit<ShareLinkRow, 'id'>,
+  { itemId, userId, slug, createdAt }: Omit<ShareLinkRow, 'id' | 'revoked'>,
 ): Promise<ShareLinkRow> {
   return queryable.queryOneRow(sql`
     INSERT INTO share_links (item_id, user_id, slug, created_at)
@@ -37,11 +38,13 @@ export function insertShareLink(
     RETURNING ${LINK_COLUMNS}`);
 }
 
-export async function deleteShareLink(
+export async function markShareLinkRevoked(
   queryable: Queryable,
   linkId: string,
 ): Promise<void> {
-  await queryable.execute(sql`DELETE FROM share_links WHERE id = ${linkId}`);
+  await queryable.execute(
+    sql`UPDATE share_links SET revoked = true WHERE id = ${linkId}`,
+  );
 }
 
 export interface PreviewSource extends Pick<

@@ -32,12 +32,12 @@ export function createShareLinkRouter(
   });
 
   router.delete('/items/:id/share-links/:slug', async (request, response) => {
-    await revokeShareLink(dependencies, {
+    const link = await revokeShareLink(dependencies, {
       userId: getSession(request).user.id,
       itemId: parseId(request.params.id),
       slug: request.params.slug,
     });
-    response.status(204).end();
+    response.json(link);
   });
 
   router.get('/shared-items/:slug', async (request, response) => {
