@@ -1,0 +1,158 @@
+// Every route of the server needs a row here. accessFixture.ts replaces each
+// `:name` with the id of a resource that the Space's owner has created.
+
+// The route, the owner's status, an editor's status and the JSON body. Other users get 404.
+const RESOURCE_ROUTES = [
+  ['GET /v1/spaces/:space', 200, 200],
+  ['PATCH /v1/spaces/:space', 200, 403, { name: 'Home' }],
+  ['DELETE /v1/spaces/:space', 204, 403],
+  ['POST /v1/spaces/:space/leave', 204, 403],
+  ['GET /v1/spaces/:space/members', 200, 200],
+  ['DELETE /v1/spaces/:space/members/:editor', 204, 403],
+  ['GET /v1/spaces/:space/invites', 200, 403],
+  ['POST /v1/spaces/:space/invites', 201, 403],
+  ['DELETE /v1/spaces/:space/invites/:invite', 204, 403],
+  ['GET /v1/spaces/:space/categories', 200, 200],
+  ['POST /v1/spaces/:space/categories', 201, 403, { name: 'Plants' }],
+  ['PATCH /v1/categories/:category', 200, 403, { name: 'Cooking' }],
+  ['DELETE /v1/categories/:category', 204, 403],
+  ['GET /v1/categories/:category/suggestions', 200, 200],
+  ['POST /v1/suggestions/:suggestion/accept', 201, 403],
+  ['POST /v1/suggestions/:suggestion/dismiss', 204, 403],
+  ['GET /v1/items?spaceId=:space', 200, 200],
+  ['GET /v1/search?spaceId=:space', 200, 200],
+  [
+    'POST /v1/items',
+    201,
+    201,
+    {
+      id: ':newId',
+      kind: 'note',
+      savedVia: 'manual',
+      title: 'Milk',
+      spaceId: ':space',
+    },
+  ],
+  [
+    'POST /v1/incoming-shares',
+    200,
+    200,
+    { id: ':newId', text: 'Milk', spaceId: ':space' },
+  ],
+  ['GET /v1/items/:item', 200, 200],
+  ['GET /v1/items/:photo/file', 200, 200],
+  ['GET /v1/items/:photo/thumbnail', 200, 200],
+  ['GET /v1/items/:item/similar', 200, 200],
+  ['PATCH /v1/items/:item', 200, 200, { liked: true }],
+  ['PATCH /v1/items/:item', 200, 403, { title: 'Renamed' }],
+  ['PATCH /v1/items/:item', 200, 403, { categoryId: ':category' }],
+  ['POST /v1/items/:item/retry', 200, 403],
+  ['POST /v1/items/:item/move', 200, 403, { spaceId: ':personalSpace' }],
+  ['DELETE /v1/items/:item', 204, 403],
+  ['GET /v1/items/:item/share-links', 200, 200],
+  ['POST /v1/items/:item/share-links', 201, 201],
+  ['DELETE /v1/items/:item/share-links/:slug', 200, 403],
+  [
+    'POST /v1/reminders',
+    201,
+    201,
+    { itemId: ':item', fireAt: '2099-01-01T09:00:00Z', channel: 'push' },
+  ],
+  ['GET /v1/reminders/:reminder', 200, 404],
+  ['PATCH /v1/reminders/:reminder', 200, 404, { channel: 'email' }],
+  ['POST /v1/reminders/:reminder/cancel', 200, 404],
+  ['DELETE /v1/reminders/:reminder', 204, 404],
+  ['DELETE /v1/routing-rules/:rule', 204, 404],
+  ['GET /v1/imports/:import', 200, 404],
+  ['DELETE /v1/browsers/:browser', 204, 404],
+];
+
+// The route, every signed-in user's status and the JSON body. 400 is the response to a missing body.
+const ACCOUNT_ROUTES = [
+  ['GET /v1/me', 200],
+  ['PATCH /v1/me', 200, { timezone: 'Europe/Lisbon' }],
+  ['DELETE /v1/me', 204, { confirmation: 'DELETE' }],
+  ['DELETE /v1/auth/session', 204],
+  ['GET /v1/changes', 200],
+  ['GET /v1/spaces', 200],
+  ['POST /v1/spaces', 201, { name: 'Book club' }],
+  ['GET /v1/invites/:inviteToken', 200],
+  ['POST /v1/invites/:inviteToken/accept', 200],
+  ['GET /v1/shared-items/:slug', 200],
+  ['GET /v1/routing-rules', 200],
+  ['GET /v1/reminders', 200],
+  ['PUT /v1/push/device', 204],
+  ['GET /v1/push/notifications', 200],
+  ['POST /v1/push/acknowledgements', 204, { ids: [] }],
+  ['GET /v1/channels', 200],
+  ['POST /v1/channel-link-codes', 201, { channel: 'telegram' }],
+  ['DELETE /v1/channels/:channel', 204],
+  ['POST /v1/pairing-codes', 201],
+  ['GET /v1/browsers', 200],
+  ['GET /v1/imports', 200],
+  ['POST /v1/imports', 400],
+  ['GET /v1/export', 200],
+  ['GET /v1/export/summary', 200],
+  ['GET /v1/billing', 200],
+  ['POST /v1/billing/purchases', 400],
+];
+
+// The route and everyone's status: a session token makes no difference.
+const PUBLIC_ROUTES = [
+  ['GET /health', 200],
+  ['GET /s/:slug', 200],
+  ['GET /s/:photoSlug/image', 200],
+  ['GET /invite/:inviteToken', 200],
+  ['GET /item/:item', 200],
+  ['GET /category/:category', 200],
+  ['GET /space/:space', 200],
+  ['GET /reminder/:reminder', 200],
+  ['GET /.well-known/apple-app-site-association', 200],
+  ['GET /.well-known/assetlinks.json', 200],
+  ['GET /v1/auth/providers', 200],
+  ['POST /v1/auth/email-codes', 400],
+  ['POST /v1/auth/email-sessions', 400],
+  ['POST /v1/auth/sign-in-attempts', 400],
+  ['GET /v1/auth/google/callback', 303],
+  ['POST /v1/auth/apple/callback', 303],
+  ['POST /v1/auth/apple/credentials', 400],
+  ['POST /v1/auth/provider-sessions', 400],
+  ['POST /v1/auth/browser-sessions', 400],
+  ['POST /agent/inbound', 401],
+  ['POST /webhooks/telegram', 401],
+  ['GET /webhooks/whatsapp', 403],
+  ['POST /webhooks/whatsapp', 401],
+  ['POST /webhooks/app-store', 400],
+  ['POST /webhooks/google-play', 401],
+];
+
+function buildSignedInStatuses(status) {
+  return {
+    owner: status,
+    editor: status,
+    removedMember: status,
+    nonMember: status,
+  };
+}
+
+export const ACCESS_TABLE = [
+  ...RESOURCE_ROUTES.map(([route, owner, editor, body]) => ({
+    route,
+    body,
+    expectedStatuses: {
+      ...buildSignedInStatuses(404),
+      owner,
+      editor,
+      noToken: 401,
+    },
+  })),
+  ...ACCOUNT_ROUTES.map(([route, status, body]) => ({
+    route,
+    body,
+    expectedStatuses: { ...buildSignedInStatuses(status), noToken: 401 },
+  })),
+  ...PUBLIC_ROUTES.map(([route, status]) => ({
+    route,
+    expectedStatuses: { ...buildSignedInStatuses(status), noToken: status },
+  })),
+];
