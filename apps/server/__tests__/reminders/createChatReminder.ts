@@ -18,8 +18,12 @@ export async function createChatReminder(server, channel) {
   };
 }
 
-export function queueTelegramError(server, chat, status) {
-  server.standIns.chat.queuedErrors.set(chat.externalId, [
-    { status, body: { ok: false, error_code: status, description: 'Refused' } },
-  ]);
+export function queueTelegramErrors(server, chat, statuses) {
+  server.standIns.chat.queuedErrors.set(
+    chat.externalId,
+    statuses.map(status => ({
+      status,
+      body: { ok: false, error_code: status, description: 'Refused' },
+    })),
+  );
 }

@@ -12,7 +12,7 @@ import {
 } from '../../../../test/support/reminders';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { sendFallbackEmailJob } from '../../src/reminders/jobs';
-import { createChatReminder, queueTelegramError } from './createChatReminder';
+import { createChatReminder, queueTelegramErrors } from './createChatReminder';
 
 const server = useTestServer();
 
@@ -52,7 +52,7 @@ it('falls back to push when the chat was unlinked', async () => {
 
 it('falls back to push, and marks the link, when the bot turns out to be blocked', async () => {
   const { user, chat } = await createChatReminder(server, 'telegram');
-  queueTelegramError(server, chat, 403);
+  queueTelegramErrors(server, chat, [403]);
 
   await runReminderJobs(server);
 

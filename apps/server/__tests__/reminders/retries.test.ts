@@ -10,23 +10,26 @@ import {
   getTimeInHours,
 } from '../../../../test/support/reminders';
 import { useTestServer } from '../../../../test/support/useTestServer';
-import { createChatReminder, queueTelegramError } from './createChatReminder';
+import { createChatReminder, queueTelegramErrors } from './createChatReminder';
 
 const server = useTestServer();
 
 const UNDELIVERABLE_CODE = 131026;
-const SERVICE_UNAVAILABLE_CODE = 131016;
 
 async function runFailingPushes(user, failureCount) {
   server.standIns.pushCapture.remainingFailureCounts.set(user.id, failureCount);
   await runReminderJobs(server);
 }
 
-async function reportFailedStatus(message, code) {
+async function reportFailedStatus(message) {
   const value = {
     metadata: { phone_number_id: server.environment.WHATSAPP_PHONE_NUMBER_ID },
     statuses: [
-      { id: `wamid.${message.id}`, status: 'failed', errors: [{ code }] },
+      {
+        id: `wamid.${message.id}`,
+        status: 'failed',
+        errors: [{ code: UNDELIVERABLE_CODE }],
+      },
     ],
   };
   const body = { entry: [{ changes: [{ field: 'messages', value }] }] };
@@ -76,17 +79,23 @@ it('fails an email reminder that the mail server keeps refusing', async () => {
 });
 
 it.each([
-  [429, 'sent'],
-  [502, 'sent'],
-  [400, 'failed'],
-])('after one Telegram error %i, ends as %s', async (status, expectedState) => {
-  const { user, chat, reminder } = await createChatReminder(server, 'telegram');
-  queueTelegramError(server, chat, status);
+  [[429, 502, 502], 'sent'],
+  [[400, 400, 400], 'sent'],
+  [[400, 400, 400, 400], 'failed'],
+])(
+  'after the Telegram errors %j, ends as %s',
+  async (statuses, expectedState) => {
+    const { user, chat, reminder } = await createChatReminder(
+      server,
+      'telegram',
+    );
+    queueTelegramErrors(server, chat, statuses);
 
-  await runReminderJobs(server);
+    await runReminderJobs(server);
 
-  expect((await getReminder(user, reminder)).state).toBe(expectedState);
-});
+    expect((await getReminder(user, reminder)).state).toBe(expectedState);
+  },
+);
 
 describe('a failed status from WhatsApp', () => {
   async function sendWhatsAppReminder() {
@@ -95,22 +104,11 @@ describe('a failed status from WhatsApp', () => {
     return context;
   }
 
-  it('fails the reminder if the error is permanent', async () => {
-    const { user, reminder, listSentMessages } = await sendWhatsAppReminder();
-
-    await reportFailedStatus(listSentMessages()[0], UNDELIVERABLE_CODE);
-
-    expect((await getReminder(user, reminder)).state).toBe('failed');
-  });
-
-  it('causes three retries if the error is temporary', async () => {
+  it('causes three retries, then fails the reminder', async () => {
     const { user, reminder, listSentMessages } = await sendWhatsAppReminder();
 
     for (const index of [0, 1, 2, 3])
-      await reportFailedStatus(
-        listSentMessages()[index],
-        SERVICE_UNAVAILABLE_CODE,
-      );
+      await reportFailedStatus(listSentMessages()[index]);
 
     expect(listSentMessages()).toHaveLength(4);
     expect((await getReminder(user, reminder)).state).toBe('failed');
@@ -120,8 +118,8 @@ describe('a failed status from WhatsApp', () => {
     const { listSentMessages } = await sendWhatsAppReminder();
     const [message] = listSentMessages();
 
-    await reportFailedStatus(message, SERVICE_UNAVAILABLE_CODE);
-    await reportFailedStatus(message, SERVICE_UNAVAILABLE_CODE);
+    await reportFailedStatus(message);
+    await reportFailedStatus(message);
 
     expect(listSentMessages()).toHaveLength(2);
   });

@@ -15,7 +15,7 @@ interface FailedAttempt {
   error: unknown;
 }
 
-/** Returns nothing after the last retry, and for an error that a retry would repeat. */
+/** Returns nothing after the last retry. */
 function getRetryDelaySeconds({
   reminder,
   error,
@@ -25,10 +25,9 @@ function getRetryDelaySeconds({
 
   // The jitter spreads a burst that exceeded a provider's rate limit.
   const delay = minDelay * (1 + Math.random());
-  if (!(error instanceof ChannelError)) return delay;
-  return error.kind === 'temporary'
+  return error instanceof ChannelError
     ? error.retryAfterSeconds + delay
-    : undefined;
+    : delay;
 }
 
 /** Schedules a retry, or sets the state `failed`. */
@@ -57,13 +56,13 @@ export async function handleFailedAttempt(
 /** Ignores a message that was not a reminder, and a status that was already handled. */
 export async function handleWhatsAppFailure(
   dependencies: DeliveryDependencies,
-  { messageId, errorKind }: WhatsAppFailurePayload,
+  { messageId }: WhatsAppFailurePayload,
 ): Promise<void> {
   const reminder = await findWhatsAppReminder(dependencies.database, messageId);
   if (!reminder) return;
   await handleFailedAttempt(dependencies, {
     reminder,
     channel: 'whatsapp',
-    error: new ChannelError(errorKind, 'WhatsApp reported the status "failed"'),
+    error: new Error('WhatsApp reported the status "failed"'),
   });
 }
