@@ -1,6 +1,6 @@
 // On glibc, the main thread must load sharp before a worker thread does.
 import 'sharp';
-import { createThreadPool } from './createThreadPool';
+import { createThreadPool } from '../../threads/createThreadPool';
 import type * as fileTasks from './fileParser.worker';
 import type * as pageTasks from './pageParser.worker';
 

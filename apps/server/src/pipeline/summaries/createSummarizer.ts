@@ -1,4 +1,4 @@
-import { createThreadPool } from '../extraction/createThreadPool';
+import { createThreadPool } from '../../threads/createThreadPool';
 import type { Summarizer } from './summarizer';
 
 const TASK_TIMEOUT_MS = 45_000;

@@ -1,4 +1,4 @@
-import { createThreadPool } from '../extraction/createThreadPool';
+import { createThreadPool } from '../../threads/createThreadPool';
 import type { Tagger } from './tagger';
 
 const TASK_TIMEOUT_MS = 45_000;
@@ -7,6 +7,9 @@ export function createTagger(): Tagger {
   const pool = createThreadPool({
     workerUrl: new URL('./tagger.worker.js', import.meta.url),
     taskTimeoutMs: TASK_TIMEOUT_MS,
+    // Every save is tagged, and starting a thread takes longer than ten tasks.
+    threadCount: 1,
+    idleTimeoutMs: Infinity,
   });
   return {
     generateTags: input => pool.runTask('generateTags', input),

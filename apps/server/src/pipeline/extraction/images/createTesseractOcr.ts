@@ -1,6 +1,6 @@
 // On glibc, the main thread must load sharp before a worker thread does.
 import 'sharp';
-import { createThreadPool } from '../createThreadPool';
+import { createThreadPool } from '../../../threads/createThreadPool';
 import type { Ocr } from './ocr';
 
 const OCR_TIMEOUT_MS = 60_000;

@@ -1,10 +1,10 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { waitUntil } from '../../../../test/support/waitUntil';
-import { createThreadPool } from '../../src/pipeline/extraction/createThreadPool';
+import { createThreadPool } from '../../src/threads/createThreadPool';
 
 function createTestPool(limits) {
   const pool = createThreadPool({
-    workerUrl: new URL('./support/limitTasks.worker.js', import.meta.url),
+    workerUrl: new URL('./limitTasks.worker.js', import.meta.url),
     ...limits,
   });
   onTestFinished(() => pool.close());
@@ -33,7 +33,30 @@ test('a task past the memory limit is rejected', async () => {
   });
 
   await expect(pool.runTask('allocateBuffers', 500)).rejects.toThrow(
-    'more than 50 MB',
+    'Resident memory exceeded',
+  );
+});
+
+test("another task's allocations do not fail a task", async () => {
+  const pool = createTestPool({
+    taskTimeoutMs: 90_000,
+    maxGrowthMegabytes: 300,
+  });
+  const counter = createCounter();
+  const concurrentTask = pool.runTask('blockFirstCall', counter);
+  await waitUntil(() => Atomics.load(counter, 0) === 1);
+
+  await pool.runTask('allocateBuffers', 800).catch(() => undefined);
+
+  expect(await concurrentTask).toBe('done');
+});
+
+test('an idle thread ends', async () => {
+  const pool = createTestPool({ taskTimeoutMs: 90_000, idleTimeoutMs: 1 });
+  const firstThreadId = await pool.runTask('getThreadId');
+
+  await waitUntil(
+    async () => (await pool.runTask('getThreadId')) !== firstThreadId,
   );
 });
 
