@@ -1,6 +1,6 @@
 import type { Manifest } from '../../exports/exportFormat';
 import { ApiError } from '../../http/ApiError';
-import { createThreadPool } from '../../pipeline/extraction/createThreadPool';
+import { createThreadPool } from '../../threads/createThreadPool';
 import type { TaskResult } from './importParser.worker';
 import type { BookmarkFile } from './parseBookmarkFile';
 import type { ItemLines } from './parseExport';
