@@ -11,6 +11,7 @@ import { createPushJobHandlers } from './push/jobHandlers';
 import { createReminderJobHandlers } from './reminders/jobHandlers';
 import { createSearchJobHandlers } from './search/jobHandlers';
 import type { Services } from './services';
+import { createInviteJobHandlers } from './spaces/invites/jobHandlers';
 import { createMovedItemJobHandlers } from './spaces/moving/jobHandlers';
 
 export function createJobHandlers(services: Services): JobHandler[] {
@@ -20,6 +21,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
     ...createBillingJobHandlers(services),
     ...createAccountDeletionJobHandlers(services),
     ...createIdentityJobHandlers(services),
+    ...createInviteJobHandlers(services),
     ...createMovedItemJobHandlers(services),
     ...createAgentJobHandlers(services),
     ...createImportJobHandlers(services),

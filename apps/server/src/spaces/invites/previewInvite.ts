@@ -31,7 +31,7 @@ export async function previewInvite(
   if (!invite) {
     throw new ApiError(
       'not_found',
-      'This invite link is incomplete, or its Space was deleted.',
+      'This invite link is incomplete or too old, or its Space was deleted.',
     );
   }
   const isMember = userId !== undefined && invite.memberIds.includes(userId);

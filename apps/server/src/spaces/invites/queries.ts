@@ -51,6 +51,13 @@ export async function revokeAllInvites(
   );
 }
 
+export async function deleteInvitesExpiredBefore(
+  queryable: Queryable,
+  time: Date,
+): Promise<void> {
+  await queryable.execute(sql`DELETE FROM invites WHERE expires_at < ${time}`);
+}
+
 export interface InviteDetails {
   spaceId: string;
   spaceName: string;
