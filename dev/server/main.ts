@@ -35,6 +35,8 @@ try {
   const server = await startDevServer(
     {
       PUBLIC_URL: API_URL,
+      APP_STORE_URL: 'https://apps.example/tuckaway',
+      PLAY_STORE_URL: 'https://play.example/tuckaway',
       FILE_DIRECTORY: fileURLToPath(
         new URL('../../.data/files', import.meta.url),
       ),
