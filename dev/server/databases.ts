@@ -28,7 +28,7 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-async function queryMaintenanceDatabase(
+export async function queryMaintenanceDatabase(
   databaseUrl: string,
   text: string,
   values?: string[],

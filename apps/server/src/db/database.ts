@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from '../logging/logger';
+import { DatabaseUnavailableError } from './DatabaseUnavailableError';
 import { createQueryable, type Queryable } from './queryable';
 
 export type { Queryable };
@@ -15,13 +16,20 @@ export interface Database extends Queryable {
   close(): Promise<void>;
 }
 
-const CONNECTION_TIMEOUT_MS = 20_000;
+export const CONNECTION_OPTIONS: pg.ClientConfig = {
+  connectionTimeoutMillis: 20_000,
+  // By default, TCP takes two hours to detect a host that has gone away.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+};
+// The SQLSTATE classes of a connection exception and of a server shutdown.
+const CONNECTION_ERROR_CODE = /^(08|57P)/;
 // Prepared statements belong to a connection, so idle connections are kept.
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 export function createPool(poolConfig: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...CONNECTION_OPTIONS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     ...poolConfig,
   });
@@ -43,6 +51,34 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
+async function runQuery(client: pg.PoolClient, query: pg.QueryConfig) {
+  try {
+    return await client.query<unknown[]>({ ...query, rowMode: 'array' });
+  } catch (error) {
+    const isStatementError =
+      error instanceof pg.DatabaseError &&
+      !CONNECTION_ERROR_CODE.test(error.code ?? '');
+    throw isStatementError ? error : new DatabaseUnavailableError(error);
+  }
+}
+
+async function runTransaction<Result>(
+  client: pg.PoolClient,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  await runQuery(client, { text: 'BEGIN' });
+  try {
+    const result = await callback(
+      createQueryable(query => runQuery(client, query)),
+    );
+    await runQuery(client, { text: 'COMMIT' });
+    return result;
+  } catch (error) {
+    await runQuery(client, { text: 'ROLLBACK' });
+    throw error;
+  }
+}
+
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = createPool(
     {
@@ -54,22 +90,23 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     logger,
   );
 
+  async function withClient<Result>(
+    callback: (client: pg.PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new DatabaseUnavailableError(error);
+    });
+    try {
+      return await callback(client);
+    } finally {
+      client.release();
+    }
+  }
+
   return {
-    ...createQueryable(pool),
-    async runTransaction(callback) {
-      const client = await pool.connect();
-      try {
-        await client.query('BEGIN');
-        const result = await callback(createQueryable(client));
-        await client.query('COMMIT');
-        return result;
-      } catch (error) {
-        await client.query('ROLLBACK');
-        throw error;
-      } finally {
-        client.release();
-      }
-    },
+    ...createQueryable(query => withClient(client => runQuery(client, query))),
+    runTransaction: callback =>
+      withClient(client => runTransaction(client, callback)),
     close: () => pool.end(),
   };
 }

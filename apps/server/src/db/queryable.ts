@@ -23,7 +23,9 @@ function convertToCamelCase(columnName: string): string {
   );
 }
 
-export function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+export function createQueryable(
+  runQuery: (query: pg.QueryConfig) => Promise<pg.QueryArrayResult<unknown[]>>,
+): Queryable {
   // A named statement is prepared once per connection. Pass lists as array
   // parameters, so that the number of distinct statements stays bounded.
   function runStatement(
@@ -33,7 +35,7 @@ export function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
     const name = isPrepared
       ? createHash('sha1').update(text).digest('base64')
       : undefined;
-    return client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+    return runQuery({ name, text, values });
   }
 
   async function queryRows<Row>(

@@ -5,8 +5,11 @@ import {
 } from '@tuckaway/contract';
 import type { ErrorRequestHandler } from 'express';
 import { z, ZodError } from 'zod';
+import { DatabaseUnavailableError } from '../db/DatabaseUnavailableError';
 import type { Logger } from '../logging/logger';
 import { ApiError } from './ApiError';
+
+const OUTAGE_RETRY_AFTER_SECONDS = 5;
 
 /** The errors that Express and its body parsers raise for a malformed request. */
 const clientErrorSchema = z.object({
@@ -19,7 +22,7 @@ function describeFirstIssue({ issues: [issue] }: ZodError): string {
   return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
 }
 
-function convertToApiError(error: unknown): ApiError | undefined {
+function convertClientError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
   if (error instanceof ZodError)
     return new ApiError('invalid_request', describeFirstIssue(error));
@@ -35,21 +38,30 @@ function convertToApiError(error: unknown): ApiError | undefined {
   return clientError && new ApiError('invalid_request', clientError.message);
 }
 
+function convertServerError(error: unknown): ApiError {
+  return error instanceof DatabaseUnavailableError
+    ? new ApiError(
+        'service_unavailable',
+        "Tuckaway isn't available right now. Try again in a moment.",
+        OUTAGE_RETRY_AFTER_SECONDS,
+      )
+    : new ApiError(
+        'internal_error',
+        'Something went wrong on our side. Try again.',
+      );
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    const apiError = convertToApiError(error);
-    if (!apiError) logger.error({ err: error }, 'Request failed');
+    const refusal = convertClientError(error);
+    if (!refusal) logger.error({ err: error }, 'Request failed');
     if (response.headersSent) {
       response.destroy();
       return;
     }
 
     const { code, message, retryAfterSeconds } =
-      apiError ??
-      new ApiError(
-        'internal_error',
-        'Something went wrong on our side. Try again.',
-      );
+      refusal ?? convertServerError(error);
     if (retryAfterSeconds)
       response.set('Retry-After', String(retryAfterSeconds));
     response
