@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { CHANGE_POLL_TIMEOUT_MS, CHANGE_TOPICS } from '@tuckaway/contract';
 import sql from 'sql-template-tag';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../../../../test/support/createTestUser';
 import { spawnServer } from '../../../../test/support/spawnServer';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
+import { hashText } from '../../src/crypto/secrets';
 
 const server = useTestServer({ environment: { ROLE: 'api' } });
 let user;
@@ -16,18 +19,16 @@ const pollChanges = async (cursor, api = user.api) =>
 
 /** Returns a cursor that is past every change so far. */
 async function getLatestCursor() {
-  const { id } = await server.database.queryOneRow(sql`
-    SELECT id, publish_change('account', id) FROM gen_random_uuid() AS id`);
-  return waitUntil(async () => {
-    const { cursor } = await pollChanges();
-    return cursor.includes(id) && cursor;
-  });
+  const payload = `account:${randomUUID()}`;
+  const cursor = hashText(payload);
+  await waitUntil(async () => (await pollChanges()).cursor);
+  await server.database.execute(sql`SELECT pg_notify('changes', ${payload})`);
+  await waitUntil(async () => (await pollChanges()).cursor === cursor);
+  return cursor;
 }
 
 it('reports every topic for an unknown cursor', async () => {
-  expect((await pollChanges('unknown')).topics).toEqual(
-    expect.arrayContaining(['account', 'items', 'spaces']),
-  );
+  expect((await pollChanges('unknown')).topics).toEqual(CHANGE_TOPICS);
 });
 
 it('ends a waiting poll when an item is saved', async () => {
@@ -71,13 +72,15 @@ it("accepts one API process's cursor in another", async () => {
   expect((await pollChanges(cursor, otherApi)).topics).toEqual(['account']);
 });
 
-it('reports every topic after its database connection was lost', async () => {
-  const cursor = await getLatestCursor();
+it('ends a waiting poll with every topic after a reconnect', async () => {
+  const poll = user.api.get('/v1/changes', {
+    params: { cursor: await getLatestCursor() },
+    timeout: CHANGE_POLL_TIMEOUT_MS - 1000,
+  });
 
   await server.database.execute(sql`
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
     WHERE datname = current_database() AND application_name = 'tuckaway-change-feed'`);
-  await waitUntil(async () => (await pollChanges()).cursor !== cursor);
 
-  expect((await pollChanges(cursor)).topics).toContain('items');
+  expect((await poll).data.topics).toEqual(CHANGE_TOPICS);
 });

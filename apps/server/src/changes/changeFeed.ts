@@ -5,11 +5,13 @@ import {
   type ChangesResponse,
 } from '@tuckaway/contract';
 import pg from 'pg';
+import { CONNECTION_OPTIONS } from '../db/database';
 import type { Logger } from '../logging/logger';
 import { createChangeLog } from './changeLog';
 
 const RECONNECT_DELAY_MS = 1000;
-const STOP_EVENT = 'stop';
+/** Ends every wait. The other events are named by user and Space ids. */
+const RESET_EVENT = 'reset';
 
 export interface ChangeFeed {
   /** Resolves once a user or Space in `scopeIds` has changed after `cursor`, or at the timeout. */
@@ -32,9 +34,9 @@ export function startChangeFeed(
 
   async function listenUntilDisconnected(): Promise<void> {
     const client = new pg.Client({
+      ...CONNECTION_OPTIONS,
       connectionString: databaseUrl,
       application_name: 'tuckaway-change-feed',
-      keepAlive: true,
     });
     client.on('error', error =>
       logger.warn({ err: error }, 'Change feed connection lost'),
@@ -45,10 +47,11 @@ export function startChangeFeed(
     try {
       await client.connect();
       await client.query('LISTEN changes');
-      // Changes may have been missed, so every earlier cursor is void. A change
+      // Changes may have been missed, so every earlier cursor is invalid. A change
       // that concerns nobody becomes the first valid one.
       changeLog.clear();
       await client.query(`SELECT publish_change('account', gen_random_uuid())`);
+      events.emit(RESET_EVENT);
       await once(client, 'end', { signal });
     } finally {
       await client.end();
@@ -85,12 +88,12 @@ export function startChangeFeed(
     async waitForChanges(cursor, scopeIds) {
       const changes = changeLog.readChanges(cursor, scopeIds);
       if (changes.topics.length > 0 || signal.aborted) return changes;
-      await waitForEvent([...scopeIds, STOP_EVENT]);
+      await waitForEvent([...scopeIds, RESET_EVENT]);
       return changeLog.readChanges(cursor, scopeIds);
     },
     async stop() {
       stopController.abort();
-      events.emit(STOP_EVENT);
+      events.emit(RESET_EVENT);
       await listening;
     },
   };

@@ -4,13 +4,14 @@ import {
   type ChangeTopic,
 } from '@tuckaway/contract';
 import { LRUCache } from 'lru-cache';
+import { hashText } from '../crypto/secrets';
 
-const MAX_ENTRY_COUNT = 50_000;
+export const MAX_ENTRY_COUNT = 50_000;
 
 /**
  * The recent `publish_change` payloads, in commit order. PostgreSQL delivers
- * them in the same order to every process, so a payload is a cursor that any
- * API process understands.
+ * them in the same order to every process, so any API process understands a
+ * cursor. It is the hash of a payload, which may name another user.
  */
 export interface ChangeLog {
   /** Returns the id of the user or Space that changed. */
@@ -22,26 +23,26 @@ export interface ChangeLog {
 export function createChangeLog(): ChangeLog {
   // Both caches evict in the order of writing, and the second gains keys no
   // faster than the first. It thus has every change after any known cursor.
-  const positionByPayload = new LRUCache<string, number>({
+  const positionByCursor = new LRUCache<string, number>({
     max: MAX_ENTRY_COUNT,
   });
   const lastPositionByTopicAndScope = new LRUCache<string, number>({
     max: MAX_ENTRY_COUNT,
   });
   let lastPosition = 0;
-  let lastPayload = '';
+  let lastCursor = '';
 
   return {
     append(payload) {
       const [topic = '', scopeId = ''] = payload.split(':');
       lastPosition += 1;
-      lastPayload = payload;
-      positionByPayload.set(payload, lastPosition);
+      lastCursor = hashText(payload);
+      positionByCursor.set(lastCursor, lastPosition);
       lastPositionByTopicAndScope.set(`${topic}:${scopeId}`, lastPosition);
       return scopeId;
     },
     readChanges(cursor, scopeIds) {
-      const cursorPosition = positionByPayload.peek(cursor ?? '');
+      const cursorPosition = positionByCursor.peek(cursor ?? '');
       const hasChanged = (topic: ChangeTopic) =>
         cursorPosition === undefined ||
         scopeIds.some(
@@ -49,10 +50,10 @@ export function createChangeLog(): ChangeLog {
             (lastPositionByTopicAndScope.peek(`${topic}:${scopeId}`) ?? 0) >
             cursorPosition,
         );
-      return { cursor: lastPayload, topics: CHANGE_TOPICS.filter(hasChanged) };
+      return { cursor: lastCursor, topics: CHANGE_TOPICS.filter(hasChanged) };
     },
     clear() {
-      positionByPayload.clear();
+      positionByCursor.clear();
       lastPositionByTopicAndScope.clear();
     },
   };
