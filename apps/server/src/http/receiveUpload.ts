@@ -17,13 +17,19 @@ interface UploadOptions {
 
 const MAX_FIELD_COUNT = 20;
 const MAX_FIELD_BYTES = 4 * MAX_TEXT_LENGTH;
+// Fits a body and a page text of the greatest length, and the part headers.
+const MAX_NON_FILE_BYTES = 2 * MAX_FIELD_BYTES;
+
+function createFileSizeError(maxMegabytes: number): ApiError {
+  return new ApiError(
+    'payload_too_large',
+    `This file is larger than the limit of ${maxMegabytes} MB.`,
+  );
+}
 
 function convertUploadError(error: unknown, maxMegabytes: number): unknown {
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-    return new ApiError(
-      'payload_too_large',
-      `This file is larger than the limit of ${maxMegabytes} MB.`,
-    );
+    return createFileSizeError(maxMegabytes);
   }
   const isMalformedBody = error instanceof Error && !('syscall' in error);
   return isMalformedBody
@@ -43,6 +49,11 @@ export async function receiveUpload(
   response: Response,
   { fileStore, maxMegabytes }: UploadOptions,
 ): Promise<UploadedFile | undefined> {
+  const maxFileBytes = maxMegabytes * BYTES_PER_MEGABYTE;
+  // multer reads the whole request before it reports an exceeded limit.
+  if (Number(request.get('Content-Length')) > maxFileBytes + MAX_NON_FILE_BYTES)
+    throw createFileSizeError(maxMegabytes);
+
   let pendingFile: Promise<UploadedFile> | undefined;
 
   const storage: StorageEngine = {
@@ -63,7 +74,7 @@ export async function receiveUpload(
     storage,
     defParamCharset: 'utf8',
     limits: {
-      fileSize: maxMegabytes * BYTES_PER_MEGABYTE,
+      fileSize: maxFileBytes,
       fields: MAX_FIELD_COUNT,
       fieldSize: MAX_FIELD_BYTES,
     },
