@@ -65,6 +65,8 @@ describe('a link code', () => {
     ['without its hyphen', text => text.replace('-', '')],
     ['with spaces', text => ` ${text.replace('-', ' - ')}\n`],
     ['with an en dash and a full stop', text => `${text.replace('-', '–')}.`],
+    ['with a space after each character', text => [...text].join(' ')],
+    ['inside a sentence', text => `Hi! My code is "${text}", thanks`],
   ])('is accepted %s', async (_description, retypeCode) => {
     expect(await chat.requestReply(retypeCode(code))).toMatch(/^Connected/);
   });
@@ -140,6 +142,13 @@ describe('a linked chat', () => {
     expect(await chat.requestReply('XK7P-22QA')).toBe('Saved');
   });
 
+  it('uses none of its code attempts on short notes with a digit', async () => {
+    for (let count = 2; count < 7; count++)
+      await chat.requestReply(`Buy ${count} eggs`);
+
+    expect(await chat.linkTo(user)).toMatch(/^Connected/);
+  });
+
   it('is asked for a code again after it is disconnected', async () => {
     expect((await user.api.delete('/v1/channels/telegram')).status).toBe(204);
 
@@ -151,6 +160,12 @@ describe('a linked chat', () => {
 
     expect(await chat.requestReply('Buy stamps')).toMatch(/Get your code/);
   });
+});
+
+it('an unlinked sender of a URL that resembles a code is asked for a code', async () => {
+  expect(await chat.requestReply('https://a.example/2026-trip')).toMatch(
+    /Get your code/,
+  );
 });
 
 it('an unlinked sender is asked for a code at most three times an hour', async () => {

@@ -114,13 +114,16 @@ describe('a text message', () => {
     expect(await listFullItems(user)).toMatchObject([{ body: 'Buy stamps' }]);
   });
 
-  it('with a link that is already saved costs no second save', async () => {
+  it('with a link that is already saved costs a message and no second save', async () => {
     await chat.requestReply('https://blog.example/post');
 
     expect(
       await chat.requestReply('https://blog.example/post/?utm_source=chat'),
     ).toBe('Already saved');
-    expect((await getUsageCounts(user)).saveCount).toBe(1);
+    expect(await getUsageCounts(user)).toEqual({
+      saveCount: 1,
+      agentMessageCount: 2,
+    });
   });
 });
 

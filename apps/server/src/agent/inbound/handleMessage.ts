@@ -1,5 +1,6 @@
+import { handleLinkAttempt, recordLinkAttempt } from '../linking/linkChat';
+import { findLinkCodeCandidate } from '../linking/linkCode';
 import { findChannelLink, setChatBlocked } from '../linking/linkQueries';
-import { recordLinkAttempt, handleLinkAttempt } from '../linking/linkChat';
 import { completeWithLinkPrompt, completeWithNotice } from '../replies/notices';
 import { REPLY_TEXTS } from '../replies/replyTexts';
 import { saveMessage } from '../saving/saveMessage';
@@ -21,13 +22,14 @@ export async function handleMessage(
   if (link?.isBlocked) await setChatBlocked(database, chat, false);
 
   const isStart = command?.name === 'start';
-  const linkAttempt = await recordLinkAttempt(
-    context,
-    isStart ? command.argument : text,
-  );
-  // In a linked chat, a text that only resembles a code, such as a booking reference, is a note.
-  if (linkAttempt && (linkAttempt.linkCode || isStart || !link)) {
-    return handleLinkAttempt(context, linkAttempt);
+  const code = findLinkCodeCandidate(isStart ? command.argument : text, {
+    isLinked: link !== undefined,
+  });
+  if (code) {
+    const attempt = await recordLinkAttempt(context, code);
+    // In a linked chat, a text that only resembles a code, such as a booking reference, is a note.
+    if (attempt.linkCode || isStart || !link)
+      return handleLinkAttempt(context, attempt);
   }
 
   if (!link) return completeWithLinkPrompt(context);

@@ -11,7 +11,6 @@ import {
   tryConsumeLinkCode,
   type LinkCodeRecord,
 } from './codeQueries';
-import { isLinkCodeCandidate } from './linkCode';
 import { findChannelLink, replaceChannelLink } from './linkQueries';
 
 const LINK_ATTEMPT_LIMIT: RateLimit = {
@@ -26,13 +25,11 @@ export interface LinkAttempt {
   linkCode?: LinkCodeRecord;
 }
 
-/** Counts an attempt and looks its code up. Returns nothing if `text` does not resemble a code. */
+/** Counts an attempt and looks `code` up. */
 export async function recordLinkAttempt(
   context: EventContext,
-  text: string,
-): Promise<LinkAttempt | undefined> {
-  if (!isLinkCodeCandidate(text)) return undefined;
-
+  code: string,
+): Promise<LinkAttempt> {
   const { config, database, chat } = context;
   const { isExceeded } = await countRateLimitedEvent(
     context,
@@ -40,7 +37,7 @@ export async function recordLinkAttempt(
     getChatKey(chat),
   );
   if (isExceeded) return { isLimitExceeded: true };
-  const codeHash = hashOneTimeCode(config.encryptionKey, text);
+  const codeHash = hashOneTimeCode(config.encryptionKey, code);
   return {
     isLimitExceeded: false,
     linkCode: await findLinkCode(database, codeHash),
