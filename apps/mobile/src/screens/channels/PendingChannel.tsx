@@ -7,11 +7,11 @@ import {
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { Linking } from 'react-native';
 import Button from '../../components/Button';
+import OneTimeCode from '../../components/OneTimeCode';
 import { useRemainingSeconds } from '../../components/useRemainingSeconds';
 import { useAppDispatch } from '../../store/hooks';
 import { showSnackbar } from '../../store/snackbar';
 import ChannelCard from './ChannelCard';
-import LinkCode from './LinkCode';
 
 interface Props {
   channel: Channel;
@@ -57,7 +57,11 @@ export default function PendingChannel({
 
   return (
     <ChannelCard channel={channel} status="Waiting for your message">
-      <LinkCode code={linkCode.code} remainingSeconds={remainingSeconds} />
+      <OneTimeCode
+        instruction="Send this code to Tuckaway"
+        code={linkCode.code}
+        remainingSeconds={remainingSeconds}
+      />
       <Button label={`Open ${name}`} onPress={openChat} />
     </ChannelCard>
   );
