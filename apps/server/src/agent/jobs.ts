@@ -1,5 +1,4 @@
 import { defineJob } from '../jobs/job';
-import type { ChannelErrorKind } from './ChannelError';
 import type { ChatQueueJobPayload } from './chatQueue';
 
 // The handlers give up on an entry long before this. A job that ran out of
@@ -25,7 +24,6 @@ export const sendReplyJob = defineJob<ChatQueueJobPayload>({
 
 export interface WhatsAppFailurePayload {
   messageId: string;
-  errorKind: ChannelErrorKind;
 }
 
 /** WhatsApp accepted a message and then could not deliver it. The reminders feature has the handler. */

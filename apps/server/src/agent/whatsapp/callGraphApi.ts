@@ -8,7 +8,7 @@ const TEMPORARY_ERROR_CODES = new Set([
   2, 4, 80007, 130429, 131000, 131016, 131056, 131057,
 ]);
 
-export function isTemporaryErrorCode(code: number | undefined): boolean {
+function isTemporaryErrorCode(code: number | undefined): boolean {
   return code !== undefined && TEMPORARY_ERROR_CODES.has(code);
 }
 

@@ -12,7 +12,6 @@ import {
   type InboundQueueDependencies,
 } from '../inbound/inboundQueue';
 import { handleWhatsAppFailureJob } from '../jobs';
-import { isTemporaryErrorCode } from './callGraphApi';
 import {
   parseWhatsAppWebhook,
   type DeliveryFailure,
@@ -55,11 +54,10 @@ function enqueueDeliveryFailure(
   { messageId, errorCode }: DeliveryFailure,
 ): Promise<void> {
   logger.warn({ errorCode }, 'WhatsApp message not delivered');
-  const errorKind = isTemporaryErrorCode(errorCode) ? 'temporary' : 'permanent';
   return enqueueJob(
     database,
     handleWhatsAppFailureJob,
-    { messageId, errorKind },
+    { messageId },
     { runAt: addDuration(new Date(), FAILURE_HANDLING_DELAY) },
   );
 }
