@@ -30,10 +30,11 @@ function isMostlyLatin(text: string): boolean {
 export async function indexItemMeaning(
   { database, embedder }: { database: Queryable; embedder: Embedder },
   item: DescribedItem,
+  { maxChunkCount }: { maxChunkCount?: number } = {},
 ): Promise<void> {
-  const chunks = selectEmbeddedChunks(item).filter(chunk =>
-    isMostlyLatin(chunk.text),
-  );
+  const chunks = selectEmbeddedChunks(item)
+    .slice(0, maxChunkCount)
+    .filter(chunk => isMostlyLatin(chunk.text));
   const texts = chunks.map(chunk => chunk.text);
   const relatedTermRows = await buildRelatedTermRows({
     text: texts.join(' '),
