@@ -41,6 +41,13 @@ CREATE TABLE import_files (
   PRIMARY KEY (import_id, path)
 );
 
+-- The items that each batch has created. They enter the pipeline when the import ends.
+CREATE TABLE import_batches (
+  import_id uuid NOT NULL REFERENCES imports ON DELETE CASCADE,
+  item_ids uuid[] NOT NULL
+);
+CREATE INDEX import_batches_import_index ON import_batches (import_id);
+
 CREATE FUNCTION enqueue_upload_deletion() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM graphile_worker.add_job('delete_file', json_build_object('fileRef', OLD.file_ref));

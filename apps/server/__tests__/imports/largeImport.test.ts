@@ -6,12 +6,10 @@ import {
 } from '../../../../test/fixtures/bookmarks';
 import { getSuccessBody } from '../../../../test/support/createTestUser';
 import {
-  getImport,
   postImport,
   waitUntilImported,
 } from '../../../../test/support/imports';
 import { useTestServer } from '../../../../test/support/useTestServer';
-import { waitUntil } from '../../../../test/support/waitUntil';
 
 const TIMEOUT_MS = 600_000;
 // 8,000 of these make a file of 25 MB.
@@ -33,17 +31,6 @@ beforeAll(async () => {
   importId = getSuccessBody(await postImport(user, file)).id;
 });
 
-it('sorts a new save before the links that were imported ahead of it', async () => {
-  await waitUntil(
-    async () => (await getImport(user, importId)).createdCount >= 500,
-  );
-
-  const item = await user.saveProcessedItem({ title: 'New save' });
-
-  expect(item.status).toBe('ready');
-  expect(await user.listItems({ status: 'processing' })).not.toEqual([]);
-});
-
 it(
   'finishes 8,000 bookmarks with inline icons, and accounts for each',
   async () => {
@@ -54,6 +41,19 @@ it(
       duplicateCount: 5700,
       failedCount: 400,
     });
+  },
+  TIMEOUT_MS,
+);
+
+it(
+  'sorts a new save before the links that were imported ahead of it',
+  async () => {
+    await waitUntilImported(user, importId, TIMEOUT_MS);
+
+    const item = await user.saveProcessedItem({ title: 'New save' });
+
+    expect(item.status).toBe('ready');
+    expect(await user.listItems({ status: 'processing' })).not.toEqual([]);
   },
   TIMEOUT_MS,
 );

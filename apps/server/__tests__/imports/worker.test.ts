@@ -72,7 +72,6 @@ it('counts a batch once when two jobs run it at the same time', async () => {
   ]);
 
   expect(await getImport(user, importId)).toMatchObject({
-    state: 'completed',
     createdCount: 10,
     duplicateCount: 0,
   });

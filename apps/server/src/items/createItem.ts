@@ -24,6 +24,14 @@ import {
   type NewItemRow,
 } from './saveQueries';
 
+interface CreateItemParameters {
+  userId: string;
+  newItem: NewItem;
+  now: Date;
+  /** The caller enqueues the item's processing itself, later. */
+  isProcessingDeferred?: boolean;
+}
+
 export interface CreateItemResult extends CreateItemResponse {
   /** False for a duplicate and for a resend: the caller then deletes `newItem.file`. */
   isCreated: boolean;
@@ -69,7 +77,6 @@ async function storeItem(
   const { id } = await insertItem(transaction, row);
   const item = await requireItem(transaction, row.creatorId, id);
   await indexItemKeywords(transaction, item);
-  await enqueueItemProcessing(transaction, item);
   return item;
 }
 
@@ -80,7 +87,7 @@ async function storeItem(
  */
 export async function createItem(
   transaction: Transaction,
-  { userId, newItem, now }: { userId: string; newItem: NewItem; now: Date },
+  { userId, newItem, now, isProcessingDeferred }: CreateItemParameters,
 ): Promise<CreateItemResult> {
   assertHasContent(newItem);
   const user = await lockUser(transaction, userId);
@@ -124,6 +131,7 @@ export async function createItem(
 
   await consumeSave(transaction, user, now);
   const item = await storeItem(transaction, row);
+  if (!isProcessingDeferred) await enqueueItemProcessing(transaction, item);
   await insertSaveOutcome(transaction, {
     ...requestKey,
     itemId: item.id,

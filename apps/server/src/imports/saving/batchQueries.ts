@@ -1,4 +1,4 @@
-import type { ImportProblem } from '@tuckaway/contract';
+import type { ImportProblem, Item } from '@tuckaway/contract';
 import sql from 'sql-template-tag';
 import type { Queryable, Transaction } from '../../db/database';
 import type { CategoryTarget, ImportEntry } from '../importEntry';
@@ -73,31 +73,30 @@ export async function tryDeleteBatch(
 }
 
 export interface BatchResult {
-  createdCount: number;
+  createdIds: string[];
   duplicateCount: number;
   failures: ImportProblem[];
   warnings: ImportProblem[];
 }
 
-export function addBatchResult(
+export async function addBatchResult(
   transaction: Transaction,
   importId: string,
-  { createdCount, duplicateCount, failures, warnings }: BatchResult,
-): Promise<{ remainingCount: number }> {
-  return transaction.queryOneRow(sql`
+  { createdIds, duplicateCount, failures, warnings }: BatchResult,
+): Promise<void> {
+  await transaction.execute(sql`
     UPDATE imports SET
-      created_count = created_count + ${createdCount},
+      created_count = created_count + ${createdIds.length},
       duplicate_count = duplicate_count + ${duplicateCount},
       failed_count = failed_count + ${failures.length},
       warning_count = warning_count + ${warnings.length},
       failures = (failures || ${failures}::jsonb[])[:${MAX_STORED_PROBLEM_COUNT}],
       warnings = (warnings || ${warnings}::jsonb[])[:${MAX_STORED_PROBLEM_COUNT}]
-    WHERE id = ${importId}
-    RETURNING total_count - created_count - duplicate_count - failed_count AS remaining_count`);
+    WHERE id = ${importId}`);
 }
 
 /** Counts the remaining entries as failed. A trigger deletes the upload. */
-export async function endImport(
+export async function markImportEnded(
   queryable: Queryable,
   importId: string,
   state: 'completed' | 'failed',
@@ -111,4 +110,32 @@ export async function endImport(
       file_ref = NULL,
       category_targets = DEFAULT
     WHERE id = ${importId} AND state = 'running'`);
+}
+
+export async function insertSavedBatch(
+  queryable: Queryable,
+  importId: string,
+  itemIds: string[],
+): Promise<void> {
+  await queryable.execute(
+    sql`INSERT INTO import_batches (import_id, item_ids) VALUES (${importId}, ${itemIds})`,
+  );
+}
+
+export function deleteSavedBatches(
+  queryable: Queryable,
+  importId: string,
+): Promise<{ itemIds: string[] }[]> {
+  return queryable.queryRows(
+    sql`DELETE FROM import_batches WHERE import_id = ${importId} RETURNING item_ids`,
+  );
+}
+
+export function listItemStatuses(
+  queryable: Queryable,
+  itemIds: string[],
+): Promise<Pick<Item, 'id' | 'creatorId' | 'status'>[]> {
+  return queryable.queryRows(
+    sql`SELECT id, creator_id, status FROM items WHERE id = ANY (${itemIds}::uuid[])`,
+  );
 }

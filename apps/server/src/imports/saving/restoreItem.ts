@@ -3,7 +3,6 @@ import type { Transaction } from '../../db/database';
 import type { UploadedFile } from '../../http/receiveUpload';
 import { getFileColumns } from '../../items/newItem';
 import { requireItem } from '../../items/requireItem';
-import { enqueueRestoredItem } from '../../pipeline/jobs';
 import { indexItemKeywords } from '../../search/indexing/indexItemKeywords';
 import type { CategoryTarget, RestoredState } from '../importEntry';
 import { updateRestoredColumns } from './restoreQueries';
@@ -29,10 +28,7 @@ function applyCategoryTarget({
   };
 }
 
-/**
- * Gives a new item the state that it was exported with. The pipeline skips an
- * item that is not `processing`, so it cannot overwrite that state.
- */
+/** Gives a new item the state that it was exported with. */
 export async function restoreItem(
   transaction: Transaction,
   item: Item,
@@ -49,6 +45,4 @@ export async function restoreItem(
       await requireItem(transaction, item.creatorId, item.id),
     );
   }
-  if (state.status !== 'processing')
-    await enqueueRestoredItem(transaction, item.id);
 }

@@ -17,7 +17,9 @@ export interface PreparedEntry extends StagedEntry {
 }
 
 export type SaveOutcome =
-  { type: 'created' | 'duplicate' } | { type: 'failed'; reason: string };
+  | { type: 'created'; itemId: string }
+  | { type: 'duplicate' }
+  | { type: 'failed'; reason: string };
 
 interface SaveContext {
   userId: string;
@@ -70,6 +72,7 @@ async function saveImportedItem(
     userId,
     newItem,
     now,
+    isProcessingDeferred: true,
   });
 
   if (liked) await setItemLike(transaction, { userId, itemId: item.id, liked });
@@ -82,7 +85,9 @@ async function saveImportedItem(
   }
   if (!restored && !isCreated)
     await addMissingTags(transaction, item, { userId, addedTags: tags });
-  return { type: isCreated ? 'created' : 'duplicate' };
+  return isCreated
+    ? { type: 'created', itemId: item.id }
+    : { type: 'duplicate' };
 }
 
 export async function saveEntry(

@@ -6,14 +6,15 @@ import type { ImportDependencies } from '../dependencies';
 import { saveImportBatchJob } from '../jobs';
 import {
   addBatchResult,
-  endImport,
   findRunningImport,
+  insertSavedBatch,
   listNextBatch,
   tryDeleteBatch,
   type BatchResult,
   type RunningImport,
   type StagedEntry,
 } from './batchQueries';
+import { endImport } from './endImport';
 import { extractFile } from './extractFile';
 import { saveEntry, type PreparedEntry, type SaveOutcome } from './saveEntry';
 
@@ -36,7 +37,7 @@ async function prepareEntry(
 
 function summarizeOutcomes(outcomes: Outcomes): BatchResult {
   const result: BatchResult = {
-    createdCount: 0,
+    createdIds: [],
     duplicateCount: 0,
     failures: [],
     warnings: [],
@@ -47,7 +48,7 @@ function summarizeOutcomes(outcomes: Outcomes): BatchResult {
     } else if (outcome.type === 'duplicate') {
       result.duplicateCount++;
     } else {
-      result.createdCount++;
+      result.createdIds.push(outcome.itemId);
       if ('item' in entry && entry.warning)
         result.warnings.push({ ...entry.origin, reason: entry.warning });
     }
@@ -69,16 +70,10 @@ async function saveBatch(
   for (const entry of batch) {
     outcomes.set(entry, await saveEntry(transaction, entry, { userId, now }));
   }
-  const { remainingCount } = await addBatchResult(
-    transaction,
-    importId,
-    summarizeOutcomes(outcomes),
-  );
-  if (remainingCount > 0) {
-    await enqueueJob(transaction, saveImportBatchJob, { importId });
-  } else {
-    await endImport(transaction, importId, 'completed');
-  }
+  const result = summarizeOutcomes(outcomes);
+  await addBatchResult(transaction, importId, result);
+  await insertSavedBatch(transaction, importId, result.createdIds);
+  await enqueueJob(transaction, saveImportBatchJob, { importId });
   return outcomes;
 }
 
@@ -90,6 +85,9 @@ export async function saveNextBatch(
   if (!runningImport) return;
 
   const stagedEntries = await listNextBatch(database, importId);
+  if (stagedEntries.length === 0)
+    return endImport(database, importId, 'completed');
+
   const batch = await Promise.all(
     stagedEntries.map(entry => prepareEntry(fileStore, runningImport, entry)),
   );
