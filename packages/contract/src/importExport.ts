@@ -31,7 +31,7 @@ export interface Import {
   createdAt: string;
 }
 
-/** `GET /v1/imports`: the latest imports, newest first. */
+/** `GET /v1/imports`: the running imports, then the newest. */
 export interface ImportListResponse {
   imports: Import[];
 }
