@@ -28,7 +28,7 @@ async function storeDraft() {
 async function storeUnreadableDraft() {
   await storeDraft();
   await pressButton('Close');
-  app.storage.unreadableDatabase = 'noteDrafts';
+  app.storage.unreadableDatabase = 'drafts';
 }
 
 async function openNoteField() {

@@ -4,6 +4,7 @@ import LikeButton from '../../src/components/LikeButton';
 import {
   deleteItem,
   deleteItems,
+  editItem,
   updateItem,
 } from '../../src/items/itemActions';
 import { showSnackbar } from '../../src/store/snackbar';
@@ -105,7 +106,7 @@ test('a like, a move and an edit made offline are sent after a restart', async (
   app.network.disconnect();
   await pressButton('Like Lentil soup');
   await app.dispatch(updateItem(soup, { categoryId }));
-  await app.dispatch(updateItem(soup, { title: 'Dal', tags: ['dinner'] }));
+  await app.dispatch(editItem(soup, { title: 'Dal', tags: ['dinner'] }));
   await waitUntilStored(app, '"Dal"');
   await app.restart();
 

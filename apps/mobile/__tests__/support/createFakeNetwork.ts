@@ -88,6 +88,16 @@ export async function createFakeNetwork() {
     intercept(selector) {
       selectFault = selector;
     },
+    /** Delays the next matching request, and resolves with the function that resumes it. */
+    delayRequest(isMatch) {
+      return new Promise(resolve => {
+        function suspendRequest(request, response) {
+          selectFault = null;
+          resolve(() => passRequest(request, response));
+        }
+        selectFault = request => isMatch(request) && suspendRequest;
+      });
+    },
     close() {
       proxy.closeAllConnections();
       proxy.close();

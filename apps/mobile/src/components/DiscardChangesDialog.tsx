@@ -9,10 +9,11 @@ import { useModal } from './useModal';
 
 interface Props {
   hasChanges: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks before any button or gesture removes a screen with unsaved input. */
-export default function DiscardChangesDialog({ hasChanges }: Props) {
+export default function DiscardChangesDialog({ hasChanges, onDiscard }: Props) {
   const navigation = useNavigation();
   const dialog = useModal();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -31,6 +32,7 @@ export default function DiscardChangesDialog({ hasChanges }: Props) {
       cancelLabel="Keep editing"
       isDestructive
       onConfirm={() => {
+        onDiscard?.();
         if (blockedAction) navigation.dispatch(blockedAction);
       }}
     />

@@ -1,21 +1,58 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { ItemSummary, UpdateItemRequest } from '@tuckaway/contract';
+import type { ItemSummary } from '@tuckaway/contract';
 import { api } from '../api/baseApi';
 import { toRequestError } from '../api/requestError';
-import { putOperations, removeOperations } from '../offline/outbox';
+import {
+  putOperations,
+  removeOperations,
+  selectQueuedEdit,
+  type EditOperation,
+  type UpdateOperation,
+} from '../offline/outbox';
 import { createOperation } from '../offline/outboxActions';
 import { showSnackbar } from '../store/snackbar';
 import type { AppThunk } from '../store/types';
 import { formatCount } from '../utils/formatCount';
 
-/** Shows `changes` at once and sends them when the API is reachable. */
-export function updateItem(
-  item: ItemSummary,
-  changes: UpdateItemRequest,
+/** Shows a like or a move at once, and sends it when the API is reachable. */
+export function updateItems(
+  items: ItemSummary[],
+  changes: UpdateOperation['changes'],
 ): AppThunk {
   return dispatch => {
+    const operations = items.map(({ id }) =>
+      dispatch(createOperation({ type: 'update', itemId: id, changes })),
+    );
+    dispatch(putOperations(operations));
+  };
+}
+
+export function updateItem(
+  item: ItemSummary,
+  changes: UpdateOperation['changes'],
+): AppThunk {
+  return updateItems([item], changes);
+}
+
+/**
+ * Shows `changes` at once. They merge into the item's unsent edit, so that a
+ * retry of the older text cannot overwrite the newer.
+ */
+export function editItem(
+  item: ItemSummary,
+  changes: EditOperation['changes'],
+): AppThunk {
+  return (dispatch, getState) => {
+    const unsentEdit = selectQueuedEdit(getState(), item.id);
     const operation = dispatch(
-      createOperation({ type: 'update', itemId: item.id, changes }),
+      createOperation({
+        id: `edit-${item.id}`,
+        type: 'edit',
+        itemId: item.id,
+        itemTitle: changes.title ?? item.title,
+        changes: { ...unsentEdit?.changes, ...changes },
+        failure: null,
+      }),
     );
     dispatch(putOperations([operation]));
   };

@@ -30,7 +30,7 @@ export const selectCurrentItemsById = createSelector(
           itemId,
           toQueuedItem(operation, user.id, user.personalSpaceId),
         );
-      } else if (operation.type === 'update' && item) {
+      } else if ('changes' in operation && item) {
         items.set(itemId, applyChanges(item, operation.changes, categories));
       } else if (operation.type === 'delete') {
         items.delete(itemId);

@@ -6,7 +6,7 @@ import { deleteItem } from '../items/itemActions';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { spacing } from '../theme';
 import { selectQueuedSave, selectUploadFraction } from './outbox';
-import { retrySave, retrySaveInPersonalSpace } from './outboxActions';
+import { retryOperation, retrySaveInPersonalSpace } from './outboxActions';
 
 interface Props {
   itemId: string;
@@ -46,7 +46,7 @@ export default function QueuedSaveStatus({ itemId }: Props) {
           label: 'Save to Personal',
           onPress: () => dispatch(retrySaveInPersonalSpace(save)),
         }
-      : { label: 'Retry', onPress: () => dispatch(retrySave(save)) },
+      : { label: 'Retry', onPress: () => dispatch(retryOperation(save)) },
   ];
   const upgradeAction = {
     label: 'Upgrade',

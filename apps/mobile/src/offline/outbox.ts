@@ -21,16 +21,40 @@ export interface SaveOperation extends OperationIdentity {
   failure: RequestError | null;
 }
 
-type ItemChange =
-  | { type: 'update'; itemId: string; changes: UpdateItemRequest }
-  | {
-      type: 'delete';
-      itemId: string;
-      /** The deletion is held back while this snackbar offers Undo. */
-      snackbarId: string;
-    };
+/** Text that the user typed, which is never rolled back. An item has at most one. */
+export interface EditOperation extends OperationIdentity {
+  type: 'edit';
+  itemId: string;
+  /** Identifies the edit to the user after the item has been deleted elsewhere. */
+  itemTitle: string;
+  changes: Pick<UpdateItemRequest, 'title' | 'body' | 'tags'>;
+  /** While set, the edit is skipped. */
+  failure: RequestError | null;
+}
 
-export type Operation = SaveOperation | (ItemChange & OperationIdentity);
+export interface UpdateOperation extends OperationIdentity {
+  type: 'update';
+  itemId: string;
+  changes: Pick<UpdateItemRequest, 'liked' | 'categoryId'>;
+}
+
+interface DeleteOperation extends OperationIdentity {
+  type: 'delete';
+  itemId: string;
+  /** The deletion is held back while this snackbar offers Undo. */
+  snackbarId: string;
+}
+
+/** Carries the user's content, so it stays in the outbox after a failure. */
+export type ContentOperation = SaveOperation | EditOperation;
+
+export type Operation = ContentOperation | UpdateOperation | DeleteOperation;
+
+export function hasContent(
+  operation: Operation,
+): operation is ContentOperation {
+  return operation.type === 'save' || operation.type === 'edit';
+}
 
 /** The writes that the server has not confirmed yet. */
 interface OutboxState {
@@ -77,6 +101,11 @@ export const outboxSlice = createSlice({
         (operation): operation is SaveOperation =>
           operation.type === 'save' && operation.itemId === itemId,
       ),
+    selectQueuedEdit: (state, itemId: string) =>
+      state.operations.find(
+        (operation): operation is EditOperation =>
+          operation.type === 'edit' && operation.itemId === itemId,
+      ),
     selectQueuedSaveCount: state =>
       state.operations.filter(({ type }) => type === 'save').length,
     selectUploadFraction: ({ upload }, itemId: string) =>
@@ -92,6 +121,7 @@ export const {
 } = outboxSlice.actions;
 export const {
   selectOperations,
+  selectQueuedEdit,
   selectQueuedSave,
   selectQueuedSaveCount,
   selectUploadFraction,

@@ -4,8 +4,10 @@ import { showSnackbar } from '../store/snackbar';
 import type { AppThunk } from '../store/types';
 import {
   addStoredOperations,
+  hasContent,
   putOperations,
   selectOperations,
+  type ContentOperation,
   type OperationIdentity,
   type SaveOperation,
 } from './outbox';
@@ -40,24 +42,24 @@ export function loadOutbox(): AppThunk<Promise<void>> {
   };
 }
 
-export function retrySave(save: SaveOperation) {
-  return putOperations([{ ...save, failure: null }]);
+export function retryOperation(operation: ContentOperation) {
+  return putOperations([{ ...operation, failure: null }]);
 }
 
 export function retrySaveInPersonalSpace(save: SaveOperation) {
-  return retrySave({
+  return retryOperation({
     ...save,
     request: { ...save.request, spaceId: undefined },
   });
 }
 
-export function retryFailedSaves(
+export function retryFailedOperations(
   shouldRetry: (failure: RequestError) => boolean,
 ): AppThunk {
   return (dispatch, getState) => {
     for (const operation of selectOperations(getState())) {
-      if (operation.type !== 'save' || !operation.failure) continue;
-      if (shouldRetry(operation.failure)) dispatch(retrySave(operation));
+      if (!hasContent(operation) || !operation.failure) continue;
+      if (shouldRetry(operation.failure)) dispatch(retryOperation(operation));
     }
   };
 }

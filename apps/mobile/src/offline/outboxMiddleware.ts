@@ -1,5 +1,6 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import type { StoreDependencies } from '../store/dependencies';
+import { showSnackbar } from '../store/snackbar';
 import { putOperations, removeOperations } from './outbox';
 
 /** Mirrors changes of the outbox to disk. */
@@ -11,8 +12,16 @@ export function createOutboxMiddleware({
 
   startListening({
     actionCreator: putOperations,
-    async effect({ payload: operations }) {
-      await Promise.all(operations.map(outboxStorage.writeOperation));
+    async effect({ payload: operations }, { dispatch }) {
+      try {
+        await Promise.all(operations.map(outboxStorage.writeOperation));
+      } catch {
+        dispatch(
+          showSnackbar({
+            text: "Couldn't store that change on your phone. Keep Tuckaway open and online to send it.",
+          }),
+        );
+      }
     },
   });
 

@@ -19,8 +19,8 @@ import { SaveError } from './saveError';
 
 export interface NewSave extends Omit<CreateItemRequest, 'id'> {
   /**
-   * Set for a save that the user made earlier, in the share extension. Such a
-   * save is queued even when the quota is used up, and at most once.
+   * Set for content that the app already holds, such as a share. Such a save
+   * is queued even when the quota is used up, and at most once.
    */
   id?: string;
   file?: LocalFile;

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectIsOffline } from '../store/connection';
 import { selectSnackbar } from '../store/snackbar';
-import { selectOperations, type Operation } from './outbox';
+import { hasContent, selectOperations, type Operation } from './outbox';
 
 /** Returns the oldest operation that can be sent now. */
 export const selectNextOperation = createSelector(
@@ -18,10 +18,11 @@ export const selectNextOperation = createSelector(
         )
         .map(({ itemId }) => itemId),
     );
-    return operations.find(operation =>
-      operation.type === 'delete'
-        ? operation.snackbarId !== snackbar?.id
-        : !suspendedItemIds.has(operation.itemId),
-    );
+    return operations.find(operation => {
+      if (operation.type === 'delete')
+        return operation.snackbarId !== snackbar?.id;
+      if (hasContent(operation) && operation.failure) return false;
+      return !suspendedItemIds.has(operation.itemId);
+    });
   },
 );

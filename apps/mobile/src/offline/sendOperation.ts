@@ -69,7 +69,7 @@ export function sendOperation(
     if (operation.type === 'save') return dispatch(sendSave(operation, config));
 
     const path = `/v1/items/${operation.itemId}`;
-    if (operation.type === 'update') {
+    if (operation.type === 'update' || operation.type === 'edit') {
       const response = await httpClient.patch<UpdateItemResponse>(
         path,
         operation.changes,

@@ -11,6 +11,7 @@ import { showSnackbar } from '../store/snackbar';
 import type { AppThunk, RootState } from '../store/types';
 import { isRefusal } from './isRefusal';
 import {
+  hasContent,
   putOperations,
   removeOperations,
   selectOperations,
@@ -22,6 +23,11 @@ function selectItemOperations(state: RootState, itemId: string): Operation[] {
   return selectOperations(state).filter(
     operation => operation.itemId === itemId,
   );
+}
+
+/** False when a newer edit replaced `operation` during its request. */
+function isInOutbox(state: RootState, operation: Operation): boolean {
+  return selectOperations(state).includes(operation);
 }
 
 /**
@@ -63,7 +69,8 @@ export function confirmOperation(
 
     dispatch(cacheItemDetail({ item, requestedAt: performance.now() }));
     if (item.id !== itemId) dispatch(adoptExistingItem(itemId, item.id));
-    dispatch(removeOperations([operation]));
+    if (isInOutbox(getState(), operation))
+      dispatch(removeOperations([operation]));
     if (isDuplicate) dispatch(showSnackbar({ text: 'Already saved' }));
     if (learnedRule) {
       const text = `Got it. ${describeRoutingRule(learnedRule)}.`;
@@ -72,13 +79,14 @@ export function confirmOperation(
   };
 }
 
-/** Keeps a failed save visible with its reason; rolls any other operation back. */
+/** Keeps a failed save or edit visible with its reason; rolls any other operation back. */
 export function failOperation(
   operation: Operation,
   failure: RequestError,
 ): AppThunk {
-  return dispatch => {
-    if (operation.type === 'save') {
+  return (dispatch, getState) => {
+    if (!isInOutbox(getState(), operation)) return;
+    if (hasContent(operation)) {
       dispatch(putOperations([{ ...operation, failure }]));
       return;
     }

@@ -1,7 +1,7 @@
 import type { DeleteAccountRequest } from '@tuckaway/contract';
 import type { ShareExtension } from '../device/shareExtension';
+import { deleteDrafts } from '../drafts/useStoredDraft';
 import { removeOperations } from '../offline/outbox';
-import { deleteNoteDraft } from '../screens/add/useNoteDraft';
 import { showSnackbar } from '../store/snackbar';
 import type { AppThunk } from '../store/types';
 import { selectSession } from './session';
@@ -39,7 +39,7 @@ export function deleteAccount(
     await dispatch(endSession());
     await Promise.allSettled([
       dispatch(deleteOutbox(userId)),
-      deleteNoteDraft(userId),
+      deleteDrafts(userId),
       deletePendingShares(services.shareExtension, userId),
     ]);
     dispatch(showSnackbar({ text: 'Your account was deleted.' }));

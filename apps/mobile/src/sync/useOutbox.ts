@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
 import { hasSaveQuota } from '../offline/hasSaveQuota';
 import { isRefusal } from '../offline/isRefusal';
-import { retryFailedSaves } from '../offline/outboxActions';
+import { retryFailedOperations } from '../offline/outboxActions';
 import { selectSession } from '../session/session';
 import { selectUser } from '../store/accountCache';
 import { useAppSelector, useAppStore } from '../store/hooks';
 import { runOutbox } from './runOutbox';
 import { useIsForeground } from './useIsForeground';
 
-const FAILED_SAVE_RETRY_INTERVAL_MS = 5 * 60_000;
+const RETRY_INTERVAL_MS = 5 * 60_000;
 
-/** Sends the outbox, and retries failed saves once their cause may be gone. */
+/** Sends the outbox, and retries failed saves and edits once their cause may be gone. */
 export function useOutbox(): void {
   const store = useAppStore();
   const session = useAppSelector(selectSession);
@@ -29,17 +29,17 @@ export function useOutbox(): void {
 
   useEffect(() => {
     if (!isForeground) return;
-    const retrySaves = () =>
-      store.dispatch(retryFailedSaves(failure => !isRefusal(failure)));
-    retrySaves();
-    const timer = setInterval(retrySaves, FAILED_SAVE_RETRY_INTERVAL_MS);
+    const retryOperations = () =>
+      store.dispatch(retryFailedOperations(failure => !isRefusal(failure)));
+    retryOperations();
+    const timer = setInterval(retryOperations, RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [store, isForeground]);
 
   useEffect(() => {
     if (!canSave) return;
     store.dispatch(
-      retryFailedSaves(({ code }) => code === 'save_limit_reached'),
+      retryFailedOperations(({ code }) => code === 'save_limit_reached'),
     );
   }, [store, canSave]);
 }

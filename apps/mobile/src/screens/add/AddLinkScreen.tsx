@@ -10,6 +10,7 @@ import Button from '../../components/Button';
 import DiscardChangesDialog from '../../components/DiscardChangesDialog';
 import FormTextField from '../../components/FormTextField';
 import { useDeviceServices } from '../../device/deviceServices';
+import { useFormDraft } from '../../drafts/useFormDraft';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import AddScreenFrame from './AddScreenFrame';
@@ -22,6 +23,10 @@ const formSchema = createItemRequestSchema
 export default function AddLinkScreen({ route }: RootScreenProps<'AddLink'>) {
   const { clipboard } = useDeviceServices();
   const submission = useSubmission(route.params.spaceId);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { url: '', body: '' },
+  });
   const {
     control,
     formState: { isDirty },
@@ -29,18 +34,17 @@ export default function AddLinkScreen({ route }: RootScreenProps<'AddLink'>) {
     handleSubmit,
     setError,
     setValue,
-  } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { url: '', body: '' },
-  });
+  } = form;
+  const { deleteDraft } = useFormDraft(form, 'link');
 
-  const saveLink = handleSubmit(({ url, body }) =>
-    submission.submitContent({
+  const saveLink = handleSubmit(async ({ url, body }) => {
+    const isSaved = await submission.submitContent({
       kind: 'link',
       url,
       body: body?.trim() || undefined,
-    }),
-  );
+    });
+    if (isSaved) deleteDraft();
+  });
 
   /** The words around a copied link fill an empty note. */
   async function pasteLink() {
@@ -100,7 +104,10 @@ export default function AddLinkScreen({ route }: RootScreenProps<'AddLink'>) {
           style={styles.note}
         />
       </View>
-      <DiscardChangesDialog hasChanges={isDirty && submission.isEditing} />
+      <DiscardChangesDialog
+        hasChanges={isDirty && submission.isEditing}
+        onDiscard={deleteDraft}
+      />
     </AddScreenFrame>
   );
 }

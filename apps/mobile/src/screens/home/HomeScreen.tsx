@@ -9,6 +9,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeader from '../../components/SectionHeader';
 import { useItemList } from '../../items/useItemList';
+import FailedEditNotices from '../../offline/FailedEditNotices';
 import AddButton from '../add/AddButton';
 import FirstSavePrompt from './FirstSavePrompt';
 import UsageCard from './UsageCard';
@@ -54,6 +55,7 @@ export default function HomeScreen() {
         }
         header={
           <>
+            <FailedEditNotices />
             {account.data && <UsageCard usage={account.data.usage} />}
             {hasItems && categoryGrid}
             {hasItems && <SectionHeader title="Recent" />}

@@ -4,12 +4,14 @@ import { updateItemRequestSchema, type Item } from '@tuckaway/contract';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import DiscardChangesDialog from '../../components/DiscardChangesDialog';
 import FormTextField from '../../components/FormTextField';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import { updateItem } from '../../items/itemActions';
+import { useFormDraft } from '../../drafts/useFormDraft';
+import { editItem } from '../../items/itemActions';
 import { useAppDispatch } from '../../store/hooks';
 
 const formSchema = updateItemRequestSchema.pick({ title: true, body: true });
@@ -17,14 +19,16 @@ const formSchema = updateItemRequestSchema.pick({ title: true, body: true });
 export default function EditItemForm({ item }: { item: Item }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { title: item.title, body: item.body ?? '' },
+  });
   const {
     control,
     handleSubmit,
     formState: { dirtyFields, isDirty, isSubmitSuccessful },
-  } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { title: item.title, body: item.body ?? '' },
-  });
+  } = form;
+  const { isRestored, deleteDraft } = useFormDraft(form, `edit/${item.id}`);
 
   // Leaving in an effect lets the discard guard switch off first.
   useEffect(() => {
@@ -34,11 +38,12 @@ export default function EditItemForm({ item }: { item: Item }) {
   // An unchanged title is not sent, because the pipeline never replaces an edited one.
   const saveChanges = handleSubmit(({ title, body }) => {
     dispatch(
-      updateItem(item, {
+      editItem(item, {
         ...(dirtyFields.title && { title }),
         ...(dirtyFields.body && { body }),
       }),
     );
+    deleteDraft();
   });
 
   const saveButton = (
@@ -52,6 +57,7 @@ export default function EditItemForm({ item }: { item: Item }) {
 
   return (
     <Screen header={<ScreenHeader title="Edit" actions={saveButton} />}>
+      {isRestored && <Banner message="Your unsaved changes were restored." />}
       <FormTextField control={control} name="title" label="Title" />
       <FormTextField
         control={control}
@@ -62,7 +68,10 @@ export default function EditItemForm({ item }: { item: Item }) {
         multiline
         style={styles.note}
       />
-      <DiscardChangesDialog hasChanges={isDirty && !isSubmitSuccessful} />
+      <DiscardChangesDialog
+        hasChanges={isDirty && !isSubmitSuccessful}
+        onDiscard={deleteDraft}
+      />
     </Screen>
   );
 }

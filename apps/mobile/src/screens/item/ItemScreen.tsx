@@ -7,6 +7,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { useItem } from '../../items/useItem';
 import type { RootScreenProps } from '../../navigation/types';
 import ConnectionBanner from '../../offline/ConnectionBanner';
+import FailedEditNotices from '../../offline/FailedEditNotices';
 import { spacing } from '../../theme';
 import SharedNotice from '../sharing/SharedNotice';
 import ShareLinkButton from '../sharing/ShareLinkButton';
@@ -34,12 +35,11 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
   if (!item) return <FallbackScreen query={query} />;
 
   const isNote = item.kind === 'note';
-  const isShareable = item.status !== 'queued';
   const isOnServer = item.status !== 'queued';
   const headerActions = (
     <>
       <LikeButton item={item} />
-      {isShareable && <ShareLinkButton item={item} />}
+      {isOnServer && <ShareLinkButton item={item} />}
       <ItemMenu item={item} />
     </>
   );
@@ -47,6 +47,7 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
   return (
     <Screen header={<ScreenHeader actions={headerActions} />}>
       <ConnectionBanner error={query.error} />
+      <FailedEditNotices itemId={item.id} />
       <ItemPreview item={item} />
       <ItemHeading item={item} />
       <ItemNotice item={item} />
@@ -61,7 +62,7 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
       {query.isPartial && query.error && (
         <Banner message="The rest of this save will load when Tuckaway can connect." />
       )}
-      {isShareable && <SharedNotice item={item} />}
+      {isOnServer && <SharedNotice item={item} />}
       <SummaryCard item={item} />
       {!isNote && <NoteCard item={item} title="Note" />}
       <ItemSpaceCard item={item} />

@@ -8,7 +8,7 @@ import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import TagInput from '../../components/TagInput';
 import type { ModalController } from '../../components/useModal';
-import { updateItem } from '../../items/itemActions';
+import { editItem } from '../../items/itemActions';
 import { useAppDispatch } from '../../store/hooks';
 
 interface Props {
@@ -27,13 +27,13 @@ export default function TagSheet({ modal, item }: Props) {
 
   function saveDraft() {
     if (!update.success) return;
-    if (draftTags.length > 0) dispatch(updateItem(item, update.data));
+    if (draftTags.length > 0) dispatch(editItem(item, update.data));
     setDraft('');
   }
 
   function removeTag(removedTag: string) {
     dispatch(
-      updateItem(item, { tags: item.tags.filter(tag => tag !== removedTag) }),
+      editItem(item, { tags: item.tags.filter(tag => tag !== removedTag) }),
     );
   }
 
