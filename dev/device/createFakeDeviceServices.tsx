@@ -15,6 +15,7 @@ import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakeShareExtension } from './createFakeShareExtension';
 import { createFakeShareSheet } from './createFakeShareSheet';
 import { createFakeSignIn } from './createFakeSignIn';
+import { createFakeSystemSettings } from './createFakeSystemSettings';
 import { createFakeTokenStorage } from './createFakeTokenStorage';
 
 /** A test picks a date with `fireEvent(picker, 'confirm', date)`. */
@@ -47,6 +48,7 @@ export function createFakeDeviceServices(options: {
     shareExtension: createFakeShareExtension(),
     shareSheet: createFakeShareSheet(),
     signIn: createFakeSignIn(),
+    systemSettings: createFakeSystemSettings(),
     tokenStorage: createFakeTokenStorage(options.token),
     DateTimePicker: FakeDateTimePicker,
     PdfView: FakePdfView,

@@ -41,6 +41,12 @@ export async function createPreviewServices(): Promise<DeviceServices> {
       shareFile: saveToDisk,
     },
     signIn,
+    systemSettings: {
+      openAppSettings() {
+        window.alert('On a phone, this opens the system settings.');
+        return Promise.resolve();
+      },
+    },
     tokenStorage,
     DateTimePicker: BrowserDateTimePicker,
     PdfView: BrowserPdfView,

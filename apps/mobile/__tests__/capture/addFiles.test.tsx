@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_FILE_BYTES } from '@tuckaway/contract';
-import { Linking } from 'react-native';
 import {
   createUser,
   faults,
@@ -111,7 +110,7 @@ test('a denied photo permission leads to the system settings', async () => {
 
   await pressButton('Open settings');
 
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  expect(app.services.systemSettings.getOpenCount()).toBe(1);
 });
 
 test('a denied photo permission leaves Document working', async () => {

@@ -1,10 +1,12 @@
 import NativeClipboard from '@react-native-clipboard/clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
 import Share from 'react-native-share';
 import { clipboard } from '../../src/device/native/clipboard';
 import { inAppBrowser } from '../../src/device/native/inAppBrowser';
 import { randomIds } from '../../src/device/native/randomIds';
 import { shareSheet } from '../../src/device/native/shareSheet';
+import { systemSettings } from '../../src/device/native/systemSettings';
 
 jest.mock('@react-native-clipboard/clipboard', () => ({
   getString: async () => 'Copied text',
@@ -59,4 +61,10 @@ it('shares a file with its type', async () => {
     type: 'application/pdf',
     failOnCancel: false,
   });
+});
+
+it('opens the app’s page in the system settings', async () => {
+  await systemSettings.openAppSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });

@@ -16,6 +16,7 @@ import type { RandomIds } from './randomIds';
 import type { ShareExtension } from './shareExtension';
 import type { ShareSheet } from './shareSheet';
 import type { SignIn } from './signIn';
+import type { SystemSettings } from './systemSettings';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that needs native code. The entry point passes it to `App`. */
@@ -37,6 +38,7 @@ export interface DeviceServices {
   shareExtension: ShareExtension | null;
   shareSheet: ShareSheet;
   signIn: SignIn;
+  systemSettings: SystemSettings;
   tokenStorage: TokenStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfView: ComponentType<PdfViewProps>;

@@ -17,6 +17,7 @@ import { randomIds } from './randomIds';
 import { createShareExtension } from './shareExtension';
 import { shareSheet } from './shareSheet';
 import { signIn } from './signIn';
+import { systemSettings } from './systemSettings';
 import { tokenStorage } from './tokenStorage';
 
 const appInfo = readAppInfo();
@@ -38,6 +39,7 @@ export const nativeServices: DeviceServices = {
   shareExtension: isIos ? createShareExtension(appInfo.apiUrl) : null,
   shareSheet,
   signIn,
+  systemSettings,
   tokenStorage,
   DateTimePicker,
   PdfView,

@@ -1,7 +1,6 @@
 import type { Item } from '@tuckaway/contract';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 import ActionTile from '../../components/ActionTile';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { useModal } from '../../components/useModal';
@@ -13,7 +12,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { showSnackbar } from '../../store/snackbar';
 
 export default function CalendarAction({ item }: { item: Item }) {
-  const { appInfo, calendar } = useDeviceServices();
+  const { appInfo, calendar, systemSettings } = useDeviceServices();
   const dispatch = useAppDispatch();
   const permissionDialog = useModal();
   const [nextReminder] = useItemReminders(item.id);
@@ -54,7 +53,7 @@ export default function CalendarAction({ item }: { item: Item }) {
         message="To add this as an event, allow Tuckaway to use your calendar. It never reads your other events."
         confirmLabel="Open settings"
         cancelLabel="Not now"
-        onConfirm={() => void Linking.openSettings()}
+        onConfirm={() => void systemSettings.openAppSettings()}
       />
     </>
   );

@@ -1,0 +1,4 @@
+export interface SystemSettings {
+  /** Opens the app's page in the system settings, where permissions are granted. */
+  openAppSettings: () => Promise<void>;
+}
