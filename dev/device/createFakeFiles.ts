@@ -22,12 +22,6 @@ export function createFakeFiles(): FakeFiles {
   const contentByUri = new Map<string, Buffer>();
   const openedFiles: LocalFile[] = [];
 
-  function writeFile(directory: string, content: Buffer) {
-    const uri = directory + randomUUID();
-    contentByUri.set(uri, content);
-    return { uri, size: content.length };
-  }
-
   function readFile(uri: string): Buffer {
     const content = contentByUri.get(uri);
     if (!content) throw new Error(`No file exists at ${uri}.`);
@@ -38,10 +32,11 @@ export function createFakeFiles(): FakeFiles {
     openedFiles,
     readFile,
 
-    addFile: ({ content, ...metadata }) => ({
-      ...metadata,
-      ...writeFile('file:///cache/', Buffer.from(content)),
-    }),
+    addFile({ content, ...metadata }) {
+      const uri = `file:///cache/${randomUUID()}`;
+      contentByUri.set(uri, Buffer.from(content));
+      return { ...metadata, uri, size: readFile(uri).length };
+    },
 
     copyToQueue(saveId, file) {
       contentByUri.set(QUEUE_DIRECTORY + saveId, readFile(file.uri));
@@ -76,14 +71,26 @@ export function createFakeFiles(): FakeFiles {
       return { status, body: data };
     },
 
-    async downloadFile({ url, headers, signal, onProgress, ...metadata }) {
-      const { data } = await axios.get<Buffer>(url, {
-        headers,
-        signal,
-        responseType: 'arraybuffer',
-        onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
-      });
-      return { ...metadata, ...writeFile(DOWNLOADS_DIRECTORY, data) };
+    async downloadFile({
+      url,
+      headers,
+      name,
+      mimeType,
+      cacheKey = randomUUID(),
+      signal,
+      onProgress,
+    }) {
+      const uri = DOWNLOADS_DIRECTORY + cacheKey;
+      if (!contentByUri.has(uri)) {
+        const { data } = await axios.get<Buffer>(url, {
+          headers,
+          signal,
+          responseType: 'arraybuffer',
+          onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
+        });
+        contentByUri.set(uri, data);
+      }
+      return { uri, name, mimeType, size: readFile(uri).length };
     },
 
     openFile(file) {

@@ -39,7 +39,7 @@ async function restoreQueuedUris(queue: Cache): Promise<Map<string, string>> {
 export async function createBrowserFiles(): Promise<Files> {
   const queue = await caches.open('save-queue');
   const uriBySaveId = await restoreQueuedUris(queue);
-  const downloadUris: string[] = [];
+  const downloadsByKey = new Map<string, LocalFile>();
 
   return {
     async copyToQueue(saveId, { uri }) {
@@ -71,7 +71,18 @@ export async function createBrowserFiles(): Promise<Files> {
       return { status, body: data };
     },
 
-    async downloadFile({ url, headers, name, mimeType, signal, onProgress }) {
+    async downloadFile({
+      url,
+      headers,
+      name,
+      mimeType,
+      cacheKey = crypto.randomUUID(),
+      signal,
+      onProgress,
+    }) {
+      const cachedFile = downloadsByKey.get(cacheKey);
+      if (cachedFile) return cachedFile;
+
       const { data } = await axios.get<Blob>(url, {
         headers,
         signal,
@@ -79,14 +90,15 @@ export async function createBrowserFiles(): Promise<Files> {
         onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
       });
       const file = toLocalFile(new File([data], name, { type: mimeType }));
-      downloadUris.push(file.uri);
+      downloadsByKey.set(cacheKey, file);
       return file;
     },
 
     openFile: saveToDisk,
 
     deleteDownloads() {
-      for (const uri of downloadUris.splice(0)) URL.revokeObjectURL(uri);
+      for (const { uri } of downloadsByKey.values()) URL.revokeObjectURL(uri);
+      downloadsByKey.clear();
       return Promise.resolve();
     },
   };

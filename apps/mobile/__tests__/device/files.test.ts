@@ -124,6 +124,31 @@ describe('downloads', () => {
     expect(onProgress).toHaveBeenCalledWith(2048);
   });
 
+  it('makes no second request for the same cacheKey', async () => {
+    const request = { url, headers, cacheKey: 'item-1', ...metadata };
+    const firstFile = await files.downloadFile(request);
+    jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockRejectedValue(new Error('Offline'));
+
+    expect(await files.downloadFile(request)).toEqual(firstFile);
+  });
+
+  it('does not reuse the partial file of a failed download', async () => {
+    const request = { url, headers, cacheKey: 'item-2', ...metadata };
+    jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockImplementation(async (_url, file) => {
+        file.write('partial');
+        throw new Error('Connection reset');
+      });
+    await files.downloadFile(request).catch(() => {});
+
+    await expect(files.downloadFile(request)).rejects.toThrow(
+      'Connection reset',
+    );
+  });
+
   it('are removed by deleteDownloads', async () => {
     const file = await files.downloadFile({ url, headers, ...metadata });
 

@@ -120,3 +120,15 @@ test('Retry downloads a PDF again', async () => {
 
   expect(await screen.findByTestId('pdf-view')).toBeVisible();
 });
+
+test('a PDF that was opened before is readable offline', async () => {
+  const { app } = await openNewItem({ file: PDF_FILE });
+  await pressButton('Read PDF');
+  await screen.findByTestId('pdf-view');
+  await pressButton('Back');
+  app.network.disconnect();
+
+  await pressButton('Read PDF');
+
+  expect(await screen.findByTestId('pdf-view')).toBeVisible();
+});

@@ -30,6 +30,8 @@ export interface DownloadRequest {
   headers: Record<string, string>;
   name: string;
   mimeType: string;
+  /** A file that was downloaded with this key is returned without a request. */
+  cacheKey?: string;
   signal?: AbortSignal;
   /** Receives the number of bytes so far. */
   onProgress?: (byteCount: number) => void;

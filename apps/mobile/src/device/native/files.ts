@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import type { Files } from '../files';
+import type { DownloadRequest, Files } from '../files';
 import { deleteDirectory } from './localFiles';
 
 // An upload takes its file name from the path. Each queued file therefore
@@ -14,6 +14,23 @@ function getQueueDirectory(saveId: string): Directory {
 
 function getDownloadsDirectory(): Directory {
   return new Directory(Paths.cache, 'Downloads');
+}
+
+/** Android leaves a partial file after a failure, so `destination` is written by a move. */
+async function downloadToFile(
+  { url, headers, signal, onProgress }: DownloadRequest,
+  destination: File,
+): Promise<void> {
+  const download = await File.downloadFileAsync(
+    url,
+    new File(getDownloadsDirectory(), randomUUID()),
+    {
+      headers,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+    },
+  );
+  await download.move(destination);
 }
 
 export const files: Files = {
@@ -49,19 +66,13 @@ export const files: Files = {
     return { status, body };
   },
 
-  async downloadFile({ url, headers, name, mimeType, signal, onProgress }) {
-    const directory = new Directory(getDownloadsDirectory(), randomUUID());
-    directory.create({ intermediates: true });
-    const { uri, size } = await File.downloadFileAsync(
-      url,
-      new File(directory, sanitizeFileName(name)),
-      {
-        headers,
-        signal,
-        onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-      },
-    );
-    return { uri, name, mimeType, size };
+  async downloadFile(request) {
+    const { name, mimeType, cacheKey = randomUUID() } = request;
+    const directory = new Directory(getDownloadsDirectory(), cacheKey);
+    directory.create({ intermediates: true, idempotent: true });
+    const file = new File(directory, sanitizeFileName(name));
+    if (!file.exists) await downloadToFile(request, file);
+    return { uri: file.uri, name, mimeType, size: file.size };
   },
 
   async openFile({ uri, mimeType }) {

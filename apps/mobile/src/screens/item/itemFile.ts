@@ -33,8 +33,10 @@ export function useFileDownload(item: Item): () => Promise<LocalFile> {
       headers: source.headers,
       name,
       mimeType,
+      // An item's file never changes.
+      cacheKey: item.id,
     });
-  }, [files, source, name, mimeType]);
+  }, [files, source, name, mimeType, item.id]);
 }
 
 /** Hands the original file to other apps, and reports a failure in a snackbar. */
