@@ -1,5 +1,5 @@
 // A text can have 1,000,000 characters, and one native text view of that size freezes the app.
-const MAX_BLOCK_LENGTH = 2000;
+export const MAX_BLOCK_LENGTH = 2000;
 
 const BOUNDARIES_BY_PRIORITY = ['\n\n', '\n', ' '];
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;

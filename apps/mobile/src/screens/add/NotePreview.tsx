@@ -1,18 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import MarkdownView from '../../components/MarkdownView';
 import Text from '../../components/Text';
 import { spacing } from '../../theme';
-import { splitTextIntoBlocks } from '../../utils/splitTextIntoBlocks';
+import { splitMarkdownIntoBlocks } from '../../utils/splitMarkdownIntoBlocks';
 import type { NoteDraft } from './useNoteDraft';
 
-/** A split can fall inside a list or a code block, so only very long notes are split. */
-const MAX_BLOCK_LENGTH = 20_000;
-
 export default function NotePreview({ draft }: { draft: NoteDraft }) {
+  const blocks = useMemo(
+    () => splitMarkdownIntoBlocks(draft.body),
+    [draft.body],
+  );
+
   return (
     <FlashList
-      data={splitTextIntoBlocks(draft.body, MAX_BLOCK_LENGTH)}
+      data={blocks}
       renderItem={({ item: block }) => <MarkdownView markdown={block} />}
       ListHeaderComponent={
         draft.title ? (

@@ -9,6 +9,7 @@ import Text from '../../components/Text';
 import { useItem } from '../../items/useItem';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { splitMarkdownIntoBlocks } from '../../utils/splitMarkdownIntoBlocks';
 import { splitTextIntoBlocks } from '../../utils/splitTextIntoBlocks';
 import { TEXT_FIELD_LABELS } from './describeItem';
 
@@ -24,7 +25,8 @@ export default function ReaderScreen({ route }: RootScreenProps<'Reader'>) {
   const text = query.data?.[field] ?? '';
   const isMarkdown = field === 'body';
   const blocks = useMemo(
-    () => (isMarkdown ? splitTextIntoBlocks(text) : splitIntoParagraphs(text)),
+    () =>
+      isMarkdown ? splitMarkdownIntoBlocks(text) : splitIntoParagraphs(text),
     [isMarkdown, text],
   );
 
