@@ -13,7 +13,7 @@ import {
 import { api } from './baseApi';
 import { toRequestError } from './requestError';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 
 interface PageParameter {
   cursor?: string;
@@ -21,12 +21,7 @@ interface PageParameter {
   savedBefore?: string;
 }
 
-/** Screens read items through the hooks in `items/`, which add unsent changes. */
-export const {
-  useListItemsInfiniteQuery,
-  useGetItemQuery,
-  useListSimilarItemsQuery,
-} = api.injectEndpoints({
+const itemsApi = api.injectEndpoints({
   endpoints: build => ({
     listItems: build.infiniteQuery<ItemListResponse, ItemFilter, PageParameter>(
       {
@@ -72,3 +67,17 @@ export const {
     }),
   }),
 });
+
+/** Screens read items through the hooks in `items/`, which add unsent changes. */
+export const {
+  useListItemsInfiniteQuery,
+  useGetItemQuery,
+  useListSimilarItemsQuery,
+} = itemsApi;
+
+export function keepFirstItemPage(filter: ItemFilter) {
+  return itemsApi.util.updateQueryData('listItems', filter, data => {
+    data.pages.splice(1);
+    data.pageParams.splice(1);
+  });
+}

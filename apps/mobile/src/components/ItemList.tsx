@@ -73,6 +73,7 @@ export default function ItemList({
         }
         empty={query.data ? empty : <QueryFallback query={query} />}
         onRefresh={onRefresh}
+        onStartReached={query.unloadLaterPages}
         onEndReached={query.fetchNextPage}
         isLoadingMore={query.isFetchingNextPage}
       />

@@ -1,17 +1,21 @@
 import type { ItemSummary } from '@tuckaway/contract';
 import { useMemo } from 'react';
-import { useListItemsInfiniteQuery } from '../api/items';
+import { keepFirstItemPage, useListItemsInfiniteQuery } from '../api/items';
 import { toQueryResult, type QueryResult } from '../api/queryResult';
+import { useFetchNextPage } from '../api/useFetchNextPage';
 import { selectCategories } from '../store/accountCache';
 import { selectIsOffline } from '../store/connection';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { ItemFilter } from '../store/itemCache';
 import { selectCurrentItems } from './selectors';
 
 export interface ItemListResult extends QueryResult<ItemSummary[]> {
-  /** Does nothing on the last page and during a request. */
+  hasNextPage: boolean;
+  /** Does nothing on the last page, and waits for a running refetch. */
   fetchNextPage: () => void;
   isFetchingNextPage: boolean;
+  /** Keeps only the first page, because a live update refetches every loaded page. */
+  unloadLaterPages: () => void;
 }
 
 function useMatchingItems({ spaceId, categoryId }: ItemFilter): ItemSummary[] {
@@ -35,7 +39,9 @@ function useMatchingItems({ spaceId, categoryId }: ItemFilter): ItemSummary[] {
 
 /** Lists items newest first, queued saves included. */
 export function useItemList(filter: ItemFilter = {}): ItemListResult {
+  const dispatch = useAppDispatch();
   const query = useListItemsInfiniteQuery(filter);
+  const fetchNextPage = useFetchNextPage(query);
   const isOffline = useAppSelector(selectIsOffline);
   const matchingItems = useMatchingItems(filter);
 
@@ -56,9 +62,9 @@ export function useItemList(filter: ItemFilter = {}): ItemListResult {
 
   return {
     ...toQueryResult(query, lastPage || items.length > 0 ? items : undefined),
-    fetchNextPage: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
+    hasNextPage: query.hasNextPage && !isOffline,
+    fetchNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
+    unloadLaterPages: () => void dispatch(keepFirstItemPage(filter)),
   };
 }
