@@ -37,10 +37,14 @@ function getValueKey(chunkKey: string): string {
   return chunkKey.slice(0, chunkKey.lastIndexOf(CHUNK_SEPARATOR));
 }
 
-/** A key-value store for values of any size. Calls take effect in call order. */
+/**
+ * A key-value store for values of any size. Calls take effect in call order.
+ * Two instances must not use the same key at the same time.
+ */
 export function createChunkedStorage(databaseName: string): ChunkedStorage {
   const storage = createAsyncStorage(databaseName);
   let previousCall: Promise<unknown> = Promise.resolve();
+  let storedChunkKeys: Set<string> | undefined;
 
   function runInOrder<Result>(call: () => Promise<Result>): Promise<Result> {
     const result = previousCall.then(call, call);
@@ -48,10 +52,19 @@ export function createChunkedStorage(databaseName: string): ChunkedStorage {
     return result;
   }
 
+  /** Read once, because listing the keys at every call would take quadratic time. */
+  async function getStoredChunkKeys(): Promise<Set<string>> {
+    storedChunkKeys ??= new Set(await storage.getAllKeys());
+    return storedChunkKeys;
+  }
+
   async function listChunkKeys(key: string): Promise<string[]> {
-    return (await storage.getAllKeys())
-      .filter(chunkKey => getValueKey(chunkKey) === key)
-      .map((_chunkKey, index) => getChunkKey(key, index));
+    const allChunkKeys = await getStoredChunkKeys();
+    const chunkKeys: string[] = [];
+    while (allChunkKeys.has(getChunkKey(key, chunkKeys.length))) {
+      chunkKeys.push(getChunkKey(key, chunkKeys.length));
+    }
+    return chunkKeys;
   }
 
   async function readValue(key: string): Promise<string | null> {
@@ -72,14 +85,17 @@ export function createChunkedStorage(databaseName: string): ChunkedStorage {
       entries[getChunkKey(key, index)] = chunk;
     });
     await storage.setMany(entries);
+    for (const chunkKey of Object.keys(entries)) storedChunkKeys?.add(chunkKey);
   }
 
   async function removeValue(key: string): Promise<void> {
-    await storage.removeMany(await listChunkKeys(key));
+    const chunkKeys = await listChunkKeys(key);
+    await storage.removeMany(chunkKeys);
+    for (const chunkKey of chunkKeys) storedChunkKeys?.delete(chunkKey);
   }
 
   async function listKeys(): Promise<string[]> {
-    return [...new Set((await storage.getAllKeys()).map(getValueKey))];
+    return [...new Set([...(await getStoredChunkKeys())].map(getValueKey))];
   }
 
   return {
