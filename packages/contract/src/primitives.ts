@@ -3,10 +3,16 @@ import { z } from 'zod';
 /** PostgreSQL returns UUIDs in lower case; Swift generates them in upper case. */
 export const idSchema = z.guid().toLowerCase();
 
-/** An ISO 8601 instant with `Z` or an offset, from 1970 on. */
+function isSupportedYear(timestamp: string): boolean {
+  const year = new Date(timestamp).getUTCFullYear();
+  return year >= 1970 && year <= 9999;
+}
+
+/** An ISO 8601 instant. The output is in UTC: PostgreSQL rejects offsets past 15:59. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(timestamp => Date.parse(timestamp) >= 0, 'Use a date from 1970 on.');
+  .refine(isSupportedYear, 'Use a date from 1970 to 9999.')
+  .transform(timestamp => new Date(timestamp).toISOString());
 
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
