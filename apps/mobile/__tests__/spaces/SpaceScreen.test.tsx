@@ -14,17 +14,15 @@ beforeEach(async () => {
 
 const saveSharedNote = user =>
   user.createItem({ title: 'Bin days', spaceId: space.id });
+const findCreatorCaption = user =>
+  screen.findByText(`Added by ${getDisplayName(user.email)}`, { exact: false });
 
 test('an item names the member who added it', async () => {
   await saveSharedNote(editor);
 
   await openSpace(owner, space);
 
-  expect(
-    await screen.findByText(`Added by ${getDisplayName(editor.email)}`, {
-      exact: false,
-    }),
-  ).toBeVisible();
+  expect(await findCreatorCaption(editor)).toBeVisible();
 });
 
 test("a removed member's item is credited to a former member", async () => {
@@ -69,6 +67,18 @@ test('the Space stays readable offline after a restart', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Flat' })).toBeVisible();
   expect(await screen.findByText('Bin days')).toBeVisible();
+});
+
+test('an item names the member who added it offline after a restart', async () => {
+  await saveSharedNote(owner);
+  const app = await openSpace(editor, space);
+  for (const text of ['Bin days', 'Flat', owner.email])
+    await waitUntilStored(app, text);
+
+  await app.network.disconnect();
+  await app.restart({ initialUrl: `tuckaway://space/${space.id}` });
+
+  expect(await findCreatorCaption(owner)).toBeVisible();
 });
 
 test('an open Space shows "Not found" once the member is removed', async () => {

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type {
   Invite,
   InviteListResponse,
@@ -6,20 +7,19 @@ import type {
   Space,
   SpaceMember,
 } from '@tuckaway/contract';
+import { cacheMembers, selectMembers } from '../store/accountCache';
+import { useAppSelector } from '../store/hooks';
 import { api } from './baseApi';
+import { toQueryResult, type QueryResult } from './queryResult';
 
-export const {
-  useListMembersQuery,
-  useRemoveMemberMutation,
-  useListInvitesQuery,
-  useCreateInviteMutation,
-  useRevokeInviteMutation,
-  usePreviewInviteQuery,
-  useAcceptInviteMutation,
-} = api.injectEndpoints({
+const membersApi = api.injectEndpoints({
   endpoints: build => ({
     listMembers: build.query<MemberListResponse, string>({
-      query: spaceId => ({ url: `/v1/spaces/${spaceId}/members` }),
+      query: spaceId => ({
+        url: `/v1/spaces/${spaceId}/members`,
+        toCacheAction: ({ members }: MemberListResponse) =>
+          cacheMembers({ spaceId, members }),
+      }),
       providesTags: ['spaces'],
     }),
     removeMember: build.mutation<unknown, SpaceMember>({
@@ -59,3 +59,24 @@ export const {
     }),
   }),
 });
+
+export const {
+  useRemoveMemberMutation,
+  useListInvitesQuery,
+  useCreateInviteMutation,
+  useRevokeInviteMutation,
+  usePreviewInviteQuery,
+  useAcceptInviteMutation,
+} = membersApi;
+
+/** The owner is first, then the editors in the order in which they joined. */
+export function useMembers(
+  spaceId: string | undefined,
+): QueryResult<SpaceMember[]> {
+  const query = membersApi.useListMembersQuery(spaceId ?? skipToken);
+  const members = useAppSelector(selectMembers).filter(
+    member => member.spaceId === spaceId,
+  );
+  // Every Space has an owner, so an empty list has not loaded yet.
+  return toQueryResult(query, members.length > 0 ? members : undefined);
+}

@@ -3,6 +3,7 @@ import type {
   Category,
   Space,
   SpaceListResponse,
+  SpaceMember,
   User,
 } from '@tuckaway/contract';
 import {
@@ -15,9 +16,11 @@ interface AccountCacheState {
   spaces?: Space[];
   /** The categories of every Space. */
   categories: Category[];
+  /** The members of every Space that has been opened. */
+  members: SpaceMember[];
 }
 
-const initialState: AccountCacheState = { categories: [] };
+const initialState: AccountCacheState = { categories: [], members: [] };
 
 export const accountCacheSlice = createSlice({
   name: 'accountCache',
@@ -32,6 +35,17 @@ export const accountCacheSlice = createSlice({
       state.categories = state.categories.filter(({ spaceId }) =>
         spaceIds.has(spaceId),
       );
+      state.members = state.members.filter(({ spaceId }) =>
+        spaceIds.has(spaceId),
+      );
+    },
+    cacheMembers(
+      state,
+      { payload }: PayloadAction<{ spaceId: string; members: SpaceMember[] }>,
+    ) {
+      state.members = state.members
+        .filter(({ spaceId }) => spaceId !== payload.spaceId)
+        .concat(payload.members);
     },
     cacheCategories(
       state,
@@ -49,10 +63,16 @@ export const accountCacheSlice = createSlice({
     selectUser: state => state.user,
     selectSpaces: state => state.spaces,
     selectCategories: state => state.categories,
+    selectMembers: state => state.members,
   },
 });
 
-export const { cacheUser, cacheSpaces, cacheCategories, cacheCategoryChange } =
-  accountCacheSlice.actions;
-export const { selectUser, selectSpaces, selectCategories } =
+export const {
+  cacheUser,
+  cacheSpaces,
+  cacheMembers,
+  cacheCategories,
+  cacheCategoryChange,
+} = accountCacheSlice.actions;
+export const { selectUser, selectSpaces, selectCategories, selectMembers } =
   accountCacheSlice.selectors;

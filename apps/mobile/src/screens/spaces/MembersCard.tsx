@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Space } from '@tuckaway/contract';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
-import { useListMembersQuery } from '../../api/spaceMembers';
+import { useMembers } from '../../api/spaceMembers';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
@@ -15,7 +15,7 @@ const MAX_AVATAR_COUNT = 3;
 export default function MembersCard({ space }: { space: Space }) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const members = useListMembersQuery(space.id).currentData?.members;
+  const members = useMembers(space.id).data;
   const isOwner = space.role === 'owner';
   const openMembers = () =>
     navigation.navigate('SpaceMembers', { spaceId: space.id });

@@ -1,4 +1,4 @@
-import { useListMembersQuery } from '../../api/spaceMembers';
+import { useMembers } from '../../api/spaceMembers';
 import { useSpace } from '../../api/spaces';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
@@ -17,9 +17,9 @@ export default function MembersScreen({
   route,
 }: RootScreenProps<'SpaceMembers'>) {
   const spaceQuery = useSpace(route.params.spaceId);
-  const membersQuery = useListMembersQuery(route.params.spaceId);
+  const membersQuery = useMembers(route.params.spaceId);
   const space = spaceQuery.data;
-  const members = membersQuery.currentData?.members;
+  const members = membersQuery.data;
 
   if (!space) return <FallbackScreen title={TITLE} query={spaceQuery} />;
   if (!members) return <FallbackScreen title={TITLE} query={membersQuery} />;

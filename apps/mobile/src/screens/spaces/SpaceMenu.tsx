@@ -4,7 +4,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useListMembersQuery } from '../../api/spaceMembers';
+import { useMembers } from '../../api/spaceMembers';
 import {
   useDeleteSpaceMutation,
   useLeaveSpaceMutation,
@@ -28,7 +28,7 @@ export default function SpaceMenu({ space }: { space: Space }) {
   const [leaveSpace] = useLeaveSpaceMutation();
   const [deleteSpace] = useDeleteSpaceMutation();
   const reportOutcome = useReportOutcome();
-  const members = useListMembersQuery(space.id).currentData?.members;
+  const members = useMembers(space.id).data;
   const oldestEditor = members?.find(member => member.role === 'editor');
 
   function leaveAndGoBack() {

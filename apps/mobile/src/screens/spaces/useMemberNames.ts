@@ -1,6 +1,5 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { getDisplayName } from '@tuckaway/contract';
-import { useListMembersQuery } from '../../api/spaceMembers';
+import { useMembers } from '../../api/spaceMembers';
 import { selectUser } from '../../store/accountCache';
 import { useAppSelector } from '../../store/hooks';
 
@@ -10,16 +9,12 @@ export function useMemberNames(
 ): (userId: string) => string | undefined {
   const user = useAppSelector(selectUser);
   const isSharedSpace = user && user.personalSpaceId !== spaceId;
-  const { currentData } = useListMembersQuery(
-    isSharedSpace ? spaceId : skipToken,
-  );
+  const members = useMembers(isSharedSpace ? spaceId : undefined).data;
 
   return userId => {
     if (userId === user?.id) return 'you';
-    if (!currentData) return undefined;
-    const member = currentData.members.find(
-      candidate => candidate.userId === userId,
-    );
+    if (!members) return undefined;
+    const member = members.find(candidate => candidate.userId === userId);
     return member ? getDisplayName(member.email) : 'a former member';
   };
 }
