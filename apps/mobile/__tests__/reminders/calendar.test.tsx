@@ -1,5 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { MAX_PAGE_SIZE } from '@tuckaway/contract';
+import {
+  createReminder,
+  getTimeInHours,
+} from '../../../../test/support/reminders';
 import { buildCalendarEvent } from '../../src/reminders/buildCalendarEvent';
 import { openNewItem } from '../screens/support/interactions';
 import { pressButton } from '../support';
@@ -23,6 +27,24 @@ test('one tap adds a 30-minute event at the next reminder, and confirms its time
       startsAt: new Date('2099-05-01T16:30:00Z'),
       endsAt: new Date('2099-05-01T17:00:00Z'),
     },
+  ]);
+});
+
+test("the event is at the item's reminder when a full page of others is due first", async () => {
+  const { user, reminder } = await createUserWithReminder({
+    fireAt: '2099-05-01T16:30:00Z',
+  });
+  const { id: itemId } = await user.saveItem({ title: 'Water the plants' });
+  for (let hours = 1; hours <= MAX_PAGE_SIZE; hours++)
+    await createReminder(user, { itemId, fireAt: getTimeInHours(hours) });
+  const app = await launchApp(user, { itemId: reminder.itemId });
+  await screen.findByText('Reminder · Notification');
+
+  await pressButton('Calendar');
+
+  await screen.findByText(/Added to your calendar/);
+  expect(app.services.calendar.addedEvents).toMatchObject([
+    { startsAt: new Date(reminder.fireAt) },
   ]);
 });
 
@@ -55,7 +77,9 @@ test('a denied permission is explained, with a link to the system settings', asy
   await screen.findByText('Calendar access is off');
   await pressButton('Open settings');
 
-  await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
+  await waitFor(() =>
+    expect(app.services.systemSettings.getOpenCount()).toBe(1),
+  );
 });
 
 test('a phone without a calendar is told to set one up', async () => {

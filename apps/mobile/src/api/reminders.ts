@@ -12,8 +12,12 @@ import {
 } from '../store/reminderCache';
 import { api } from './baseApi';
 
+// The plan and the chat links determine `deliveryChannel`.
+const LIST_TAGS = ['reminders', 'account', 'channels'] as const;
+
 export const {
   useListRemindersInfiniteQuery,
+  useListItemRemindersQuery,
   useLazyGetReminderQuery,
   useSaveReminderMutation,
   useCancelReminderMutation,
@@ -37,8 +41,14 @@ export const {
           : ({ reminders }: ReminderListResponse) =>
               cacheReminders({ period, reminders }),
       }),
-      // The plan and the chat links determine `deliveryChannel`.
-      providesTags: ['reminders', 'account', 'channels'],
+      providesTags: LIST_TAGS,
+    }),
+    listItemReminders: build.query<ReminderListResponse, string>({
+      query: itemId => ({
+        url: '/v1/reminders',
+        params: { period: 'upcoming', itemId, limit: MAX_PAGE_SIZE },
+      }),
+      providesTags: LIST_TAGS,
     }),
     getReminder: build.query<Reminder, string>({
       query: id => ({ url: `/v1/reminders/${id}` }),

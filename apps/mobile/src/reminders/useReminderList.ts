@@ -2,7 +2,10 @@ import type { Reminder, ReminderPeriod } from '@tuckaway/contract';
 import { isFuture } from 'date-fns/isFuture';
 import { shallowEqual } from 'react-redux';
 import { toQueryResult } from '../api/queryResult';
-import { useListRemindersInfiniteQuery } from '../api/reminders';
+import {
+  useListItemRemindersQuery,
+  useListRemindersInfiniteQuery,
+} from '../api/reminders';
 import { selectDeletedItemIds } from '../items/selectors';
 import { useAppSelector } from '../store/hooks';
 import { selectCachedReminders } from '../store/reminderCache';
@@ -44,7 +47,12 @@ export function useReminderList(period: ReminderPeriod) {
 
 /** Returns the item's upcoming reminders, earliest first. */
 export function useItemReminders(itemId: string): Reminder[] {
-  const { data: reminders = [] } = useReminderList('upcoming');
+  const upcoming = useReminderList('upcoming');
+  // Needed only if the item's reminders can be on a page that has not loaded.
+  const { currentData } = useListItemRemindersQuery(itemId, {
+    skip: !upcoming.hasNextPage,
+  });
+  const reminders = currentData?.reminders ?? upcoming.data ?? [];
   return reminders.filter(
     reminder => reminder.itemId === itemId && isFuture(reminder.fireAt),
   );
