@@ -22,6 +22,8 @@ module.exports = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   maxWorkers: 2,
+  // This also keeps tests out of Jest's own process, where a leaked timer would block the exit.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 180_000,
   globalSetup: './__tests__/support/startServer.js',
   globalTeardown: './__tests__/support/stopServer.js',

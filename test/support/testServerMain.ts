@@ -3,7 +3,7 @@
 import { startTestServer } from './startTestServer';
 
 const server = await startTestServer({ hasRealModels: true });
-process.on('disconnect', () => void server.stop());
+process.on('disconnect', () => void server.stop().then(() => process.exit()));
 process.send?.({
   url: server.url,
   databaseUrl: server.services.config.databaseUrl,
