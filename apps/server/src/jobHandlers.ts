@@ -2,6 +2,7 @@ import { createAccountDeletionJobHandlers } from './accountDeletion/jobHandlers'
 import { createAgentJobHandlers } from './agent/jobHandlers';
 import { createAuthJobHandlers } from './auth/jobHandlers';
 import { createBillingJobHandlers } from './billing/jobHandlers';
+import { createExtensionJobHandlers } from './extension/jobHandlers';
 import { createFileJobHandlers } from './files/jobHandlers';
 import { createIdentityJobHandlers } from './identity/jobHandlers';
 import { createImportJobHandlers } from './imports/jobHandlers';
@@ -17,6 +18,7 @@ import { createMovedItemJobHandlers } from './spaces/moving/jobHandlers';
 export function createJobHandlers(services: Services): JobHandler[] {
   return [
     ...createAuthJobHandlers(services),
+    ...createExtensionJobHandlers(services),
     ...createFileJobHandlers(services),
     ...createBillingJobHandlers(services),
     ...createAccountDeletionJobHandlers(services),

@@ -40,7 +40,7 @@ async function pairBrowser() {
 
 async function revokeBrowser() {
   await pressButton(`Revoke ${BROWSER_NAME}`);
-  await pressButton('Revoke');
+  fireEvent.press(await screen.findByLabelText('Revoke'));
 }
 
 test('a new account has no paired browser', async () => {

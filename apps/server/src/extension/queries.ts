@@ -30,6 +30,15 @@ export function consumePairingCode(
     RETURNING user_id, users.email`);
 }
 
+export async function deleteExpiredPairingCodes(
+  queryable: Queryable,
+  now: Date,
+): Promise<void> {
+  await queryable.execute(
+    sql`DELETE FROM pairing_codes WHERE expires_at <= ${now}`,
+  );
+}
+
 export async function insertPairedBrowser(
   queryable: Queryable,
   {
