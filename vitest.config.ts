@@ -18,7 +18,16 @@ export default defineConfig({
             'packages/*/__tests__/**/*.test.ts',
             'apps/server/__tests__/**/*.test.ts',
             'test/acceptance/*.test.ts',
+            'test/production/*.test.ts',
           ],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'extension',
+          include: ['apps/extension/__tests__/**/*.test.ts'],
+          expect: { poll: { timeout: 60_000 } },
         },
       },
       {

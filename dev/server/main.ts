@@ -5,6 +5,7 @@ import { exitWithError } from '../../apps/server/src/logging/StartupError';
 import { createPageFetcher } from '../../apps/server/src/pipeline/extraction/pages/createPageFetcher';
 import type { PageFetcher } from '../../apps/server/src/pipeline/extraction/pages/pageFetcher';
 import { stopOnSignal } from '../../apps/server/src/startServer';
+import { buildDevExtension } from '../buildDevExtension';
 import { startTelegramPolling } from '../chat/startTelegramPolling';
 import { createSampleAccounts } from '../samples/createSampleAccounts';
 import { findSampleLink, serveSampleLinks } from '../samples/serveSampleLinks';
@@ -63,11 +64,13 @@ try {
     },
   });
   await createSampleAccounts(server.services);
+  const extensionDirectory = await buildDevExtension();
 
   console.log(`
 Tuckaway is running. Ctrl-C stops it.
   Console (test logins, chat, email)  ${API_URL}/dev
   Phone app in the browser            ${PREVIEW_URL}
+  Chrome extension (Load unpacked)    ${extensionDirectory}
   API                                 ${API_URL}
   Metro, for a phone                  port ${METRO_PORT}
 `);

@@ -1,0 +1,163 @@
+import { PLAN_LIMITS } from '@tuckaway/contract';
+import { expect, test } from 'vitest';
+import { getButton, waitForHeading } from '../../../test/extension/popup';
+import {
+  RECIPE_TITLE,
+  useExtension,
+} from '../../../test/extension/useExtension';
+import { useTestServer } from '../../../test/support/useTestServer';
+import { waitUntil } from '../../../test/support/waitUntil';
+
+const server = useTestServer();
+const extension = useExtension(server);
+
+const setNetworkState = state => extension.getNetwork().setState(state);
+const getBadgeText = () =>
+  extension.evaluateInWorker(() => chrome.action.getBadgeText({}));
+
+function clipOffline() {
+  setNetworkState('offline');
+  return extension.clipPage({ expectedHeading: 'Queued' });
+}
+
+async function stopServiceWorker() {
+  const { context, tab } = extension.getBrowser();
+  const session = await context.newCDPSession(tab);
+  const statuses = [];
+  session.on('ServiceWorker.workerVersionUpdated', ({ versions }) =>
+    statuses.push(...versions.map(version => version.runningStatus)),
+  );
+  await session.send('ServiceWorker.enable');
+  await session.send('ServiceWorker.stopAllWorkers');
+  await waitUntil(() => statuses.includes('stopped'));
+  await session.detach();
+}
+
+async function clipPastMonthlyLimit() {
+  const user = await extension.pairNewUser();
+  for (let index = 0; index < PLAN_LIMITS.free.savesPerMonth; index++) {
+    await user.saveItem({ title: `Note ${index}` });
+  }
+  return {
+    user,
+    popup: await extension.clipPage({
+      expectedHeading: 'Monthly limit reached',
+    }),
+  };
+}
+
+test('a queued clip is counted on the toolbar button', async () => {
+  await extension.pairNewUser();
+
+  await clipOffline();
+
+  await expect.poll(getBadgeText).toBe('1');
+});
+
+test('Try again turns a queued clip into its card', async () => {
+  const user = await extension.pairNewUser();
+  const popup = await clipOffline();
+
+  setNetworkState('online');
+  await getButton(popup, 'Try again').click();
+
+  await waitForHeading(popup, 'Saved');
+  expect(await user.listItems()).toHaveLength(1);
+});
+
+test('a save whose response was lost is stored once', async () => {
+  const user = await extension.pairNewUser();
+  setNetworkState('losingResponses');
+  const popup = await extension.clickContextMenu({
+    menuItemId: 'selection',
+    selectionText: 'Once',
+  });
+  await waitForHeading(popup, 'Queued');
+
+  setNetworkState('online');
+  await getButton(popup, 'Try again').click();
+
+  await waitForHeading(popup, 'Saved');
+  expect(await user.listItems()).toHaveLength(1);
+});
+
+test('Discard removes a queued clip from storage', async () => {
+  await extension.pairNewUser();
+  const popup = await clipOffline();
+
+  await getButton(popup, 'Discard').click();
+
+  await waitForHeading(popup, 'Removed');
+  await expect
+    .poll(() =>
+      extension.evaluateInWorker(async () =>
+        JSON.stringify(await chrome.storage.local.get()),
+      ),
+    )
+    .not.toContain(RECIPE_TITLE);
+});
+
+test('a page clipped twice offline is queued once', async () => {
+  await extension.pairNewUser();
+  await clipOffline();
+  await waitForHeading(await extension.clickToolbarButton(), 'Queued');
+
+  const popup = await extension.pressSearchShortcut();
+
+  await expect.poll(() => popup.getByText(RECIPE_TITLE).count()).toBe(1);
+});
+
+test('a note typed offline is kept and sent later', async () => {
+  const user = await extension.pairNewUser();
+  const popup = await extension.clipPage();
+  const [{ id }] = await user.listItems();
+  setNetworkState('offline');
+  await popup.getByLabel('Note').fill('For Sunday');
+  await waitForHeading(popup, 'Not sent yet');
+
+  setNetworkState('online');
+  await getButton(popup, /^Try again/).click();
+
+  await expect
+    .poll(() => user.getItem(id))
+    .toMatchObject({ body: 'For Sunday' });
+});
+
+test("one account's queued clip is not sent to another", async () => {
+  await extension.pairNewUser();
+  const popup = await clipOffline();
+  await getButton(popup, 'Unpair…').click();
+  await getButton(popup, 'Unpair').click();
+  await waitForHeading(popup, 'Pair with your phone');
+  setNetworkState('online');
+
+  const otherUser = await extension.pairNewUser();
+  await extension.clipPage({ html: '<title>Other page</title>' });
+
+  expect(await otherUser.listItems()).toMatchObject([{ title: 'Other page' }]);
+});
+
+test('a clip past the monthly limit is kept until it can be saved', async () => {
+  const { user, popup } = await clipPastMonthlyLimit();
+
+  server.clock.advanceTime({ months: 1 });
+  await getButton(popup, 'Try again').click();
+
+  await waitForHeading(popup, 'Saved');
+  expect(await user.listItems()).toContainEqual(
+    expect.objectContaining({ title: RECIPE_TITLE }),
+  );
+});
+
+test('a queued clip is sent by itself after the service worker was stopped', async () => {
+  const user = await extension.pairNewUser();
+  await (await clipOffline()).close();
+  await stopServiceWorker();
+
+  setNetworkState('online');
+
+  const { id } = await waitUntil(async () => (await user.listItems())[0]);
+  expect(await user.getItem(id)).toMatchObject({
+    pageText: 'Bake the pastry blind.',
+  });
+});

@@ -1,0 +1,75 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import yauzl from 'yauzl';
+import { buildRelease } from '../scripts/buildRelease';
+
+const SERVER_URL = 'https://api.tuckaway.example';
+
+let releaseDirectory;
+let zipPath;
+let manifest;
+
+beforeAll(async () => {
+  releaseDirectory = await mkdtemp(path.join(tmpdir(), 'tuckaway-release-'));
+  zipPath = await buildRelease(SERVER_URL, releaseDirectory);
+  manifest = JSON.parse(
+    await readFile(
+      path.join(releaseDirectory, 'unpacked/manifest.json'),
+      'utf8',
+    ),
+  );
+});
+
+afterAll(() => rm(releaseDirectory, { recursive: true }));
+
+test('the ZIP has the manifest and the files that it names at its root', async () => {
+  const fileNames = [];
+  for await (const entry of (await yauzl.openPromise(zipPath)).eachEntry()) {
+    fileNames.push(entry.fileName);
+  }
+
+  expect(fileNames).toEqual(
+    expect.arrayContaining([
+      'manifest.json',
+      manifest.action.default_popup,
+      manifest.background.service_worker,
+      ...Object.values(manifest.icons),
+    ]),
+  );
+});
+
+test("the only host permission is the server's", () => {
+  expect(manifest.host_permissions).toEqual([`${SERVER_URL}/*`]);
+});
+
+test('no permission reveals tabs or history', () => {
+  expect(manifest.permissions).toEqual([
+    'activeTab',
+    'alarms',
+    'contextMenus',
+    'scripting',
+    'storage',
+    'unlimitedStorage',
+  ]);
+});
+
+test('no script is injected automatically', () => {
+  expect(manifest).not.toHaveProperty('content_scripts');
+});
+
+test('saving and searching each have a shortcut', () => {
+  expect(Object.keys(manifest.commands)).toEqual(['_execute_action', 'search']);
+});
+
+test.each([
+  '',
+  'api.tuckaway.example',
+  'http://api.tuckaway.example',
+  `${SERVER_URL}/v1`,
+])('the server URL "%s" is refused', async serverUrl => {
+  await expect(buildRelease(serverUrl, releaseDirectory)).rejects.toThrow(
+    'must be an https origin',
+  );
+});

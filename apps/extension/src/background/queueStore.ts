@@ -1,0 +1,104 @@
+import type { CreateItemRequest } from '@tuckaway/contract';
+import { isRefusal } from '../shared/httpClient';
+import { lightPalette } from '../shared/phoneModules';
+import {
+  defineStoredValue,
+  readSession,
+  storedQueue,
+  type QueueEntry,
+} from '../shared/storage';
+import type { Clip } from './clips';
+
+const RETRY_ALARM = 'sendQueue';
+/** Chrome's shortest period. */
+const RETRY_PERIOD_MINUTES = 0.5;
+
+export type QueuedRequest =
+  | { type: 'createItem'; fields: CreateItemRequest; image?: Clip['image'] }
+  | { type: 'editNote'; itemId: string; body: string };
+
+/** Each request has its own key, so that listing the queue reads no text or image. */
+export function getStoredRequest(entryId: string) {
+  return defineStoredValue<QueuedRequest | null>(
+    chrome.storage.local,
+    `request:${entryId}`,
+    null,
+  );
+}
+
+export function isRetryable({ error }: QueueEntry): boolean {
+  return !error || !isRefusal(error);
+}
+
+/** Returns the entries of the paired account. */
+export async function listEntries(): Promise<QueueEntry[]> {
+  const [session, entries] = await Promise.all([
+    readSession(),
+    storedQueue.read(),
+  ]);
+  return entries.filter(entry => entry.userId === session?.userId);
+}
+
+/** An alarm starts a stopped service worker; a timer does not. */
+async function updateRetryAlarm(entries: QueueEntry[]): Promise<void> {
+  if (entries.some(isRetryable)) {
+    await chrome.alarms.create(RETRY_ALARM, {
+      periodInMinutes: RETRY_PERIOD_MINUTES,
+    });
+  } else {
+    await chrome.alarms.clear(RETRY_ALARM);
+  }
+}
+
+async function updateBadge(entries: QueueEntry[]): Promise<void> {
+  const failedCount = entries.filter(entry => entry.error).length;
+  await Promise.all([
+    chrome.action.setBadgeBackgroundColor({
+      color: lightPalette.warningContainer,
+    }),
+    chrome.action.setBadgeText({
+      text: failedCount > 0 ? String(failedCount) : '',
+    }),
+  ]);
+}
+
+export async function updateAlarmAndBadge(): Promise<void> {
+  const entries = await listEntries();
+  await Promise.all([updateRetryAlarm(entries), updateBadge(entries)]);
+}
+
+export async function updateEntries(
+  update: (entries: QueueEntry[]) => QueueEntry[],
+): Promise<void> {
+  await navigator.locks.request('queue', async () =>
+    storedQueue.write(update(await storedQueue.read())),
+  );
+}
+
+/** Keeps an entry from being replaced or discarded while it is being sent. */
+export async function withEntryLock(
+  entryId: string,
+  operation: () => Promise<void>,
+): Promise<void> {
+  await navigator.locks.request(`entry:${entryId}`, operation);
+}
+
+/** Replaces an entry with the same id. */
+export function addEntry(
+  entry: QueueEntry,
+  request: QueuedRequest,
+): Promise<void> {
+  return withEntryLock(entry.id, async () => {
+    await getStoredRequest(entry.id).write(request);
+    await updateEntries(entries => [
+      ...entries.filter(({ id }) => id !== entry.id),
+      entry,
+    ]);
+  });
+}
+
+/** The caller holds the entry's lock. */
+export async function removeEntry(entryId: string): Promise<void> {
+  await updateEntries(entries => entries.filter(({ id }) => id !== entryId));
+  await getStoredRequest(entryId).remove();
+}

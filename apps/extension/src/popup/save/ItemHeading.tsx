@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { getOriginLabel } from '../../shared/phoneModules';
+import type { ClipPreview } from '../../shared/storage';
+import ItemTile from '../components/ItemTile';
+
+interface Props {
+  item: ClipPreview;
+  action?: ReactNode;
+}
+
+export default function ItemHeading({ item, action }: Props) {
+  return (
+    <div className="item">
+      <ItemTile item={item} />
+      <div className="item-text">
+        <strong className="item-title clamped" dir="auto">
+          {item.title}
+        </strong>
+        <span className="caption truncated">{getOriginLabel(item)}</span>
+      </div>
+      {action}
+    </div>
+  );
+}

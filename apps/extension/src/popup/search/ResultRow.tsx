@@ -1,0 +1,56 @@
+import {
+  buildWebLink,
+  type SearchResult,
+  type Snippet,
+} from '@tuckaway/contract';
+import { Heart } from 'lucide-react';
+import { Fragment } from 'react';
+import { formatElapsedTime } from '../../shared/phoneModules';
+import ItemTile from '../components/ItemTile';
+import SourceIcon from '../components/SourceIcon';
+
+interface Props {
+  result: SearchResult;
+}
+
+function HighlightedSnippet({ text, highlights }: Snippet) {
+  return (
+    <span className="snippet clamped" dir="auto">
+      {text.slice(0, highlights[0]?.start)}
+      {highlights.map(({ start, end }, index) => (
+        <Fragment key={start}>
+          <mark>{text.slice(start, end)}</mark>
+          {text.slice(end, highlights[index + 1]?.start)}
+        </Fragment>
+      ))}
+    </span>
+  );
+}
+
+export default function ResultRow({ result: { item, snippet } }: Props) {
+  return (
+    <a
+      className="item result"
+      href={item.url ?? buildWebLink(SERVER_ORIGIN, 'item', item.id)}
+      target="_blank"
+      rel="noreferrer"
+    >
+      <ItemTile item={item} />
+      <span className="item-text">
+        <strong className="truncated" dir="auto">
+          {item.title}
+        </strong>
+        {snippet && snippet.field !== 'title' && (
+          <HighlightedSnippet {...snippet} />
+        )}
+        <span className="caption result-caption">
+          <SourceIcon source={item.source} size={13} />
+          {item.categoryName ?? 'Sorting…'} · {formatElapsedTime(item.savedAt)}
+        </span>
+      </span>
+      {item.liked && (
+        <Heart role="img" aria-label="Liked" className="liked-mark" size={18} />
+      )}
+    </a>
+  );
+}

@@ -1,0 +1,5 @@
+@import './base.css';
+@import './controls.css';
+@import './cards.css';
+@import './pairing.css';
+@import './search.css';

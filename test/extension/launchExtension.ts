@@ -1,0 +1,74 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { chromium, type Page } from 'playwright-core';
+import { buildExtension } from '../../apps/extension/scripts/buildExtension';
+import { getLaunchOptions } from '../browser/support/chromium';
+
+const ACTION_TIMEOUT_MS = 60_000;
+
+const CHROMIUM_ARGUMENTS = [
+  // Enables the DevTools protocol's Extensions domain.
+  '--enable-unsafe-extension-debugging',
+  '--host-resolver-rules=MAP *.example 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  // The default headless screen is shorter than the popup.
+  '--screen-info={1280x900}',
+];
+
+/** Builds the extension for `serverOrigin`, and loads it in a new Chromium profile with one tab. */
+export async function launchExtension(serverOrigin: string) {
+  const outputDirectory = await mkdtemp(
+    path.join(tmpdir(), 'tuckaway-extension-'),
+  );
+  await buildExtension({ serverOrigin, outputDirectory });
+
+  // A popup starts as a target of type "other", which Playwright ignores by default.
+  process.env.PW_CHROMIUM_ATTACH_TO_OTHER = '1';
+  const context = await chromium.launchPersistentContext('', {
+    ...getLaunchOptions(CHROMIUM_ARGUMENTS),
+    ignoreDefaultArgs: ['--disable-extensions'],
+    viewport: null,
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const browserSession = await context.browser()?.newBrowserCDPSession();
+  const [tab] = context.pages();
+  if (!browserSession || !tab)
+    throw new Error('Chromium started without a tab.');
+  const { id } = await browserSession.send('Extensions.loadUnpacked', {
+    path: outputDirectory,
+  });
+
+  async function waitForPopup(
+    openPopup: () => Promise<unknown>,
+  ): Promise<Page> {
+    const [popup] = await Promise.all([
+      context.waitForEvent('page'),
+      openPopup(),
+    ]);
+    return popup;
+  }
+
+  return {
+    id,
+    context,
+    tab,
+    waitForPopup,
+    /** Grants `activeTab` and opens the real popup, as a user's click does. */
+    clickToolbarButton: () =>
+      waitForPopup(async () => {
+        const { targetInfos } = await browserSession.send('Target.getTargets', {
+          filter: [{ type: 'tab' }],
+        });
+        const targetId =
+          targetInfos.find(({ url }) => url === tab.url())?.targetId ?? '';
+        await browserSession.send('Extensions.triggerAction', { id, targetId });
+      }),
+    async close() {
+      await context.close();
+      delete process.env.PW_CHROMIUM_ATTACH_TO_OTHER;
+      await rm(outputDirectory, { recursive: true });
+    },
+  };
+}
+
+export type ExtensionBrowser = Awaited<ReturnType<typeof launchExtension>>;
