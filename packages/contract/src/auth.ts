@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { timezoneSchema, type User } from './user';
 
 export const EMAIL_CODE_LENGTH = 6;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { User } from './user';
 
 export const STORES = ['apple', 'google'] as const;

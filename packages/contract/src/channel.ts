@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const CHANNELS = ['telegram', 'whatsapp'] as const;
 export type Channel = (typeof CHANNELS)[number];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ItemSummary } from './item';
 import { createItemRequestSchema } from './itemRequests';
 import { collapseWhitespace, createTextSchema } from './text';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ITEM_KINDS, ITEM_STATUSES, SAVED_VIA_VALUES } from './item';
 import {
   MAX_TAG_LENGTH,

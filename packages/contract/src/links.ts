@@ -1,6 +1,6 @@
 import { LinkifyIt } from 'linkify-it';
 import topLevelDomains from 'tlds' with { type: 'json' };
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_URL_LENGTH } from './limits';
 import { createTextSchema } from './text';
 

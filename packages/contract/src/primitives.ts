@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** PostgreSQL returns UUIDs in lower case; Swift generates them in upper case. */
 export const idSchema = z.guid().toLowerCase();

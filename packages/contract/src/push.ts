@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, MAX_PAGE_SIZE } from './primitives';
 
 export interface NotificationContent {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CHANNELS, type Channel } from './channel';
 import { buildAppLink } from './deepLinks';
 import type { ItemSummary } from './item';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ItemSummary } from './item';
 import { MAX_QUERY_LENGTH } from './limits';
 import { idSchema, paginationSchema, timestampSchema } from './primitives';

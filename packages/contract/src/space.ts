@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_SPACE_NAME_LENGTH } from './limits';
 import { idSchema } from './primitives';
 import { collapseWhitespace, createTextSchema } from './text';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // With the `u` flag, the surrogate range matches only unpaired surrogates.
 const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/gu;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Plan } from './limits';
 
 export type AuthProvider = 'apple' | 'google' | 'email';
