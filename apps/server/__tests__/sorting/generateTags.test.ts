@@ -36,6 +36,61 @@ it('generic words, addresses and handles are not tags', () => {
   ).toEqual([]);
 });
 
+it.each([
+  ['a unit', 'gallon', 'Aquarium, 20 gallons', 'Holds twenty gallons.'],
+  ['a kind of person', 'champion', 'Chess tips from a champion', ''],
+  [
+    'part of a hyphenated word',
+    'time gardener',
+    'Compost for first-time gardeners',
+    '',
+  ],
+  [
+    'part of a longer term',
+    'vinegar',
+    'Descale with white vinegar',
+    'Use more vinegar.',
+  ],
+  ['a hashtag of joined words', 'easydinner', 'Lentil soup #easydinner', ''],
+  [
+    'a name mentioned once in the text',
+    'hobsons',
+    'New boots',
+    'Seen at Hobsons.',
+  ],
+  [
+    'a dish that only shares an ingredient',
+    'salad',
+    'Spinach and feta pie',
+    '',
+  ],
+  [
+    'a topic of another subject with one word',
+    'parenting',
+    'Baby spinach soup',
+    '',
+  ],
+])('%s is not a tag', (_description, unexpectedTag, title, text) => {
+  expect(tagTitle(title, { text })).not.toContain(unexpectedTag);
+});
+
+it('a topic that the title names comes first', () => {
+  const text = 'Serve with bread: a sourdough loaf, a baguette or focaccia.';
+
+  expect(tagTitle('Leek soup', { text })[0]).toBe('soup');
+});
+
+it('an item with a subject and no confident tag is tagged with the subject', () => {
+  expect(tagTitle('Back in stock, with free delivery')).toEqual(['shopping']);
+});
+
+it.each([
+  ['Cairo', 'egypt'],
+  ['Melbourne', 'australia'],
+])('a trip to %s is tagged "%s"', (city, expectedTag) => {
+  expect(tagTitle(`A trip to ${city}`)).toContain(expectedTag);
+});
+
 it('a specific hashtag is a tag', () => {
   expect(tagTitle('Look at this #Kintsugi #fyp')).toEqual(['kintsugi']);
 });

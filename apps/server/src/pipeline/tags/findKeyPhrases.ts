@@ -1,18 +1,29 @@
 import { parseSentences, type ParsedToken } from '../../nlp/parseEnglish';
 import { hasLemma } from '../../nlp/wordnet/wordNet';
 import type { Excerpt } from '../excerpt';
+import { findTerms } from '../topics/matchTerms';
 import { isGenericWord } from './genericWords';
 import type { ScoredTag } from './selectTags';
 import {
   getBaseForm,
   isCapitalized,
   isKnownName,
+  isMeasure,
   isMostlyNoun,
   isVagueNoun,
 } from './wordProperties';
 
 const TITLE_MENTION_WEIGHT = 2.5;
-const SPECIFICITY = { name: 1.2, compound: 1.1, noun: 0.9, vagueNoun: 0.64 };
+const SPECIFICITY = {
+  name: 1.2,
+  knownCompound: 1.1,
+  noun: 0.85,
+  /** Two adjacent nouns that no dictionary lists together. */
+  compound: 0.75,
+  vagueNoun: 0.5,
+};
+// Its parts are not nouns of the text: "long-term savers" is not about a term.
+const HYPHENATED_WORD = /\w+(?:-\w+)+/g;
 
 interface Noun {
   word: string;
@@ -40,7 +51,8 @@ function parseNoun(
     !isNoun ||
     isStopWord ||
     !/^\p{L}{3,}$/u.test(word) ||
-    isGenericWord(word)
+    isGenericWord(word) ||
+    isMeasure(getBaseForm(word))
   )
     return undefined;
 
@@ -62,30 +74,42 @@ function describeNoun({ word, isName }: Noun): Mention {
   const tag = getBaseForm(word);
   if (isName && (!hasLemma(tag, 'noun') || isKnownName(word)))
     return { tag: word, specificity: SPECIFICITY.name };
-  return {
-    tag,
-    specificity: isVagueNoun(tag) ? SPECIFICITY.vagueNoun : SPECIFICITY.noun,
-  };
+  const isVague =
+    isVagueNoun(tag) || findTerms(tag).some(({ list }) => list === 'weakCues');
+  return { tag, specificity: SPECIFICITY[isVague ? 'vagueNoun' : 'noun'] };
 }
 
-function describeRun(run: Noun[]): Mention[] {
-  const [first, second] = run;
-  if (!first || !second || run.length > 2) return run.map(describeNoun);
+/** Inside a longer phrase, a common noun is rarely the topic: "moss" in "moss green". */
+function describePart(noun: Noun): Mention {
+  const mention = describeNoun(noun);
+  return hasLemma(mention.tag, 'noun') && !isKnownName(noun.word)
+    ? { ...mention, specificity: SPECIFICITY.vagueNoun }
+    : mention;
+}
+
+function describePair(first: Noun, second: Noun): Mention[] {
   if (first.isName && second.isName) {
     return [
       { tag: `${first.word} ${second.word}`, specificity: SPECIFICITY.name },
     ];
   }
-  if (first.isName || second.isName) return run.map(describeNoun);
-  const compound = {
-    tag: `${first.word} ${getBaseForm(second.word)}`,
-    specificity: SPECIFICITY.compound,
-  };
-  return [compound, ...run.map(describeNoun)];
+  const parts = [first, second].map(describePart);
+  if (first.isName || second.isName) return parts;
+
+  const tag = `${first.word} ${getBaseForm(second.word)}`;
+  const kind = hasLemma(tag, 'noun') ? 'knownCompound' : 'compound';
+  return [{ tag, specificity: SPECIFICITY[kind] }, ...parts];
+}
+
+function describeRun(run: Noun[]): Mention[] {
+  const [first, second] = run;
+  if (!first || !second) return run.map(describeNoun);
+  return run.length === 2 ? describePair(first, second) : run.map(describePart);
 }
 
 function listMentions(text: string): Mention[] {
   return text
+    .replace(HYPHENATED_WORD, ',')
     .split(/[\n:|•·–—]| - /)
     .flatMap(line =>
       parseSentences(removeTitleCase(line.replace(/^\P{L}+/u, ''))),
@@ -97,10 +121,12 @@ function listMentions(text: string): Mention[] {
 /** Scores the excerpt's names, nouns and compounds. A plain noun of the title scores about 1. */
 export function findKeyPhrases({ title, text }: Excerpt): ScoredTag[] {
   const phrases = new Map<string, Mention & { weight: number }>();
-  function addMention(mention: Mention, weight: number): void {
-    phrases.set(mention.tag, {
-      ...mention,
-      weight: weight + (phrases.get(mention.tag)?.weight ?? 0),
+  function addMention({ tag, specificity }: Mention, weight: number): void {
+    const phrase = phrases.get(tag);
+    phrases.set(tag, {
+      tag,
+      specificity: Math.max(specificity, phrase?.specificity ?? 0),
+      weight: weight + (phrase?.weight ?? 0),
     });
   }
   for (const mention of listMentions(title))

@@ -1,13 +1,14 @@
 import { normalizeTag } from '@tuckaway/contract';
 import type { Excerpt } from '../excerpt';
 import { analyzeTopics, type TopicAnalysis } from '../topics/analyzeTopics';
-import { findTerms } from '../topics/matchTerms';
+import { findTerms, type TermMatch } from '../topics/matchTerms';
 import { findCountry } from './findCountry';
 import { findKeyPhrases } from './findKeyPhrases';
 import { findTopicTags } from './findTopicTags';
 import { isGenericWord } from './genericWords';
 import { selectTags, type ScoredTag } from './selectTags';
 import type { TaggerInput } from './tagger';
+import { isConcatenation, isKnownName } from './wordProperties';
 
 const HASHTAG = /(?<=^|\s)#\p{L}[\p{L}\p{M}\p{N}]{2,}/gu;
 const NON_PROSE_TOKEN = /(?:https?:\/\/|www\.|[#@](?=\p{L}))\S+/gu;
@@ -15,23 +16,38 @@ const NON_PROSE_TOKEN = /(?:https?:\/\/|www\.|[#@](?=\p{L}))\S+/gu;
 const NON_LATIN_WORD =
   /^(?:[\p{sc=Han}\p{sc=Katakana}\p{sc=Hangul}]{2}|(?:(?!\p{sc=Latin})[\p{L}\p{M}]){4})/u;
 
-const KEYWORD_FACTOR = { sameSubject: 1.1, otherSubject: 0.65 };
+const KEYWORD_FACTOR = { prominent: 1.1, incidental: 0.8, otherSubject: 0.58 };
+const BEST_TOPIC_COUNT = 2;
 const PLACE_FACTOR = 1.3;
+const CONCATENATION_SCORE = 0.5;
 
 const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 
-/** A keyword of another subject may have another meaning here, so one mention is not enough. */
-function scoreKeywords({ subject, matches }: TopicAnalysis): ScoredTag[] {
+/** One mention is enough only in the title, or for a keyword of one of the best topics. */
+function scoreKeywords({ subject, topics, matches }: TopicAnalysis) {
+  const bestTopics = topics
+    .slice(0, BEST_TOPIC_COUNT)
+    .map(({ topic }) => topic);
+
+  function getFactor({ topic, isInTitle }: TermMatch): number {
+    if (topic.subject !== subject) return KEYWORD_FACTOR.otherSubject;
+    return isInTitle || bestTopics.includes(topic)
+      ? KEYWORD_FACTOR.prominent
+      : KEYWORD_FACTOR.incidental;
+  }
   return matches
     .filter(({ list }) => list === 'keywords')
-    .map(({ text, topic, weight }) => ({
-      tag: text,
-      score:
-        weight *
-        (topic.subject === subject
-          ? KEYWORD_FACTOR.sameSubject
-          : KEYWORD_FACTOR.otherSubject),
+    .map(match => ({
+      tag: match.text,
+      score: match.weight * getFactor(match),
     }));
+}
+
+/** Whether `word` is part of a longer term, as "soda" is of "baking soda". */
+function isPartOfTerm(word: string, { matches }: TopicAnalysis): boolean {
+  return matches.some(
+    ({ text }) => text !== word && text.split(' ').includes(word),
+  );
 }
 
 /** The lexicon's terms are left to `scoreKeywords`, which spells them with spaces. */
@@ -48,15 +64,22 @@ function findNonLatinWords(title: string): string[] {
 }
 
 /** Gives the saves of one trip a shared tag: Kyoto and Osaka both add "japan". */
-function scoreCountries(keyPhrases: ScoredTag[]): ScoredTag[] {
-  return keyPhrases.flatMap(({ tag, score }) => {
+function scoreMainPlace(keyPhrases: ScoredTag[]): ScoredTag[] {
+  const rankedPhrases = keyPhrases.toSorted(
+    (left, right) => right.score - left.score,
+  );
+  for (const { tag, score } of rankedPhrases) {
     // In a travel text, "medina" is not the city.
     const isCommonNoun = findTerms(tag).some(({ list }) => list !== 'weakCues');
     const country = isCommonNoun ? undefined : findCountry(tag);
-    return country
-      ? [tag, country].map(name => ({ tag: name, score: score * PLACE_FACTOR }))
-      : [];
-  });
+    if (country) {
+      return [tag, country].map(name => ({
+        tag: name,
+        score: score * PLACE_FACTOR,
+      }));
+    }
+  }
+  return [];
 }
 
 export function generateTags({ spaceTags, ...excerpt }: TaggerInput): string[] {
@@ -64,23 +87,27 @@ export function generateTags({ spaceTags, ...excerpt }: TaggerInput): string[] {
   const keyPhrases = findKeyPhrases({
     title: excerpt.title.replace(NON_PROSE_TOKEN, '\n'),
     text: excerpt.text.replace(NON_PROSE_TOKEN, '\n'),
-  });
+  }).filter(({ tag }) => isKnownName(tag) || !isPartOfTerm(tag, analysis));
   const literalTags = [
     ...findHashtags(excerpt),
     ...findNonLatinWords(excerpt.title),
   ]
     .map(normalizeTag)
     .filter(tag => !isGenericWord(tag))
-    .map(tag => ({ tag, score: 1 }));
+    .map(tag => ({
+      tag,
+      score: isConcatenation(tag) ? CONCATENATION_SCORE : 1,
+    }));
 
   return selectTags({
     topicTags: findTopicTags(analysis),
     candidates: [
       ...scoreKeywords(analysis),
       ...keyPhrases,
-      ...(analysis.subject === 'travel' ? scoreCountries(keyPhrases) : []),
+      ...(analysis.subject === 'travel' ? scoreMainPlace(keyPhrases) : []),
       ...literalTags,
     ],
+    fallbackTag: analysis.subject === 'other' ? undefined : analysis.subject,
     spaceTags,
   });
 }

@@ -3,11 +3,12 @@ import { stem } from 'porter2';
 import { getPhraseKey, splitWords } from '../../nlp/getPhraseKey';
 import { MAX_GENERATED_TAG_COUNT } from './tagger';
 
-const MIN_SCORE = 0.95;
-// An item with few tags also takes weaker candidates, such as a name that occurs once.
-const FEW_TAGS_COUNT = 3;
-const MIN_SCORE_WITH_FEW_TAGS = 0.81;
-const SPACE_TAG_BONUS = 0.15;
+const MIN_SCORE = 1;
+// An item with one tag or none also takes a weaker candidate, such as a compound in its title.
+const FEW_TAGS_COUNT = 2;
+const MIN_SCORE_WITH_FEW_TAGS = 0.9;
+// Small, so that a word that was once a tag does not spread to every item that mentions it.
+const SPACE_TAG_BONUS = 0.06;
 
 export interface ScoredTag {
   tag: string;
@@ -24,7 +25,6 @@ function areOverlapping(left: string, right: string): boolean {
 }
 
 function getMinScore(selectedTagCount: number): number {
-  if (selectedTagCount === 0) return 0;
   return selectedTagCount < FEW_TAGS_COUNT
     ? MIN_SCORE_WITH_FEW_TAGS
     : MIN_SCORE;
@@ -34,10 +34,13 @@ function getMinScore(selectedTagCount: number): number {
 export function selectTags({
   topicTags,
   candidates,
+  fallbackTag,
   spaceTags,
 }: {
   topicTags: string[];
   candidates: ScoredTag[];
+  /** Used when nothing else qualifies. It defaults to the best candidate. */
+  fallbackTag?: string;
   spaceTags: string[];
 }): string[] {
   const spaceTagByKey = new Map(
@@ -62,5 +65,7 @@ export function selectTags({
     if (!tags.some(selectedTag => areOverlapping(selectedTag, tag)))
       tags.push(tag);
   }
+  const onlyTag = fallbackTag ?? rankedCandidates[0]?.tag;
+  if (tags.length === 0 && onlyTag) tags.push(onlyTag);
   return tags.map(tag => spaceTagByKey.get(getPhraseKey(tag)) ?? tag);
 }

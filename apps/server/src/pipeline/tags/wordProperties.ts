@@ -4,11 +4,15 @@ import {
   findSynsets,
   followPointers,
   hasLemma,
+  PARTS_OF_SPEECH,
   type PartOfSpeech,
   type Synset,
 } from '../../nlp/wordnet/wordNet';
 
 const MAX_SPECIFIC_SENSE_COUNT = 4;
+const VAGUE_HYPERNYMS = ['person', 'location', 'area'];
+// Many names start with a shorter word by chance: "kin" in "kintsugi".
+const LEADING_WORD_LENGTHS = [4, 5, 6, 7, 8, 9];
 
 export function isCapitalized(word: string): boolean {
   return /^\p{Lu}/u.test(word);
@@ -28,12 +32,16 @@ export function isMostlyNoun(word: string): boolean {
   );
 }
 
+/** "Japan" is a name, although it is also a lacquer; "centre" is not, although it is also a region. */
 export function isKnownName(word: string): boolean {
-  const [mainSense] = findSynsets(word, 'noun');
+  const senses = findSynsets(word, 'noun');
+  const nameSenses = senses.filter(({ words }) =>
+    words.some(name => isCapitalized(name) && name.toLowerCase() === word),
+  );
   return (
-    mainSense?.words.some(
-      name => isCapitalized(name) && name.toLowerCase() === word,
-    ) ?? false
+    nameSenses.length > 0 &&
+    nameSenses[0] === senses[0] &&
+    nameSenses.length >= senses.length / 2
   );
 }
 
@@ -45,18 +53,43 @@ export function getBaseForm(word: string): string {
     : word;
 }
 
-function isPhysical(synset: Synset): boolean {
+function isEnglishWord(word: string): boolean {
+  return PARTS_OF_SPEECH.some(partOfSpeech => findLemma(word, partOfSpeech));
+}
+
+/** Whether `word` is unknown but starts with a known one, like the hashtag "easydinner". */
+export function isConcatenation(word: string): boolean {
   return (
-    synset.words.includes('physical entity') ||
-    followPointers(synset, ['hypernym']).some(isPhysical)
+    !isEnglishWord(word) &&
+    LEADING_WORD_LENGTHS.some(length => isEnglishWord(word.slice(0, length)))
   );
 }
 
-/** Whether a noun says little alone: it has many senses, like "stock", or is abstract, like "fuss". */
+/** Returns the words of `synset` and of every more general meaning. */
+function listHypernymWords(synset: Synset): string[] {
+  return [
+    ...synset.words,
+    ...followPointers(synset, ['hypernym']).flatMap(listHypernymWords),
+  ];
+}
+
+/** Whether a noun is a number, a unit or a period, like "litre" and "lifetime". */
+export function isMeasure(noun: string): boolean {
+  const [mainSense] = findSynsets(noun, 'noun');
+  return mainSense ? listHypernymWords(mainSense).includes('quantity') : false;
+}
+
+/**
+ * Whether a noun says little alone: it has many senses, like "stock", is
+ * abstract, like "fuss", or is a kind of person or place, like "winner".
+ */
 export function isVagueNoun(noun: string): boolean {
   const senses = findSynsets(noun, 'noun');
+  if (!senses[0]) return false;
+  const hypernymWords = listHypernymWords(senses[0]);
   return (
     senses.length > MAX_SPECIFIC_SENSE_COUNT ||
-    !senses.slice(0, 1).every(isPhysical)
+    !hypernymWords.includes('physical entity') ||
+    VAGUE_HYPERNYMS.some(word => hypernymWords.includes(word))
   );
 }

@@ -9,7 +9,7 @@ function decodeCentroid(base64: string): Float32Array {
 }
 
 // `npm run train` writes centroids.json from the examples in dev/training.
-const CENTROID_BY_TOPIC_NAME = new Map(
+export const CENTROID_BY_TOPIC_NAME = new Map(
   Object.entries(model.centroids).map(([name, base64]) => [
     name,
     decodeCentroid(base64),

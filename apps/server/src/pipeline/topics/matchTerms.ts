@@ -15,6 +15,7 @@ interface Term {
 }
 
 export interface TermMatch extends Term {
+  isInTitle: boolean;
   /** 1 for a single mention of an unambiguous term outside the title. */
   weight: number;
 }
@@ -74,11 +75,12 @@ export function matchTerms({ title, text }: Excerpt): TermMatch[] {
   for (const term of [...titleTerms, ...findTerms(text)]) {
     counts.set(term, (counts.get(term) ?? 0) + 1);
   }
-  return Array.from(counts, ([term, count]) => ({
-    ...term,
-    weight:
+  return Array.from(counts, ([term, count]) => {
+    const isInTitle = titleTerms.includes(term);
+    const weight =
       (term.list === 'weakCues' ? WEAK_CUE_WEIGHT : 1) *
-      (titleTerms.includes(term) ? TITLE_WEIGHT : 1) *
-      (1 + Math.log(count) / 2),
-  }));
+      (isInTitle ? TITLE_WEIGHT : 1) *
+      (1 + Math.log(count) / 2);
+    return { ...term, isInTitle, weight };
+  });
 }

@@ -19,6 +19,8 @@ interface LexiconEntry {
   name: string;
   /** Set when the name is too broad or too loose a fit to be a tag. */
   isUntagged?: boolean;
+  /** Set when the topic fits most items of its subject, as "recipe" does. */
+  isGeneral?: boolean;
   /** A tag shared with related topics, such as "workout" for yoga. */
   broaderTag?: string;
   /** Terms that imply the topic and are good tags themselves. */
