@@ -1,4 +1,5 @@
-import { expect, it, vi } from 'vitest';
+import sql from 'sql-template-tag';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createFakeEmbedder } from '../../../../test/fakes/createFakeEmbedder';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
@@ -43,6 +44,36 @@ it("an import does not delay its own user's save", async () => {
   expect(await user.listItems({ status: 'processing' })).toHaveLength(
     BACKLOG_SIZE,
   );
+});
+
+describe('a long text', () => {
+  const body = `${'An opening sentence. '.repeat(200)}The epilogue.`;
+  afterEach(() => vi.restoreAllMocks());
+
+  it('is ready without the embeddings of its later chunks', async () => {
+    const { embedder } = server.services;
+    const { embedTexts } = embedder;
+    vi.spyOn(embedder, 'embedTexts').mockImplementation(texts =>
+      texts.join().includes('epilogue')
+        ? Promise.reject(new Error('Failure'))
+        : embedTexts(texts),
+    );
+    const user = await server.createUser();
+
+    expect((await user.saveProcessedItem({ body })).status).toBe('ready');
+  });
+
+  it('has its later chunks embedded by the backlog', async () => {
+    const user = await server.createUser();
+
+    const { id } = await user.saveProcessedItem({ body });
+
+    const laterChunk = await waitUntil(() =>
+      server.database.queryFirstRow(sql`
+        SELECT chunk_index FROM item_embeddings WHERE item_id = ${id} ORDER BY chunk_index OFFSET 1`),
+    );
+    expect(laterChunk.chunkIndex).toBeGreaterThan(0);
+  });
 });
 
 it('the low-priority embedder submits one text at a time', async () => {

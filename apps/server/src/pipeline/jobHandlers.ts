@@ -11,13 +11,15 @@ import { completeRestoredItem } from './completeRestoredItem';
 import {
   backfillSummariesJob,
   completeRestoredItemJob,
+  embedItemJob,
   processBacklogItemJob,
   processItemJob,
   refreshItemJob,
 } from './jobs';
 import { processItem } from './processItem';
 import { refreshItem } from './refreshItem';
-import type { PipelineDependencies } from './steps';
+import { runRequiredSteps } from './runSteps';
+import { embedStep, type PipelineDependencies } from './steps';
 
 /** The backlog submits one task at a time to each model, so a new save waits for at most one. */
 function createBacklogDependencies(
@@ -58,6 +60,9 @@ export function createPipelineJobHandlers(
     ),
     createJobHandler(processBacklogItemJob, ({ itemId }, { attempt }) =>
       processItem(backlogDependencies, { itemId, attempt }),
+    ),
+    createJobHandler(embedItemJob, ({ itemId }) =>
+      runRequiredSteps(backlogDependencies, itemId, [embedStep]),
     ),
     createJobHandler(refreshItemJob, ({ itemId }) =>
       refreshItem(backlogDependencies, itemId),

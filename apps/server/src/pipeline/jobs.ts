@@ -25,6 +25,12 @@ export const processBacklogItemJob = defineJob<ItemPayload>({
   maxAttempts: MAX_PROCESSING_ATTEMPTS,
 });
 
+export const embedItemJob = defineJob<ItemPayload>({
+  name: 'embed_item',
+  pool: 'backlog',
+  maxAttempts: 3,
+});
+
 export const refreshItemJob = defineJob<ItemPayload>({
   name: 'refresh_item',
   // It runs ahead of the backlog there, and a burst of edits delays no save.

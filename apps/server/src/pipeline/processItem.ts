@@ -6,7 +6,7 @@ import { findPipelineItem, setItemStatus, type PipelineItem } from './queries';
 import { runSteps } from './runSteps';
 import {
   categorizeStep,
-  embedStep,
+  embedNewItemStep,
   extractStep,
   suggestStep,
   summarizeStep,
@@ -22,7 +22,7 @@ const MAX_FULL_ATTEMPTS = 3;
  * does. The item may be the cause, so later attempts do less and finally nothing.
  */
 function selectSteps(attempt: number): PipelineStep[] {
-  const sortingSteps = [tagStep, embedStep, categorizeStep];
+  const sortingSteps = [tagStep, embedNewItemStep, categorizeStep];
   if (attempt <= MAX_FULL_ATTEMPTS)
     return [extractStep, ...sortingSteps, summarizeStep, suggestStep];
   return attempt === MAX_FULL_ATTEMPTS + 1 ? sortingSteps : [];

@@ -1,4 +1,4 @@
-import { runSteps } from './runSteps';
+import { runRequiredSteps } from './runSteps';
 import {
   embedStep,
   suggestStep,
@@ -12,12 +12,10 @@ export async function refreshItem(
   dependencies: PipelineDependencies,
   itemId: string,
 ): Promise<void> {
-  const hasSucceeded = await runSteps(dependencies, itemId, [
+  await runRequiredSteps(dependencies, itemId, [
     tagStep,
     embedStep,
     summarizeStep,
     suggestStep,
   ]);
-  if (!hasSucceeded)
-    throw new Error(`A refresh step failed for item ${itemId}.`);
 }

@@ -11,10 +11,13 @@ export interface Step<Dependencies> {
   run(dependencies: Dependencies, item: PipelineItem): Promise<unknown>;
 }
 
+interface StepDependencies {
+  database: Database;
+  logger: Logger;
+}
+
 /** Runs each step on the item's current state, also after a failed one. Returns whether all succeeded. */
-export async function runSteps<
-  Dependencies extends { database: Database; logger: Logger },
->(
+export async function runSteps<Dependencies extends StepDependencies>(
   dependencies: Dependencies,
   itemId: string,
   steps: Step<Dependencies>[],
@@ -44,4 +47,14 @@ export async function runSteps<
   if (item && item.editCount !== initialEditCount)
     await enqueueItemRefresh(database, itemId);
   return hasSucceeded;
+}
+
+/** Like `runSteps`, but throws after a failed step, so that the job is retried. */
+export async function runRequiredSteps<Dependencies extends StepDependencies>(
+  dependencies: Dependencies,
+  itemId: string,
+  steps: Step<Dependencies>[],
+): Promise<void> {
+  if (!(await runSteps(dependencies, itemId, steps)))
+    throw new Error(`A pipeline step failed for item ${itemId}.`);
 }

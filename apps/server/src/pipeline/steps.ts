@@ -9,6 +9,7 @@ import {
   categorizeItem,
   type CategorizationDependencies,
 } from './classification/categorizeItem';
+import { embedNewItem } from './embedNewItem';
 import {
   extractItemContent,
   extractItemThumbnail,
@@ -59,6 +60,11 @@ export const embedStep: PipelineStep = {
   name: 'embed',
   timeoutMs: STEP_TIMEOUT_MS,
   run: indexItemMeaning,
+};
+
+export const embedNewItemStep: PipelineStep = {
+  ...embedStep,
+  run: embedNewItem,
 };
 
 export const categorizeStep: PipelineStep = {
