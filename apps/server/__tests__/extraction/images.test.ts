@@ -76,9 +76,10 @@ describe('thumbnails', () => {
 
 describe('pixel limit', () => {
   /** Rewrites the size in a JPEG's start-of-frame segment. */
-  async function createJpegHeader(width, height) {
-    const jpeg = await renderNoise(PHOTO_SIZE).jpeg().toBuffer();
-    const segmentOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+  async function createJpegHeader(width, height, { progressive = false } = {}) {
+    const jpeg = await renderNoise(PHOTO_SIZE).jpeg({ progressive }).toBuffer();
+    const marker = Buffer.from([0xff, progressive ? 0xc2 : 0xc0]);
+    const segmentOffset = jpeg.indexOf(marker);
     jpeg.writeUInt16BE(height, segmentOffset + 5);
     jpeg.writeUInt16BE(width, segmentOffset + 7);
     return jpeg;
@@ -94,6 +95,18 @@ describe('pixel limit', () => {
     expect(
       await readImageMetadata(await createJpegHeader(20_000, 10_001)),
     ).toBeUndefined();
+  });
+
+  test('a progressive JPEG of 64 megapixels is accepted', async () => {
+    const jpeg = await createJpegHeader(9248, 6936, { progressive: true });
+
+    expect(await readImageMetadata(jpeg)).toBeDefined();
+  });
+
+  test('a progressive JPEG that would exceed the memory limit is not decoded', async () => {
+    const jpeg = await createJpegHeader(14_000, 14_000, { progressive: true });
+
+    expect(await readImageMetadata(jpeg)).toBeUndefined();
   });
 });
 

@@ -1,1 +1,0 @@
-export { createThreadPool } from '../../threads/createThreadPool';
