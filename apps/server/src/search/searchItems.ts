@@ -5,7 +5,8 @@ import type { Clock } from '../time/clock';
 import { combineFilters, hasItemFilter, type SearchFilters } from './filters';
 import { loadResults } from './loadResults';
 import { parseQuery } from './query/parseQuery';
-import { listItemGroups, listMemberSpaceIds } from './ranking/queries';
+import { loadItemGroups } from './ranking/loadItemGroups';
+import { listMemberSpaceIds } from './ranking/queries';
 import { rankItems } from './ranking/rankItems';
 import { decodeSearchCursor, type SearchCursor } from './searchCursor';
 import {
@@ -46,7 +47,7 @@ export async function searchItems(
 
   async function findMatches(filters: SearchFilters) {
     const [itemGroups, textMatches] = await Promise.all([
-      listItemGroups(database, filters),
+      loadItemGroups(database, filters),
       matchText?.(filters),
     ]);
     const getScore = textMatches?.getScore ?? getConstantScore;

@@ -1,6 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/database';
 import { UNPREPARED } from '../queryOptions';
+import { matchCategories } from '../ranking/filterConditions';
 import { aggregateList, splitList } from '../sqlLists';
 
 /** The Spaces of the caller. No lookup reads words or counts from any other. */
@@ -118,9 +119,6 @@ export async function listCategoryItemIds(
     itemIdList: string | null;
   }>(sql`
     SELECT ${aggregateList(sql`id`)} AS item_id_list FROM items
-    WHERE category_id = ANY (ARRAY(
-      SELECT id FROM categories
-      WHERE space_id = ANY (${spaceIds}) AND ARRAY[id, parent_id] && ${categoryIds}
-    ))`);
+    WHERE ${matchCategories(spaceIds, categoryIds)}`);
   return splitList(itemIdList);
 }

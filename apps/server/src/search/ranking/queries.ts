@@ -1,9 +1,10 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/database';
 import type { SearchFilters } from '../filters';
 import { formatVector } from '../formatVector';
 import { UNPREPARED } from '../queryOptions';
 import { aggregateList } from '../sqlLists';
+import { selectFilteredItemIds, selectLikedItemIds } from './filterConditions';
 
 export async function listMemberSpaceIds(
   queryable: Queryable,
@@ -13,62 +14,6 @@ export async function listMemberSpaceIds(
     sql`SELECT space_id FROM space_members WHERE user_id = ${userId}`,
   );
   return rows.map(row => row.spaceId);
-}
-
-function selectLikedItemIds(userId: string): Sql {
-  return sql`SELECT item_id FROM item_likes WHERE user_id = ${userId}`;
-}
-
-/** The filters without a facet, as a condition on `items`. */
-function matchItemFilters({
-  spaceIds,
-  categoryId,
-  from,
-  to,
-}: SearchFilters): Sql {
-  const categoryIds = sql`
-    SELECT id FROM categories WHERE space_id = ANY (${spaceIds}) AND ${categoryId} IN (id, parent_id)`;
-  return sql`
-    space_id = ANY (${spaceIds})
-    ${categoryId ? sql`AND category_id IN (${categoryIds})` : empty}
-    ${from ? sql`AND saved_at >= ${from}` : empty}
-    ${to ? sql`AND saved_at < ${to}` : empty}`;
-}
-
-/** Items that the source and liked filters treat alike. */
-export interface ItemGroup {
-  /** The source, and how the items arrived: the source filter matches any of these. */
-  origins: (string | null)[];
-  liked: boolean;
-  passesSourceFilter: boolean;
-  passesLikedFilter: boolean;
-  itemIdList: string;
-  /** The `savedAt` of each item, in milliseconds since 1970. */
-  saveTimeList: string;
-}
-
-/** Returns every item that passes the filters, and the others that a facet counts. */
-export function listItemGroups(
-  queryable: Queryable,
-  filters: SearchFilters,
-): Promise<ItemGroup[]> {
-  const { userId, sources, liked } = filters;
-  const origins = sql`ARRAY[source, agent_channel, saved_via]`;
-  const isLiked = sql`id IN (${selectLikedItemIds(userId)})`;
-  return queryable.queryRows(
-    sql`
-      SELECT ${origins} AS origins, liked,
-        ${sources ? sql`${origins} && ${sources}` : sql`true`} AS passes_source_filter,
-        ${liked === undefined ? sql`true` : sql`liked = ${liked}`} AS passes_liked_filter,
-        ${aggregateList(sql`id`)} AS item_id_list,
-        ${aggregateList(sql`(date_part('epoch', saved_at) * 1000)::bigint`)} AS save_time_list
-      FROM (
-        SELECT id, saved_at, source, agent_channel, saved_via, ${isLiked} AS liked
-        FROM items WHERE ${matchItemFilters(filters)} ${liked ? sql`AND ${isLiked}` : empty}
-      ) AS filtered_items
-      GROUP BY source, agent_channel, saved_via, liked`,
-    UNPREPARED,
-  );
 }
 
 export interface SimilarityQuery {
@@ -84,27 +29,31 @@ interface SimilarChunks {
   itemIdList: string;
 }
 
-/** An exact scan. It ignores the source filter, because the facets count every source. */
+/**
+ * Narrows the scan by one filter; `listItemGroupRows` applies all of them. The
+ * ids are arrays, because a join is planned as a quadratic nested loop for a
+ * newly imported account that the table statistics do not cover yet.
+ */
+function matchScannedItems(filters: SearchFilters): Sql {
+  const { userId, spaceIds, liked, categoryId, from, to } = filters;
+  if (liked) return sql`item_id = ANY (ARRAY(${selectLikedItemIds(userId)}))`;
+  if (categoryId ?? from ?? to)
+    return sql`item_id = ANY (ARRAY(${selectFilteredItemIds(filters)}))`;
+  return sql`space_id = ANY (${spaceIds})`;
+}
+
+/** An exact scan, with no approximate index. */
 export function listSimilarChunks(
   queryable: Queryable,
   { filters, modelId, vector, minCosine }: SimilarityQuery,
 ): Promise<SimilarChunks[]> {
-  const { userId, spaceIds, liked, categoryId, from, to } = filters;
-  const filteredItemIds = sql`SELECT id FROM items WHERE ${matchItemFilters(filters)}`;
-  // OFFSET 0 keeps the planner from computing the cosine of rows that a filter excludes.
+  const cosine = sql`inner_product(embedding, ${formatVector(vector)}::halfvec)`;
   return queryable.queryRows(
     sql`
-      SELECT chunk_index, cosine, ${aggregateList(sql`item_id`)} AS item_id_list
-      FROM (
-        SELECT item_id, chunk_index,
-          round(inner_product(embedding, ${formatVector(vector)}::halfvec) * 1000) / 1000 AS cosine
-        FROM item_embeddings
-        WHERE space_id = ANY (${spaceIds}) AND model_id = ${modelId}
-          ${liked ? sql`AND item_id IN (${selectLikedItemIds(userId)})` : empty}
-          ${(categoryId ?? from ?? to) ? sql`AND item_id IN (${filteredItemIds})` : empty}
-        OFFSET 0
-      ) AS chunks
-      WHERE cosine >= ${minCosine}
+      SELECT chunk_index, round(${cosine} * 1000) / 1000 AS cosine,
+        ${aggregateList(sql`item_id`)} AS item_id_list
+      FROM item_embeddings
+      WHERE ${matchScannedItems(filters)} AND model_id = ${modelId} AND ${cosine} >= ${minCosine}
       GROUP BY chunk_index, cosine`,
     UNPREPARED,
   );

@@ -1,6 +1,5 @@
 import { SOURCES, type SearchFacets } from '@tuckaway/contract';
-import { splitList } from '../sqlLists';
-import type { ItemGroup } from './queries';
+import type { ItemGroup } from './loadItemGroups';
 
 /** A result's sort key; results descend by it. */
 export interface RankedItem {
@@ -81,11 +80,10 @@ export function rankItems(
 ): Ranking {
   const groups = itemGroups.map(group => {
     const matches: RankedItem[] = [];
-    const saveTimes = splitList(group.saveTimeList);
-    splitList(group.itemIdList).forEach((id, index) => {
+    group.itemIds.forEach((id, index) => {
       const score = getScore(id);
       if (score > 0)
-        matches.push({ score, saveTime: Number(saveTimes[index]), id });
+        matches.push({ score, saveTime: group.saveTimes[index] ?? 0, id });
     });
     return { ...group, matches };
   });
