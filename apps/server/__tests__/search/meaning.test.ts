@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createSortingClient } from '../../../../test/support/createSortingClient';
 import { runSearch, searchTitles } from '../../../../test/support/runSearch';
 import { useTestServer } from '../../../../test/support/useTestServer';
+import { waitUntil } from '../../../../test/support/waitUntil';
 import { computeDotProduct } from '../../src/nlp/vectors';
 import { createUserWithProcessedItems } from './searchFixtures';
 
@@ -54,11 +55,15 @@ describe('search by meaning', () => {
   });
 
   it("reaches past an article's opening, and shows the start of the best chunk", async () => {
-    const { results } = await runSearch(user, {
-      q: 'planets in the night sky',
+    // The later chunks are embedded after the item is ready.
+    const result = await waitUntil(async () => {
+      const { results } = await runSearch(user, {
+        q: 'planets in the night sky',
+      });
+      return results[0]?.snippet.text.includes('telescope') && results[0];
     });
 
-    expect(results[0]).toMatchObject({
+    expect(result).toMatchObject({
       item: { title: 'Newsletter' },
       snippet: {
         text: expect.stringMatching(/^Through the telescope/),
@@ -97,6 +102,10 @@ describe('search by meaning', () => {
       ['9182736450'],
       ['xyzzy basul'],
       ['xq 7 z'],
+      ['ert'],
+      ['cls'],
+      ['pei arj'],
+      ['hvoz gms shntg'],
     ];
 
     await fc.assert(

@@ -1,15 +1,19 @@
 import type { SearchNotice } from '@tuckaway/contract';
 import type { Queryable } from '../db/database';
-import type { Logger } from '../logging/logger';
-import type { Embedder } from '../nlp/embedder';
 import { isEnglishCompound, isEnglishWord } from './analysis/englishWords';
 import type { SearchFilters } from './filters';
 import { extractKeywords, type Keyword } from './keywords/extractKeywords';
+import { isGibberish } from './keywords/isGibberish';
 import {
   applyReplacements,
   matchKeywords,
   type KeywordMatch,
 } from './keywords/matchKeywords';
+import {
+  tryEmbedQuery,
+  type QueryEmbedding,
+  type QueryEmbeddingDependencies,
+} from './queryEmbedding';
 import {
   createScorer,
   type CollectionStatistics,
@@ -19,10 +23,8 @@ import {
   type SemanticMatches,
 } from './ranking/semanticMatches';
 
-export interface TextSearchDependencies {
+export interface TextSearchDependencies extends QueryEmbeddingDependencies {
   database: Queryable;
-  embedder: Embedder;
-  logger: Logger;
 }
 
 interface TextSearchOptions {
@@ -45,44 +47,10 @@ export interface TextMatches {
 /** A lower cosine with a query is common between unrelated texts. */
 const MIN_QUERY_COSINE = 0.17;
 
-const KEYWORD_ONLY_NOTICE: SearchNotice = {
-  code: 'keyword_only',
-  message:
-    "Search by meaning isn't available right now, so these results match your words only.",
-};
-
 /** The encoder reads only English; codes, other scripts and gibberish would match at random. */
 function isEmbeddable({ keyword, replacement }: KeywordMatch): boolean {
   const { word } = replacement ?? keyword;
   return keyword.isEnglish || isEnglishWord(word) || isEnglishCompound(word);
-}
-
-/** Returns the corrected query, or nothing if the encoder cannot read it. */
-async function selectEmbeddedText(
-  text: string,
-  keywords: Keyword[],
-  keywordLookup: Promise<KeywordMatch[]>,
-): Promise<string | undefined> {
-  // English words are never replaced, so their embedding need not wait for the lookup.
-  if (keywords.length > 0 && keywords.every(keyword => keyword.isEnglish))
-    return text;
-  const matches = await keywordLookup;
-  return matches.some(isEmbeddable)
-    ? applyReplacements(text, matches)
-    : undefined;
-}
-
-async function tryEmbedQuery(
-  { embedder, logger }: TextSearchDependencies,
-  text: string | undefined,
-): Promise<{ vector?: Float32Array; notices: SearchNotice[] }> {
-  if (text === undefined) return { notices: [] };
-  try {
-    return { vector: await embedder.embedQuery(text), notices: [] };
-  } catch (error) {
-    logger.warn({ err: error }, 'Query embedding failed');
-    return { notices: [KEYWORD_ONLY_NOTICE] };
-  }
 }
 
 function listCorrectionNotices(
@@ -115,13 +83,23 @@ export function startTextSearch(
 ): (filters: SearchFilters) => Promise<TextMatches> {
   const { database, embedder } = dependencies;
   const keywords = extractKeywords(text);
-  const keywordLookup = matchKeywords({ database, spaceIds }, keywords);
+  const keywordLookup = matchKeywords({ database, spaceIds }, keywords).then(
+    matches => (isGibberish(matches) ? [] : matches),
+  );
   const scorerCreation = keywordLookup.then(matches =>
     createScorer(matches, firstPageStatistics),
   );
-  const queryEmbedding = selectEmbeddedText(text, keywords, keywordLookup).then(
-    embeddedText => tryEmbedQuery(dependencies, embeddedText),
-  );
+  const queryEmbedding = embedCorrectedText();
+
+  async function embedCorrectedText(): Promise<QueryEmbedding> {
+    // English words are never replaced, so their embedding need not wait for the lookup.
+    if (keywords.length > 0 && keywords.every(keyword => keyword.isEnglish))
+      return tryEmbedQuery(dependencies, text);
+    const matches = await keywordLookup;
+    return matches.some(isEmbeddable)
+      ? tryEmbedQuery(dependencies, applyReplacements(text, matches))
+      : { notices: [] };
+  }
 
   async function scanEmbeddings(
     filters: SearchFilters,
@@ -145,7 +123,8 @@ export function startTextSearch(
       scanEmbeddings(filters),
     ]);
     return {
-      getScore: itemId => scorer.scoreItem(itemId, semanticMatches),
+      getScore: itemId =>
+        matches.length > 0 ? scorer.scoreItem(itemId, semanticMatches) : 0,
       getSnippetChunkIndex: itemId =>
         scorer.findSnippetChunkIndex(itemId, semanticMatches),
       phrases: matches.flatMap(listMatchedPhrases),

@@ -1,5 +1,4 @@
-import { isEnglishCompound } from '../analysis/englishWords';
-import { isUnspacedScript, tokenizeText } from '../analysis/tokenizeText';
+import { tokenizeText } from '../analysis/tokenizeText';
 import type { Keyword } from './extractKeywords';
 import { findAlternatives, type Alternative } from './findAlternatives';
 import {
@@ -24,6 +23,8 @@ export interface KeywordMatch {
   alternatives: Alternative[];
   /** What was searched in place of an unknown word. */
   replacement?: Alternative;
+  /** Whether an item contains or implies the keyword itself, and not only an alternative. */
+  hasExactHits: boolean;
   hitGroups: HitGroup[];
 }
 
@@ -61,7 +62,8 @@ async function matchKeywordInIndex(
     postingLists.filter(list => list.phraseIndex === phraseIndex);
 
   const exactPostings = getPostings(0);
-  const isKnownWord = keyword.isEnglish || exactPostings.length > 0;
+  const hasExactHits = exactPostings.length > 0;
+  const isKnownWord = keyword.isEnglish || hasExactHits;
   // A word can outlive its items in the vocabulary, and then has no postings.
   const alternatives = candidates
     .map((candidate, index) => ({
@@ -78,6 +80,7 @@ async function matchKeywordInIndex(
     keyword,
     alternatives,
     replacement: isKnownWord ? undefined : alternatives[0],
+    hasExactHits,
     hitGroups: [
       ...createHitGroups(exactPostings, 1),
       ...createHitGroups(
@@ -115,26 +118,7 @@ async function matchCategoryNames(
   );
 }
 
-/** Random letters often form a word of two letters, or come close to one of up to five. */
-function isReliableMatch({ keyword, replacement }: KeywordMatch): boolean {
-  const minLength = replacement ? 6 : 3;
-  return keyword.word.length >= minLength || isUnspacedScript(keyword.word);
-}
-
-/** Whether the query has an unknown word, and the others may be known only by chance. */
-function isGibberish(matches: KeywordMatch[]): boolean {
-  const knownMatches = matches.filter(
-    ({ keyword, hitGroups }) =>
-      keyword.isEnglish ||
-      hitGroups.length > 0 ||
-      isEnglishCompound(keyword.word),
-  );
-  return (
-    knownMatches.length < matches.length && !knownMatches.some(isReliableMatch)
-  );
-}
-
-/** Returns one match per keyword, or none at all for gibberish. */
+/** Returns one match per keyword. */
 export async function matchKeywords(
   scope: SearchScope,
   keywords: Keyword[],
@@ -143,11 +127,10 @@ export async function matchKeywords(
     Promise.all(keywords.map(keyword => matchKeywordInIndex(scope, keyword))),
     matchCategoryNames(scope, keywords),
   ]);
-  const matches = indexMatches.map((match, index) => ({
+  return indexMatches.map((match, index) => ({
     ...match,
     hitGroups: [...match.hitGroups, ...(categoryHitGroups[index] ?? [])],
   }));
-  return isGibberish(matches) ? [] : matches;
 }
 
 /** Returns `text` with each unknown word completed or corrected. */
