@@ -4,13 +4,16 @@ import { runSearch, searchTitles } from '../../../../test/support/runSearch';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { createUserWithProcessedItems } from './searchFixtures';
 
+const HANGING_QUERY = 'lantern';
+
 const rejectEmbedding = () =>
   Promise.reject(new Error('The model is unavailable.'));
 const server = useTestServer({
   embedder: {
     ...createFakeEmbedder(),
     embedTexts: rejectEmbedding,
-    embedQuery: rejectEmbedding,
+    embedQuery: text =>
+      text === HANGING_QUERY ? new Promise(() => {}) : rejectEmbedding(),
   },
 });
 
@@ -31,11 +34,21 @@ it('answers by keyword, with a notice, when the embedder fails', async () => {
   });
 });
 
+it('answers by keyword, with a notice, when the embedder hangs', async () => {
+  const user = await createUserWithProcessedItems(server, ['Lantern']);
+
+  expect(await runSearch(user, { q: HANGING_QUERY })).toMatchObject({
+    results: [{ item: { title: 'Lantern' } }],
+    notices: [{ code: 'keyword_only' }],
+  });
+});
+
 it.each([
   ['a word of its definition', 'Guacamole', 'avocado'],
   ['a synonym', 'Sofa', 'couch'],
   ['a broader term', 'Beagle', 'dog'],
   ['the whole that it is part of', 'Mombasa', 'africa'],
+  ['its thesaurus concept', 'Roomba', 'vacuum'],
 ])(
   'finds a word by %s without the embedder',
   async (_relation, title, query) => {

@@ -5,6 +5,7 @@ import { buildRelatedTermRows } from './buildRelatedTermRows';
 import type { IndexableItem } from './listItemChunks';
 import { replaceEmbeddings, replaceRelatedTerms } from './queries';
 import { selectEmbeddedChunks } from './selectEmbeddedChunks';
+import { findConcepts } from './thesaurus/findConcepts';
 
 export type DescribedItem = IndexableItem & Pick<Item, 'kind' | 'source'>;
 
@@ -36,9 +37,12 @@ export async function indexItemMeaning(
     .slice(0, maxChunkCount)
     .filter(chunk => isMostlyLatin(chunk.text));
   const texts = chunks.map(chunk => chunk.text);
+  const formatWords =
+    FORMAT_WORDS[item.kind] ?? FORMAT_WORDS[item.source] ?? '';
   const relatedTermRows = await buildRelatedTermRows({
     text: texts.join(' '),
-    impliedText: FORMAT_WORDS[item.kind] ?? FORMAT_WORDS[item.source] ?? '',
+    // A passing mention late in a long text does not describe the item.
+    impliedText: [formatWords, ...findConcepts(texts[0] ?? '')].join(' '),
   });
   await replaceRelatedTerms(database, item.id, relatedTermRows);
 
