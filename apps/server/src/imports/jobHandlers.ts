@@ -1,9 +1,9 @@
 import { createJobHandler, type JobHandler } from '../jobs/job';
 import type { ImportDependencies } from './dependencies';
-import { enqueueImportedItemsJob, saveImportBatchJob } from './jobs';
+import { continueImportJob, enqueueImportedItemsJob } from './jobs';
+import { continueImport } from './saving/continueImport';
 import { endImport } from './saving/endImport';
 import { enqueueImportedItems } from './saving/enqueueImportedItems';
-import { saveNextBatch } from './saving/saveNextBatch';
 
 // With the queue's backoff, these attempts span about ten minutes.
 export const MAX_BATCH_ATTEMPTS = 7;
@@ -13,9 +13,9 @@ export function createImportJobHandlers(
 ): JobHandler[] {
   const { database } = dependencies;
   return [
-    createJobHandler(saveImportBatchJob, ({ importId }, { attempt }) =>
+    createJobHandler(continueImportJob, ({ importId }, { attempt }) =>
       attempt <= MAX_BATCH_ATTEMPTS
-        ? saveNextBatch(dependencies, importId)
+        ? continueImport(dependencies, importId)
         : endImport(database, importId, 'failed'),
     ),
     createJobHandler(enqueueImportedItemsJob, ({ itemIds }) =>

@@ -1,8 +1,7 @@
 import { defineJob } from '../jobs/job';
 
-/** Saves one batch, and enqueues itself for the next, so that concurrent imports take turns. */
-export const saveImportBatchJob = defineJob<{ importId: string }>({
-  name: 'save_import_batch',
+export const continueImportJob = defineJob<{ importId: string }>({
+  name: 'continue_import',
   pool: 'background',
   // Far more than a batch gets, so that a database outage leaves no import running.
   maxAttempts: 25,

@@ -1,9 +1,7 @@
 import { lockUser } from '../../account/queries';
 import type { Transaction } from '../../db/database';
 import type { FileStore } from '../../files/fileStore';
-import { enqueueJob } from '../../jobs/job';
 import type { ImportDependencies } from '../dependencies';
-import { saveImportBatchJob } from '../jobs';
 import {
   addBatchResult,
   findRunningImport,
@@ -56,7 +54,7 @@ function summarizeOutcomes(outcomes: Outcomes): BatchResult {
   return result;
 }
 
-/** The items, the counts and the next job commit together, so a restart repeats nothing. */
+/** The items, the counts and the deletion of the entries commit together, so a restart repeats nothing. */
 async function saveBatch(
   transaction: Transaction,
   batch: PreparedEntry[],
@@ -73,20 +71,22 @@ async function saveBatch(
   const result = summarizeOutcomes(outcomes);
   await addBatchResult(transaction, importId, result);
   await insertSavedBatch(transaction, importId, result.createdIds);
-  await enqueueJob(transaction, saveImportBatchJob, { importId });
   return outcomes;
 }
 
+/** Returns false if the import has ended, or another job has saved the batch and continues. */
 export async function saveNextBatch(
   { database, fileStore, clock }: ImportDependencies,
   importId: string,
-): Promise<void> {
+): Promise<boolean> {
   const runningImport = await findRunningImport(database, importId);
-  if (!runningImport) return;
+  if (!runningImport) return false;
 
   const stagedEntries = await listNextBatch(database, importId);
-  if (stagedEntries.length === 0)
-    return endImport(database, importId, 'completed');
+  if (stagedEntries.length === 0) {
+    await endImport(database, importId, 'completed');
+    return false;
+  }
 
   const batch = await Promise.all(
     stagedEntries.map(entry => prepareEntry(fileStore, runningImport, entry)),
@@ -103,4 +103,5 @@ export async function saveNextBatch(
     if (entry.file && outcomes.get(entry)?.type !== 'created')
       await fileStore.deleteFile(entry.file.ref);
   }
+  return outcomes.size > 0;
 }

@@ -5,7 +5,7 @@ import { ApiError } from '../../http/ApiError';
 import type { UploadedFile } from '../../http/receiveUpload';
 import { enqueueJob } from '../../jobs/job';
 import type { ImportDependencies } from '../dependencies';
-import { saveImportBatchJob } from '../jobs';
+import { continueImportJob } from '../jobs';
 import { assertEntryCountWithinLimit } from '../limits';
 import { formatLine } from '../parsing/entryFields';
 import { countRunningImports } from '../queries';
@@ -82,7 +82,7 @@ async function stageImport(
     spaceIds,
     now,
   });
-  await enqueueJob(transaction, saveImportBatchJob, { importId });
+  await enqueueJob(transaction, continueImportJob, { importId });
   return updateStagedImport(transaction, importId, {
     totalCount,
     categoryTargets,
