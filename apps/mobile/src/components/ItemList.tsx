@@ -73,7 +73,8 @@ export default function ItemList({
         }
         empty={query.data ? empty : <QueryFallback query={query} />}
         onRefresh={onRefresh}
-        onStartReached={query.unloadLaterPages}
+        // Unloading a page would drop its selected items.
+        onStartReached={onToggleSelected ? undefined : query.unloadLaterPages}
         onEndReached={query.fetchNextPage}
         isLoadingMore={query.isFetchingNextPage}
       />
