@@ -20,6 +20,8 @@ export interface SmtpConfig {
 }
 
 const SMTP_TIMEOUT_MS = 15_000;
+// Above the reminder pool's concurrency, so that no reminder or sign-in code waits for a connection.
+const MAX_SMTP_CONNECTIONS = 10;
 
 export function createSmtpEmailSender({
   url,
@@ -29,6 +31,7 @@ export function createSmtpEmailSender({
   const { protocol, hostname, port, username, password } = new URL(url);
   const transport = nodemailer.createTransport({
     pool: true,
+    maxConnections: MAX_SMTP_CONNECTIONS,
     host: hostname,
     port: port ? Number(port) : undefined,
     secure: protocol === 'smtps:',

@@ -11,20 +11,19 @@ import { handleFailedAttempt } from './handleFailure';
 import { findDueReminder, recordOutcome } from './queries';
 import { sendReminder, type Delivery } from './sendReminder';
 
-function recordSuccess(
+async function recordSuccess(
   database: Database,
   { reminder, destination: { channel } }: Delivery,
   messageId: string | undefined,
 ): Promise<void> {
   const isFallback = channel === 'push' && isChatChannel(reminder.channel);
-  return database.runTransaction(async transaction => {
-    await recordOutcome(transaction, reminder, {
-      state: 'sent',
-      channel,
-      messageId,
-    });
-    if (isFallback && messageId)
-      await enqueueFallbackEmail(transaction, reminder, messageId);
+  // Enqueued first: once the state is `sent`, a repeated job does nothing.
+  if (isFallback && messageId)
+    await enqueueFallbackEmail(database, reminder, messageId);
+  await recordOutcome(database, reminder, {
+    state: 'sent',
+    channel,
+    messageId,
   });
 }
 

@@ -1,5 +1,5 @@
 import { findUser } from '../../account/queries';
-import type { Transaction } from '../../db/database';
+import type { Queryable } from '../../db/database';
 import { enqueueJob } from '../../jobs/job';
 import { isAcknowledgedByAnyDevice } from '../../push/queries';
 import { addDuration } from '../../time/addDuration';
@@ -11,16 +11,20 @@ import { findDueReminder } from './queries';
 
 const ACKNOWLEDGEMENT_TIMEOUT = { minutes: 5 };
 
+/** Replaces the reminder's waiting fallback email, if it has one. */
 export function enqueueFallbackEmail(
-  transaction: Transaction,
+  queryable: Queryable,
   { id, fireAt }: ReminderOccurrence,
   messageId: string,
 ): Promise<void> {
   return enqueueJob(
-    transaction,
+    queryable,
     sendFallbackEmailJob,
     { id, fireAt, messageId },
-    { runAt: addDuration(new Date(), ACKNOWLEDGEMENT_TIMEOUT) },
+    {
+      runAt: addDuration(new Date(), ACKNOWLEDGEMENT_TIMEOUT),
+      jobKey: `fallback_email:${id}`,
+    },
   );
 }
 
