@@ -30,7 +30,7 @@ async function downloadToFile(
       onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
     },
   );
-  await download.move(destination);
+  await download.move(destination, { overwrite: true });
 }
 
 export const files: Files = {
