@@ -7,7 +7,7 @@ import { useTestServer } from '../../../test/support/useTestServer';
 const server = useTestServer();
 const extension = useExtension(server);
 
-const IMAGE = await createSolidImage().png().toBuffer();
+const IMAGE = await createSolidImage();
 
 extension.site.get('/photo.png', (_request, response) =>
   response.type('png').send(IMAGE),

@@ -19,12 +19,6 @@ export default function AccountFooter() {
           ? 'Unpair this browser?'
           : (email ?? 'Paired with your phone')}
       </span>
-      <button
-        className="button text small"
-        onClick={() => setIsConfirming(!isConfirming)}
-      >
-        {isConfirming ? 'Cancel' : 'Unpair…'}
-      </button>
       {isConfirming && (
         <button
           className="button text small error"
@@ -34,6 +28,12 @@ export default function AccountFooter() {
           Unpair
         </button>
       )}
+      <button
+        className="button text small"
+        onClick={() => setIsConfirming(!isConfirming)}
+      >
+        {isConfirming ? 'Cancel' : 'Unpair…'}
+      </button>
     </footer>
   );
 }

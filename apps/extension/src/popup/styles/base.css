@@ -29,13 +29,13 @@ body {
 
 h1,
 h2 {
-  font-size: 18px;
-  font-weight: 500;
+  font-size: 17px;
+  font-weight: 600;
   line-height: 24px;
 }
 
 strong {
-  font-weight: 500;
+  font-weight: 600;
 }
 
 ol,
@@ -96,7 +96,7 @@ svg {
 .section-title {
   padding: 0 4px;
   color: var(--textMuted);
-  font-size: 14px;
+  font-size: 13px;
   line-height: 20px;
 }
 
