@@ -1,3 +1,4 @@
+import { truncateText } from '@tuckaway/contract';
 import type { RequestError } from '../api/requestError';
 import Banner from '../components/Banner';
 import ConfirmDialog from '../components/ConfirmDialog';
@@ -12,6 +13,8 @@ import {
 import { retryOperation } from './outboxActions';
 import { saveEditAsNote } from './saveEditAsNote';
 
+const MAX_QUOTED_TITLE_LENGTH = 60;
+
 interface NoticeProps {
   edit: EditOperation;
   failure: RequestError;
@@ -20,6 +23,7 @@ interface NoticeProps {
 function FailedEditNotice({ edit, failure }: NoticeProps) {
   const dispatch = useAppDispatch();
   const discardDialog = useModal();
+  const title = truncateText(edit.itemTitle, MAX_QUOTED_TITLE_LENGTH);
   const recoveryAction = isRefusal(failure)
     ? {
         label: 'Save as note',
@@ -31,7 +35,7 @@ function FailedEditNotice({ edit, failure }: NoticeProps) {
     <>
       <Banner
         tone="error"
-        message={`Your edit of “${edit.itemTitle}” is only on this phone. ${failure.message}`}
+        message={`Your edit of “${title}” is only on this phone. ${failure.message}`}
         actions={[
           { label: 'Discard', onPress: discardDialog.open },
           recoveryAction,
