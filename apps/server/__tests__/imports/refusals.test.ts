@@ -109,6 +109,15 @@ it.each([
   },
 );
 
+it('accepts a CSV file at both limits, with text that doubles its size in memory', async () => {
+  const user = await server.createUser({ plan: 'pro' });
+  const row = `https://a.example,家${'word '.repeat(200)}\r\n`;
+
+  const response = await postImport(user, `url,note\r\n${row.repeat(100_000)}`);
+
+  expect(response.data).toMatchObject({ totalCount: 100_000 });
+});
+
 it('refuses a request without a file', async () => {
   const user = await server.createUser();
 

@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { promisify } from 'node:util';
 import yauzl, { type ZipFile } from 'yauzl';
 import type {
   FileStore,
@@ -8,6 +7,7 @@ import type {
 } from '../files/fileStore';
 import { ApiError } from '../http/ApiError';
 
+const DEFLATE_METHOD = 8;
 const READ_CHUNK_BYTES = 256 * 1024;
 
 /** Plain data, so that another process can read the entry without listing the archive. */
@@ -84,27 +84,36 @@ async function listEntries(zipFile: ZipFile): Promise<ZipEntry[]> {
       size: entry.uncompressedSize,
       compressedSize: entry.compressedSize,
       dataOffset: header.fileDataStart,
-      isCompressed: entry.isCompressed(),
+      isCompressed: entry.compressionMethod === DEFLATE_METHOD,
     });
   }
   return entries;
 }
 
-async function* readEntry(
+/** In yauzl 3.4.0, `openReadStreamLowLevelPromise` calls the wrong method. */
+function openEntryStream(
   zipFile: ZipFile,
   { dataOffset, compressedSize, isCompressed, size }: ZipEntry,
-): AsyncGenerator<Buffer> {
-  // In yauzl 3.4.0, `openReadStreamLowLevelPromise` calls the wrong method.
-  const openStream = promisify(zipFile.openReadStreamLowLevel.bind(zipFile));
-  try {
-    yield* await openStream(
+): Promise<Readable> {
+  return new Promise((resolve, reject) => {
+    zipFile.openReadStreamLowLevel(
       dataOffset,
       compressedSize,
       0,
       compressedSize,
       isCompressed,
       size,
+      (error, stream) => (error ? reject(error) : resolve(stream)),
     );
+  });
+}
+
+async function* readEntry(
+  zipFile: ZipFile,
+  entry: ZipEntry,
+): AsyncGenerator<Buffer> {
+  try {
+    yield* await openEntryStream(zipFile, entry);
   } catch (error) {
     throwZipError(error);
   }

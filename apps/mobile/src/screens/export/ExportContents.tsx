@@ -4,8 +4,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
-import IconTile from '../../components/IconTile';
-import ListRow from '../../components/ListRow';
+import InfoRow from '../../components/InfoRow';
 import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import { spacing } from '../../theme';
@@ -21,23 +20,23 @@ export default function ExportContents({
     <>
       <SectionHeader title="One ZIP file with" />
       <Card isPadded={false}>
-        <ListRow
-          accessible
-          leading={<IconTile icon={Bookmark} tint="orange" />}
+        <InfoRow
+          icon={Bookmark}
+          tint="orange"
           title={formatCount(itemCount, 'save')}
           subtitle="With their categories, tags, likes, dates and text."
         />
         {fileCount > 0 && (
-          <ListRow
-            accessible
-            leading={<IconTile icon={Images} tint="purple" />}
+          <InfoRow
+            icon={Images}
+            tint="purple"
             title={`${formatCount(fileCount, 'file')} · ${formatFileSize(fileByteCount)}`}
             subtitle="Your original photos, screenshots and documents."
           />
         )}
-        <ListRow
-          accessible
-          leading={<IconTile icon={Globe} tint="blue" />}
+        <InfoRow
+          icon={Globe}
+          tint="blue"
           title="Your links as bookmarks"
           subtitle="For a browser or another bookmark app."
         />

@@ -3,8 +3,7 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import Globe from 'lucide-react-native/icons/globe';
 import { useAccount } from '../../api/account';
 import Card from '../../components/Card';
-import IconTile from '../../components/IconTile';
-import ListRow from '../../components/ListRow';
+import InfoRow from '../../components/InfoRow';
 import SectionHeader from '../../components/SectionHeader';
 import UsageMeter from '../../components/UsageMeter';
 
@@ -15,21 +14,21 @@ export default function ImportGuide() {
     <>
       <SectionHeader title="What you can import" />
       <Card isPadded={false}>
-        <ListRow
-          accessible
-          leading={<IconTile icon={Globe} tint="blue" />}
+        <InfoRow
+          icon={Globe}
+          tint="blue"
           title="Browser bookmarks"
           subtitle="The HTML file that Chrome, Safari, Firefox or Edge exports. Folders become tags."
         />
-        <ListRow
-          accessible
-          leading={<IconTile icon={Bookmark} tint="orange" />}
+        <InfoRow
+          icon={Bookmark}
+          tint="orange"
           title="Pocket, Raindrop, Instapaper"
           subtitle="Their CSV or ZIP export. Dates, tags, notes and favorites come along."
         />
-        <ListRow
-          accessible
-          leading={<IconTile icon={FileArchive} tint="green" />}
+        <InfoRow
+          icon={FileArchive}
+          tint="green"
           title="A Tuckaway export"
           subtitle="Brings back your saves, categories, likes and files."
         />

@@ -19,12 +19,16 @@ function catchRefusal<Value>(task: () => Value): TaskResult<Value> {
   }
 }
 
-function serializeEntries(entries: ImportEntry[]): string[] {
-  const chunks: string[] = [];
+/** In shared memory, the chunks are outside the thread's heap, and are returned without a copy. */
+function serializeEntries(entries: ImportEntry[]): Uint8Array[] {
+  const chunks: Uint8Array[] = [];
   for (let start = 0; start < entries.length; start += ENTRIES_PER_CHUNK) {
-    chunks.push(
-      JSON.stringify(entries.slice(start, start + ENTRIES_PER_CHUNK)),
+    const json = JSON.stringify(
+      entries.slice(start, start + ENTRIES_PER_CHUNK),
     );
+    const chunk = Buffer.from(new SharedArrayBuffer(Buffer.byteLength(json)));
+    chunk.write(json);
+    chunks.push(chunk);
   }
   return chunks;
 }

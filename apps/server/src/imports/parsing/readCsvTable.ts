@@ -55,7 +55,9 @@ function countKnownColumns({ columns }: Header): number {
 
 /** Returns the line and the delimiter that give a URL column and the most other known ones. */
 function findHeader(text: string): Header | undefined {
-  const lines = [...text.slice(0, HEADER_SEARCH_LENGTH).matchAll(/[^\n]*\n?/g)];
+  const lines = [
+    ...text.slice(0, HEADER_SEARCH_LENGTH).matchAll(/[^\r\n]*\r?\n?/g),
+  ];
   const candidates = lines.flatMap((line, index) =>
     DELIMITERS.map(delimiter => ({
       columns: line[0].split(delimiter).map(findColumn),
@@ -86,17 +88,19 @@ function readRows(text: string, header: Header): CsvRow[] {
   let lineNumber = header.lineNumber;
   const options: Options = {
     delimiter: header.delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
     ltrim: true,
     relax_column_count: true,
     relax_quotes: true,
-    on_record(values, { lines }) {
+    on_record(values) {
       const cells = selectCells(header, values);
       const isBlank = values.every(value => !value.trim());
       // Files that were joined together repeat the header.
       const isHeader = findColumn(cells.url ?? '') === 'url';
       if (!isBlank && !isHeader) rows.push({ lineNumber, cells });
       assertEntryCountWithinLimit(rows.length);
-      lineNumber = header.lineNumber + lines;
+      // The parser's own count takes a CRLF inside a cell for two lines.
+      lineNumber += values.join().split(/\r\n?|\n/).length;
       return null;
     },
   };
@@ -115,9 +119,8 @@ function readRows(text: string, header: Header): CsvRow[] {
 
 /** Returns nothing if no line near the start is a header with a URL column. */
 export function readCsvTable(
-  rawText: string,
+  text: string,
 ): { columns: Header['columns']; rows: CsvRow[] } | undefined {
-  const text = rawText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   return header && { columns: header.columns, rows: readRows(text, header) };
 }

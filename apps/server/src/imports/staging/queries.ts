@@ -58,7 +58,7 @@ export function insertEntries(
       coalesce((${JSON.stringify(spaceIds)}::jsonb ->> (entry #>> '{item,restored,spaceId}'))::uuid, ${personalSpaceId}),
       pg_column_size(entry) + coalesce((entry #>> '{item,file,size}')::bigint, 0),
       entry
-    FROM jsonb_array_elements(${chunk}::jsonb) AS entry`);
+    FROM jsonb_array_elements(${new TextDecoder().decode(chunk)}::jsonb) AS entry`);
 }
 
 export async function insertImportFiles(
