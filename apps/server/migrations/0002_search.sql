@@ -38,12 +38,18 @@ CREATE TABLE item_embeddings (
   space_id uuid NOT NULL,
   chunk_index integer NOT NULL,
   model_id text NOT NULL,
+  -- The encoder's output, which the classifier compares.
   embedding halfvec(512) NOT NULL,
+  -- The embedding, moved toward the chunk's topics.
+  search_embedding halfvec(512) NOT NULL,
   PRIMARY KEY (item_id, chunk_index)
 );
 
--- A search reads every embedding that passes its filters, so none is stored out of line.
-ALTER TABLE item_embeddings ALTER COLUMN embedding SET STORAGE PLAIN;
+-- A search reads every search_embedding that passes its filters, so only that
+-- vector is stored in the row.
+ALTER TABLE item_embeddings
+  ALTER COLUMN search_embedding SET STORAGE PLAIN,
+  ALTER COLUMN embedding SET STORAGE EXTERNAL;
 
 CREATE INDEX item_embeddings_space_index ON item_embeddings (space_id);
 

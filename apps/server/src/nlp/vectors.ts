@@ -14,3 +14,18 @@ export function normalizeVector(vector: Float32Array): Float32Array {
   const length = Math.sqrt(computeDotProduct(vector, vector));
   return length === 0 ? vector : vector.map(value => value / length);
 }
+
+export interface WeightedVector {
+  vector: Float32Array;
+  weight: number;
+}
+
+export function sumVectors(terms: WeightedVector[]): Float32Array {
+  const sum = new Float32Array(terms[0]?.vector.length ?? 0);
+  for (const { vector, weight } of terms) {
+    for (let index = 0; index < sum.length; index++) {
+      sum[index] = (sum[index] ?? 0) + weight * (vector[index] ?? 0);
+    }
+  }
+  return sum;
+}

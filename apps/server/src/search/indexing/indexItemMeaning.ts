@@ -2,6 +2,7 @@ import type { Item, ItemKind, Source } from '@tuckaway/contract';
 import type { Queryable } from '../../db/database';
 import type { Embedder } from '../../nlp/embedder';
 import { buildRelatedTermRows } from './buildRelatedTermRows';
+import { computeSearchEmbedding } from './computeSearchEmbedding';
 import type { IndexableItem } from './listItemChunks';
 import { replaceEmbeddings, replaceRelatedTerms } from './queries';
 import { selectEmbeddedChunks } from './selectEmbeddedChunks';
@@ -46,9 +47,13 @@ export async function indexItemMeaning(
   });
   await replaceRelatedTerms(database, item.id, relatedTermRows);
 
+  const embeddings = await embedder.embedTexts(texts);
   await replaceEmbeddings(database, item.id, {
     modelId: embedder.modelId,
     chunkIndexes: chunks.map(chunk => chunk.chunkIndex),
-    embeddings: await embedder.embedTexts(texts),
+    embeddings,
+    searchEmbeddings: embeddings.map((embedding, index) =>
+      computeSearchEmbedding(texts[index] ?? '', embedding),
+    ),
   });
 }

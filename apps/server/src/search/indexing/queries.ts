@@ -95,23 +95,26 @@ interface ChunkEmbeddings {
   modelId: string;
   chunkIndexes: number[];
   embeddings: Float32Array[];
+  searchEmbeddings: Float32Array[];
 }
 
 export async function replaceEmbeddings(
   queryable: Queryable,
   itemId: string,
-  { modelId, chunkIndexes, embeddings }: ChunkEmbeddings,
+  { modelId, chunkIndexes, embeddings, searchEmbeddings }: ChunkEmbeddings,
 ): Promise<void> {
   await queryable.execute(sql`
     WITH item AS (${selectLockedItem(itemId)}), deleted_embeddings AS (
       DELETE FROM item_embeddings
       WHERE item_id = (SELECT id FROM item) AND chunk_index <> ALL (${chunkIndexes}::integer[])
     )
-    INSERT INTO item_embeddings (model_id, item_id, space_id, chunk_index, embedding)
+    INSERT INTO item_embeddings (model_id, item_id, space_id, chunk_index, embedding, search_embedding)
     SELECT ${modelId}, * FROM item, unnest(
       ${chunkIndexes}::integer[],
-      ${embeddings.map(formatVector)}::halfvec[]
+      ${embeddings.map(formatVector)}::halfvec[],
+      ${searchEmbeddings.map(formatVector)}::halfvec[]
     )
     ON CONFLICT (item_id, chunk_index) DO UPDATE
-    SET model_id = excluded.model_id, embedding = excluded.embedding`);
+    SET model_id = excluded.model_id, embedding = excluded.embedding,
+      search_embedding = excluded.search_embedding`);
 }

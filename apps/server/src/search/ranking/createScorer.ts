@@ -17,12 +17,12 @@ import type { SemanticMatches } from './semanticMatches';
 
 const SEMANTIC_WEIGHT = 0.6;
 const KEYWORD_WEIGHT = 0.4;
-const MIN_STRONG_SCORE = 0.28;
+const MIN_STRONG_SCORE = 0.31;
 const MIN_RELATED_SCORE = 0.08;
 /** Shorter tokens, such as "a4", occur by chance. */
 const MIN_NAME_LENGTH = 4;
 /** Makes an item with every keyword in one chunk strong, however many such items there are. */
-const MIN_EXACTNESS = 0.1;
+const MIN_EXACTNESS = 0.15;
 
 /** What scores depend on besides the item itself. A cursor carries them to later pages. */
 export interface CollectionStatistics {

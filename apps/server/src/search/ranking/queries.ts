@@ -47,7 +47,7 @@ export function listSimilarChunks(
   queryable: Queryable,
   { filters, modelId, vector, minCosine }: SimilarityQuery,
 ): Promise<SimilarChunks[]> {
-  const cosine = sql`inner_product(embedding, ${formatVector(vector)}::halfvec)`;
+  const cosine = sql`inner_product(search_embedding, ${formatVector(vector)}::halfvec)`;
   return queryable.queryRows(
     sql`
       SELECT chunk_index, round(${cosine} * 1000) / 1000 AS cosine,
@@ -64,7 +64,7 @@ export async function findMainEmbedding(
   { itemId, modelId }: { itemId: string; modelId: string },
 ): Promise<Float32Array | undefined> {
   const row = await queryable.queryFirstRow<{ embedding: number[] }>(sql`
-    SELECT embedding::real[] FROM item_embeddings
+    SELECT search_embedding::real[] AS embedding FROM item_embeddings
     WHERE item_id = ${itemId} AND chunk_index = 0 AND model_id = ${modelId}`);
   return row && Float32Array.from(row.embedding);
 }
