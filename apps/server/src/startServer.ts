@@ -6,6 +6,7 @@ import { startHttpServer } from './http/startHttpServer';
 import { createJobHandlers } from './jobHandlers';
 import { startWorker } from './jobs/startWorker';
 import { exitWithError } from './logging/StartupError';
+import { loadQueryModel } from './search/queryEmbedding';
 import { closeServices, type Services } from './services';
 
 export interface Server {
@@ -17,6 +18,7 @@ export interface Server {
 type WrapApp = (app: Express) => Express;
 
 async function startApi(services: Services, wrapApp: WrapApp): Promise<Server> {
+  await loadQueryModel(services);
   const changeFeed = startChangeFeed(
     services.config.databaseUrl,
     services.logger,
