@@ -132,6 +132,7 @@ describe('the share page', () => {
     expect(
       await page.locator('meta[property="og:title"]').getAttribute('content'),
     ).toBe(MARKUP);
+    expect(await page.locator('.excerpt').textContent()).toBe(`Note ${MARKUP}`);
     expect(await page.locator('b, img').count()).toBe(0);
   });
 

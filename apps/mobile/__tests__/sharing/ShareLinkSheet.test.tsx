@@ -51,7 +51,7 @@ test('an item shared from another device is marked as shared', async () => {
   expect(await screen.findByText('Shared with a link')).toBeVisible();
 });
 
-test('revoking deletes the link and its mark', async () => {
+test('revoking removes the link and its mark', async () => {
   await createShareLink(user, item);
 
   await pressButton('Manage');

@@ -64,6 +64,17 @@ describe('the excerpt', () => {
     );
   });
 
+  test('of a note has links, code and emphasis as plain text', async () => {
+    const { document } = await shareItem({
+      title: 'Arrival',
+      body: '1. Take [the tram](https://tram.example) *before* noon\n2. Enter `4821`',
+    });
+
+    expect(document.querySelector('.excerpt').textContent).toBe(
+      '1. Take the tram before noon\n2. Enter 4821',
+    );
+  });
+
   test('of a long note is its first 400 characters', async () => {
     const { document } = await shareItem({
       title: 'Log',
