@@ -1,12 +1,14 @@
 import * as z from 'zod';
 import { MAX_SPACE_NAME_LENGTH } from './limits';
 import { idSchema } from './primitives';
-import { collapseWhitespace, createTextSchema } from './text';
+import { collapseWhitespace, createTextSchema, truncateText } from './text';
 
 export const INVITE_LIFETIME_DAYS = 7;
 export const MAX_SPACES_PER_USER = 200;
 export const MAX_MEMBERS_PER_SPACE = 200;
 export const MAX_LIVE_INVITES_PER_SPACE = 200;
+
+const MAX_DISPLAY_NAME_LENGTH = 20;
 
 export type SpaceRole = 'owner' | 'editor';
 
@@ -53,7 +55,8 @@ export interface MemberListResponse {
 
 /** An account has no name, so the local part of its email address stands for it. */
 export function getDisplayName(email: string | null): string {
-  return email?.slice(0, email.lastIndexOf('@')) ?? 'Someone';
+  const name = email?.slice(0, email.lastIndexOf('@')) ?? 'Someone';
+  return truncateText(name, MAX_DISPLAY_NAME_LENGTH);
 }
 
 export interface Invite {

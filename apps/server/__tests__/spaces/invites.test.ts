@@ -1,4 +1,5 @@
 import {
+  getDisplayName,
   MAX_LIVE_INVITES_PER_SPACE,
   MAX_MEMBERS_PER_SPACE,
 } from '@tuckaway/contract';
@@ -59,7 +60,7 @@ test('the preview describes the Space without joining it', async () => {
   expect(data).toEqual({
     spaceId: space.id,
     spaceName: 'Flat',
-    ownerName: owner.email.split('@')[0],
+    ownerName: getDisplayName(owner.email),
     memberCount: 1,
     isMember: false,
   });
