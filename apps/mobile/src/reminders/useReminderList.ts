@@ -6,6 +6,7 @@ import {
   useListItemRemindersQuery,
   useListRemindersInfiniteQuery,
 } from '../api/reminders';
+import { useFetchNextPage } from '../api/useFetchNextPage';
 import { selectDeletedItemIds } from '../items/selectors';
 import { useAppSelector } from '../store/hooks';
 import { selectCachedReminders } from '../store/reminderCache';
@@ -25,6 +26,7 @@ export function selectCurrentReminders(
 /** The first page comes from the cache, and so stays readable offline. */
 export function useReminderList(period: ReminderPeriod) {
   const query = useListRemindersInfiniteQuery(period);
+  const fetchNextPage = useFetchNextPage(query);
   const firstPage = useAppSelector(
     state => selectCurrentReminders(state, period),
     shallowEqual,
@@ -39,9 +41,7 @@ export function useReminderList(period: ReminderPeriod) {
     ...toQueryResult(query, firstPage?.concat(laterReminders)),
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
-    fetchNextPage: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
+    fetchNextPage,
   };
 }
 
