@@ -5,8 +5,8 @@ import type { ChatQueueJobPayload } from './chatQueue';
 // attempts would block its chat's queue.
 const MAX_QUEUE_JOB_ATTEMPTS = 25;
 
-// Below the default of 0, so that fetching these jobs scans no other pool's
-// backlog. Under load, a saved message is answered before the next is handled.
+// Below the default of 0, so that a fetch finds these jobs ahead of any backlog.
+// Under load, a saved message is answered before the next is handled.
 export const INBOUND_EVENT_PRIORITY = -1;
 export const REPLY_PRIORITY = -2;
 

@@ -25,3 +25,12 @@ export async function unlockExpiredPools(queryable: Queryable): Promise<void> {
     SELECT graphile_worker.force_unlock_workers(array_agg(pool_id))
     FROM expired HAVING count(*) > 0`);
 }
+
+export async function unlockPoolJobs(
+  queryable: Queryable,
+  poolId: string,
+): Promise<void> {
+  await queryable.execute(
+    sql`SELECT graphile_worker.force_unlock_workers(${[poolId]})`,
+  );
+}

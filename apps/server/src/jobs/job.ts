@@ -26,8 +26,6 @@ export interface EnqueueOptions {
   priority?: number;
   /** Replaces the waiting job with the same key. */
   jobKey?: string;
-  /** Jobs with the same name run one at a time. Many distinct names slow every pool. */
-  queueName?: string;
 }
 
 /** In a transaction, the job commits or rolls back with the other writes. */
@@ -44,8 +42,7 @@ export async function enqueueJob<Payload>(
       max_attempts => ${job.maxAttempts},
       run_at => ${options.runAt},
       priority => ${options.priority},
-      job_key => ${options.jobKey},
-      queue_name => ${options.queueName}
+      job_key => ${options.jobKey}
     )`);
 }
 
