@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import { expect, it } from 'vitest';
 import {
   getDatabaseName,

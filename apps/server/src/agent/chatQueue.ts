@@ -18,6 +18,12 @@ export interface QueueEntry<Payload> extends Chat {
   payload: Payload;
 }
 
+interface Completion {
+  deletedCount: number;
+  nextId: number | null;
+  nextRunAt: string;
+}
+
 export function createChatQueue<Payload>(
   job: Job<ChatQueueJobPayload>,
   priority: number,
@@ -91,26 +97,28 @@ export function createChatQueue<Payload>(
       entryIds: number[],
     ): Promise<void> {
       await lockQueue(transaction, chat);
-      const deletedCount = await transaction.execute(
-        sql`DELETE FROM agent_queue_entries WHERE id = ANY (${entryIds})`,
-      );
+      const { deletedCount, nextId, nextRunAt } =
+        await transaction.queryOneRow<Completion>(sql`
+        WITH
+          deleted AS (DELETE FROM agent_queue_entries WHERE id = ANY (${entryIds}) RETURNING id),
+          next_entry AS (
+            SELECT id, run_at FROM agent_queue_entries
+            WHERE ${matchChat(chat)} AND id <> ALL (${entryIds}) ORDER BY id LIMIT 1
+          )
+        SELECT
+          (SELECT count(*) FROM deleted) AS deleted_count,
+          (SELECT id FROM next_entry) AS next_id,
+          coalesce((SELECT run_at FROM next_entry), now()) AS next_run_at`);
       if (deletedCount < entryIds.length) {
         throw new Error(
           `Queue entries ${entryIds.join(', ')} are already completed`,
         );
       }
-
-      const next = await transaction.queryFirstRow<{
-        id: number;
-        runAt: string;
-      }>(sql`
-        SELECT id, coalesce(run_at, now()) AS run_at FROM agent_queue_entries
-        WHERE ${matchChat(chat)} ORDER BY id LIMIT 1`);
-      if (next) {
+      if (nextId !== null) {
         await scheduleEntry(
           transaction,
-          { entryId: next.id, retryCount: 0 },
-          new Date(next.runAt),
+          { entryId: nextId, retryCount: 0 },
+          new Date(nextRunAt),
         );
       }
     },
