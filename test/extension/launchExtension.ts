@@ -15,6 +15,10 @@ const CHROMIUM_ARGUMENTS = [
   '--screen-info={1280x900}',
 ];
 
+function disablePopupAttachment(): void {
+  delete process.env.PW_CHROMIUM_ATTACH_TO_OTHER;
+}
+
 /** Builds the extension for `serverOrigin`, and loads it in a new Chromium profile with one tab. */
 export async function launchExtension(serverOrigin: string) {
   const outputDirectory = await mkdtemp(
@@ -48,24 +52,27 @@ export async function launchExtension(serverOrigin: string) {
     return popup;
   }
 
+  /** Grants `activeTab` and opens the real popup, as a user's click does. */
+  const triggerAction = async () => {
+    const { targetInfos } = await browserSession.send('Target.getTargets', {
+      filter: [{ type: 'tab' }],
+    });
+    const targetId =
+      targetInfos.find(({ url }) => url === tab.url())?.targetId ?? '';
+    await browserSession.send('Extensions.triggerAction', { id, targetId });
+  };
+
   return {
     id,
     context,
     tab,
     waitForPopup,
-    /** Grants `activeTab` and opens the real popup, as a user's click does. */
-    clickToolbarButton: () =>
-      waitForPopup(async () => {
-        const { targetInfos } = await browserSession.send('Target.getTargets', {
-          filter: [{ type: 'tab' }],
-        });
-        const targetId =
-          targetInfos.find(({ url }) => url === tab.url())?.targetId ?? '';
-        await browserSession.send('Extensions.triggerAction', { id, targetId });
-      }),
+    triggerAction,
+    clickToolbarButton: () => waitForPopup(triggerAction),
+    disablePopupAttachment,
     async close() {
       await context.close();
-      delete process.env.PW_CHROMIUM_ATTACH_TO_OTHER;
+      disablePopupAttachment();
       await rm(outputDirectory, { recursive: true });
     },
   };
