@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_PAGE_SIZE } from '@tuckaway/contract';
+import { runSearch } from '../../../../test/support/runSearch';
 import { createUser, waitUntilGone } from '../support';
 import {
   enterQuery,
@@ -50,13 +51,25 @@ test('a result highlights the matching word and says where it is', async () => {
   );
 });
 
-test('a weak match is under "Closest saves"', async () => {
-  await openSearch(user);
+test('a related match is under "Closest saves", below the strong ones', async () => {
+  const searchResponse = await runSearch(user, {});
+  searchResponse.results[1].matchType = 'related';
+  const app = await openSearch(user);
+  app.network.intercept(
+    ({ url }) =>
+      url.includes('q=boiler') &&
+      ((_request, response) => response.end(JSON.stringify(searchResponse))),
+  );
 
-  enterQuery('heating repair appointment');
+  enterQuery('boiler');
 
-  await waitForResults(['Boiler service']);
-  expect(screen.getByText('Closest saves')).toBeOnTheScreen();
+  await screen.findByText('Closest saves');
+  expect(listRows().map(row => row.title ?? row.item.title)).toEqual([
+    '2 results',
+    'Boiler service',
+    'Closest saves',
+    'Sourdough starter guide',
+  ]);
 });
 
 test('gibberish gets the empty message', async () => {

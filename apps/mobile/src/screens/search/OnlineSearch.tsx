@@ -4,6 +4,7 @@ import {
   useSearchItemsInfiniteQuery,
   type SearchRequest,
 } from '../../api/search';
+import { useFetchNextPage } from '../../api/useFetchNextPage';
 import QueryFallback from '../../components/QueryFallback';
 import ConnectionBanner from '../../offline/ConnectionBanner';
 import { spacing } from '../../theme';
@@ -24,10 +25,7 @@ export default function OnlineSearch({ form, request }: Props) {
     (query.isError ? query.currentData : query.data)?.pages,
   );
   const search = toQueryResult(query, page);
-
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
+  const fetchNextPage = useFetchNextPage(query);
 
   return (
     <>
