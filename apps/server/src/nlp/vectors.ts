@@ -15,7 +15,7 @@ export function normalizeVector(vector: Float32Array): Float32Array {
   return length === 0 ? vector : vector.map(value => value / length);
 }
 
-export interface WeightedVector {
+interface WeightedVector {
   vector: Float32Array;
   weight: number;
 }

@@ -8,7 +8,7 @@ import { findSemanticMatches } from './ranking/semanticMatches';
 
 const MAX_SIMILAR_ITEM_COUNT = 6;
 /** Items with a lower cosine mostly share a style of writing, not a topic. */
-const MIN_ITEM_COSINE = 0.55;
+const MIN_ITEM_COSINE = 0.6;
 
 /** Returns the nearest items in all of the user's Spaces; none until the item has an embedding. */
 export async function findSimilarItems(

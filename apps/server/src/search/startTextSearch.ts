@@ -2,7 +2,7 @@ import type { SearchNotice } from '@tuckaway/contract';
 import type { Queryable } from '../db/database';
 import { isEnglishCompound, isEnglishWord } from './analysis/englishWords';
 import type { SearchFilters } from './filters';
-import { extractKeywords, type Keyword } from './keywords/extractKeywords';
+import { extractKeywords } from './keywords/extractKeywords';
 import { isGibberish } from './keywords/isGibberish';
 import {
   applyReplacements,
