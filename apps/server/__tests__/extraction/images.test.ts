@@ -47,6 +47,18 @@ describe('thumbnails', () => {
     });
   });
 
+  test('a large progressive JPEG is turned upright once', async () => {
+    const photo = await sharp(await createSolidImage(5000, 3000))
+      .withMetadata({ orientation: 6 })
+      .jpeg({ progressive: true })
+      .toBuffer();
+
+    expect(await getThumbnailMetadata(await saveImage(photo))).toMatchObject({
+      width: 1280,
+      height: 2133,
+    });
+  });
+
   test('a thumbnail holds no location', async () => {
     const location = { GPSLatitudeRef: 'N', GPSLatitude: '38/1 42/1 0/1' };
     const photo = await renderNoise(PHOTO_SIZE)

@@ -1,15 +1,16 @@
-// On glibc, the main thread must load sharp before a worker thread does.
-import 'sharp';
+import { BYTES_PER_MEGABYTE } from '@tuckaway/contract';
+import { createProcessPool } from '../../threads/createProcessPool';
 import { createThreadPool } from '../../threads/createThreadPool';
-import type * as fileTasks from './fileParser.worker';
+import type * as fileTasks from './fileTasks';
 import type * as pageTasks from './pageParser.worker';
 
 const PAGE_TIMEOUT_MS = 20_000;
 const FILE_TIMEOUT_MS = 60_000;
+const MAX_FILE_PROCESS_BYTES = 768 * BYTES_PER_MEGABYTE;
 
 type Tasks = typeof pageTasks & typeof fileTasks;
 
-/** The exports of the two worker modules, each called in a thread. */
+/** Parses pages in threads, and files, which can decompress to any size, in child processes. */
 export type ContentParser = {
   [Name in keyof Tasks]: (
     input: Parameters<Tasks[Name]>[0],
@@ -17,14 +18,14 @@ export type ContentParser = {
 } & { close(): Promise<void> };
 
 export function createContentParser(): ContentParser {
-  // Pages have their own threads, so that a link never waits for a document.
   const pagePool = createThreadPool({
     workerUrl: new URL('./pageParser.worker.js', import.meta.url),
     taskTimeoutMs: PAGE_TIMEOUT_MS,
   });
-  const filePool = createThreadPool({
+  const filePool = createProcessPool({
     workerUrl: new URL('./fileParser.worker.js', import.meta.url),
     taskTimeoutMs: FILE_TIMEOUT_MS,
+    maxResidentBytes: MAX_FILE_PROCESS_BYTES,
   });
 
   return {
@@ -34,6 +35,7 @@ export function createContentParser(): ContentParser {
     readPlainText: input => filePool.runTask('readPlainText', input),
     renderPdfPage: input => filePool.runTask('renderPdfPage', input),
     convertHeicToJpeg: input => filePool.runTask('convertHeicToJpeg', input),
+    convertImageToJpeg: input => filePool.runTask('convertImageToJpeg', input),
     async close() {
       await Promise.all([pagePool.close(), filePool.close()]);
     },

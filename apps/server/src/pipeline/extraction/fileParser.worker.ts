@@ -1,5 +1,4 @@
-export { readOfficeText } from './documents/readOfficeText';
-export { readPdfText } from './documents/readPdfText';
-export { readPlainText } from './documents/readPlainText';
-export { renderPdfPage } from './documents/renderPdfPage';
-export { convertHeicToJpeg } from './images/convertHeicToJpeg';
+import { serveTasks } from '../../threads/serveTasks';
+import * as fileTasks from './fileTasks';
+
+serveTasks(fileTasks);

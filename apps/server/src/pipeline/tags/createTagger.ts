@@ -8,7 +8,7 @@ export function createTagger(): Tagger {
     workerUrl: new URL('./tagger.worker.js', import.meta.url),
     taskTimeoutMs: TASK_TIMEOUT_MS,
     // Every save is tagged, and starting a thread takes longer than ten tasks.
-    threadCount: 1,
+    workerCount: 1,
     idleTimeoutMs: Infinity,
   });
   return {

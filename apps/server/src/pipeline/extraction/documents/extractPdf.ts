@@ -1,3 +1,6 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import type { Extraction, ExtractionServices } from '../extractedContent';
 import { createThumbnail } from '../images/createThumbnail';
 
@@ -5,11 +8,11 @@ const MAX_OCR_PAGE_COUNT = 20;
 // A scan's text layer holds at most a page number or the scanner app's name.
 const MAX_SCANNED_PAGE_TEXT_LENGTH = 40;
 
-export async function* extractPdf(
+async function* extractPdfFile(
   { contentParser, ocr }: ExtractionServices,
-  bytes: Buffer,
+  filePath: string,
 ): Extraction {
-  const pdf = await contentParser.readPdfText(bytes);
+  const pdf = await contentParser.readPdfText(filePath);
   if (!pdf) {
     yield { isUnreadable: true };
     return;
@@ -18,7 +21,7 @@ export async function* extractPdf(
   yield { title: pdf.title, pageText, isUnreadable: false };
 
   const renderPage = (pageNumber: number) =>
-    contentParser.renderPdfPage({ bytes, pageNumber });
+    contentParser.renderPdfPage({ filePath, pageNumber });
   const firstPage = await renderPage(1);
   if (firstPage) yield { thumbnail: await createThumbnail(firstPage) };
 
@@ -38,5 +41,20 @@ export async function* extractPdf(
 
     ocrText += `${newLines.map(line => line.text).join('\n')}\n\n`;
     yield { ocrText };
+  }
+}
+
+/** The parser's process reads a temporary file, so that `bytes` are not sent to it for every page. */
+export async function* extractPdf(
+  services: ExtractionServices,
+  bytes: Buffer,
+): Extraction {
+  const directory = await mkdtemp(path.join(tmpdir(), 'tuckaway-pdf-'));
+  try {
+    const filePath = path.join(directory, 'document.pdf');
+    await writeFile(filePath, bytes);
+    yield* extractPdfFile(services, filePath);
+  } finally {
+    await rm(directory, { recursive: true });
   }
 }

@@ -34,8 +34,8 @@ async function readPageText(pdf: PDFDocumentProxy, pageNumber: number) {
   return normalizeText(text).replace(HYPHENATED_LINE_BREAK, '');
 }
 
-export function readPdfText(bytes: Uint8Array): Promise<PdfText | undefined> {
-  return withPdf(bytes, async pdf => {
+export function readPdfText(filePath: string): Promise<PdfText | undefined> {
+  return withPdf(filePath, async pdf => {
     const pageCount = Math.min(pdf.numPages, MAX_PAGE_COUNT);
     const pageTexts: string[] = [];
     let textLength = 0;

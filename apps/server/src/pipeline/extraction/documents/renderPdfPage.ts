@@ -16,16 +16,16 @@ interface CanvasFactory {
 }
 
 export interface PdfPageInput {
-  bytes: Uint8Array;
+  filePath: string;
   pageNumber: number;
 }
 
 /** Returns the page as a JPEG image. */
 export function renderPdfPage({
-  bytes,
+  filePath,
   pageNumber,
 }: PdfPageInput): Promise<Uint8Array | undefined> {
-  return withPdf(bytes, async pdf => {
+  return withPdf(filePath, async pdf => {
     const page = await pdf.getPage(pageNumber);
     const { width, height } = page.getViewport({ scale: 1 });
     const scale = LONG_SIDE / Math.max(width, height);

@@ -1,3 +1,4 @@
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import {
@@ -14,22 +15,25 @@ const packageDirectory = path.dirname(
   createRequire(import.meta.url).resolve('pdfjs-dist/package.json'),
 );
 
-/** Gives PDF.js a copy of only the byte ranges that it reads. */
-function createRangeTransport(bytes: Uint8Array): PDFDataRangeTransport {
-  const transport = new PDFDataRangeTransport(bytes.length, null);
+/** Loads only the byte ranges that PDF.js asks for. */
+function createRangeTransport(descriptor: number): PDFDataRangeTransport {
+  const transport = new PDFDataRangeTransport(fstatSync(descriptor).size, null);
   transport.requestDataRange = (begin, end) => {
-    queueMicrotask(() => transport.onDataRange(begin, bytes.slice(begin, end)));
+    const bytes = new Uint8Array(end - begin);
+    readSync(descriptor, bytes, { position: begin });
+    queueMicrotask(() => transport.onDataRange(begin, bytes));
   };
   return transport;
 }
 
 /** Runs `readPdf` on the opened document. Returns nothing if it is protected or corrupt. */
 export async function withPdf<Result>(
-  bytes: Uint8Array,
+  filePath: string,
   readPdf: (pdf: PDFDocumentProxy) => Promise<Result>,
 ): Promise<Result | undefined> {
+  const descriptor = openSync(filePath, 'r');
   const loadingTask = getDocument({
-    range: createRangeTransport(bytes),
+    range: createRangeTransport(descriptor),
     disableAutoFetch: true,
     disableStream: true,
     cMapUrl: `${packageDirectory}/cmaps/`,
@@ -44,5 +48,6 @@ export async function withPdf<Result>(
     return pdf && (await readPdf(pdf));
   } finally {
     await loadingTask.destroy();
+    closeSync(descriptor);
   }
 }

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { openImage } from './openImage';
 
 // Item detail shows the thumbnail at the full width of a phone. The height
@@ -7,18 +6,10 @@ const MAX_WIDTH = 1280;
 const MAX_HEIGHT = 2800;
 const JPEG_QUALITY = 80;
 
-// Bounds the memory of the decoders, which run outside the thread pools.
-const limitConcurrency = pLimit(2);
-
 /** Returns an upright JPEG. sharp copies no metadata, so it holds no location. */
 export function createThumbnail(image: Uint8Array): Promise<Buffer> {
-  return limitConcurrency(() =>
-    openImage(image)
-      .resize(MAX_WIDTH, MAX_HEIGHT, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .jpeg({ quality: JPEG_QUALITY })
-      .toBuffer(),
-  );
+  return openImage(image)
+    .resize(MAX_WIDTH, MAX_HEIGHT, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
 }

@@ -1,4 +1,6 @@
 import { deriveTitle } from '@tuckaway/contract';
+import pLimit from 'p-limit';
+import type { Metadata } from 'sharp';
 import type {
   Extraction,
   ExtractionServices,
@@ -6,19 +8,33 @@ import type {
 } from '../extractedContent';
 import { createThumbnail } from './createThumbnail';
 import { isScreenshot } from './isScreenshot';
-import { readImageMetadata } from './readImageMetadata';
+import { isMemoryIntensive, readImageMetadata } from './readImageMetadata';
 import { selectImageTitle } from './selectImageTitle';
 
-/** Returns nothing for an image that is corrupt or past the pixel limit. */
-async function decodeImage(
+const limitMemoryIntensiveTasks = pLimit(1);
+
+/** Returns the image in a form that sharp decodes cheaply. */
+async function normalizeImage(
   { contentParser }: ExtractionServices,
   bytes: Buffer,
+  metadata: Metadata,
 ) {
+  const isHeic = metadata.compression === 'hevc';
+  const convertToJpeg = () =>
+    isHeic
+      ? contentParser.convertHeicToJpeg(bytes)
+      : contentParser.convertImageToJpeg(bytes);
+  if (isMemoryIntensive(metadata))
+    return limitMemoryIntensiveTasks(convertToJpeg);
+  return isHeic ? convertToJpeg() : bytes;
+}
+
+/** Returns nothing for an image that is corrupt or past a limit. */
+async function decodeImage(services: ExtractionServices, bytes: Buffer) {
   const metadata = await readImageMetadata(bytes);
   if (!metadata) return undefined;
 
-  const isHeic = metadata.compression === 'hevc';
-  const image = isHeic ? await contentParser.convertHeicToJpeg(bytes) : bytes;
+  const image = await normalizeImage(services, bytes, metadata);
   if (!image) return undefined;
 
   const thumbnail = await createThumbnail(image).catch(() => undefined);

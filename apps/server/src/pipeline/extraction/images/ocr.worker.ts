@@ -18,6 +18,10 @@ const languageFile = createRequire(import.meta.url).resolve(
   '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
 );
 
+// Tesseract's image library prints warnings, which would corrupt the JSON log.
+// No option disables them, and this affects only this thread.
+process.stderr.write = () => true;
+
 // Tesseract starts a thread of its own, which ends when this one is terminated.
 const tesseract = await createWorker('eng', OEM.LSTM_ONLY, {
   langPath: path.dirname(languageFile),

@@ -4,6 +4,8 @@ import { MAX_IMAGE_PIXELS } from './openImage';
 
 // Enough for a progressive JPEG of 64 megapixels, the largest that phones commonly take.
 const MAX_DECODER_BYTES = 400 * BYTES_PER_MEGABYTE;
+// sharp decodes up to four images at a time.
+const MAX_IN_PROCESS_DECODER_BYTES = 80 * BYTES_PER_MEGABYTE;
 
 /** Baseline JPEG and non-interlaced PNG are decoded a few rows at a time; anything else whole. */
 function estimateDecoderBytes(metadata: Metadata): number {
@@ -15,10 +17,12 @@ function estimateDecoderBytes(metadata: Metadata): number {
   return width * height * bytesPerPixel;
 }
 
-/**
- * Reads the header only. Returns nothing unless it is a raster image within the
- * pixel and memory limits. A native decoder cannot be stopped once it has started.
- */
+/** Whether decoding takes too much memory for the server's own process. */
+export function isMemoryIntensive(metadata: Metadata): boolean {
+  return estimateDecoderBytes(metadata) > MAX_IN_PROCESS_DECODER_BYTES;
+}
+
+/** Reads the header only. Returns nothing unless it is a raster image within the pixel and memory limits. */
 export async function readImageMetadata(
   bytes: Uint8Array,
 ): Promise<Metadata | undefined> {

@@ -1,5 +1,8 @@
 import { createThumbnail } from '../images/createThumbnail';
-import { readImageMetadata } from '../images/readImageMetadata';
+import {
+  isMemoryIntensive,
+  readImageMetadata,
+} from '../images/readImageMetadata';
 import type { PageFetcher } from './pageFetcher';
 
 // Anything smaller is an icon or a tracking pixel.
@@ -10,7 +13,8 @@ async function fetchThumbnail(pageFetcher: PageFetcher, url: string) {
   if (status !== 200 || isTruncated) return undefined;
 
   const metadata = await readImageMetadata(bytes);
-  return metadata && Math.min(metadata.width, metadata.height) >= MIN_SIDE
+  if (!metadata || isMemoryIntensive(metadata)) return undefined;
+  return Math.min(metadata.width, metadata.height) >= MIN_SIDE
     ? createThumbnail(bytes)
     : undefined;
 }
