@@ -28,6 +28,9 @@ export interface UpdateItemResponse extends Item {
   learnedRule?: RoutingRule;
 }
 
+// Moving a whole category teaches dozens of tags.
+const MAX_NAMED_TAG_COUNT = 5;
+
 function describeSaves(source: Source | null): string {
   if (source === null) return 'Saves';
   if (source === 'other') return 'Documents';
@@ -42,12 +45,19 @@ function joinAlternatives(words: string[]): string {
     .join(' or ');
 }
 
+function describeTags(tags: string[]): string {
+  const names = tags.slice(0, MAX_NAMED_TAG_COUNT).map(tag => `“${tag}”`);
+  const remainingCount = tags.length - names.length;
+  return joinAlternatives(
+    remainingCount > 0 ? [...names, `${remainingCount} more`] : names,
+  );
+}
+
 /** Returns a sentence such as: YouTube saves tagged “workout” go to Fitness */
 export function describeRoutingRule({
   source,
   tags,
   toCategoryName,
 }: RoutingRule): string {
-  const tagList = joinAlternatives(tags.map(tag => `“${tag}”`));
-  return `${describeSaves(source)} tagged ${tagList} go to ${toCategoryName}`;
+  return `${describeSaves(source)} tagged ${describeTags(tags)} go to ${toCategoryName}`;
 }
