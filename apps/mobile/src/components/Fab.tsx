@@ -4,6 +4,7 @@ import type { ButtonAction } from './Button';
 import Icon, { type Glyph } from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import { useSnackbarClearance } from './useSnackbarClearance';
 
 const FAB_HEIGHT = 56;
 
@@ -16,6 +17,8 @@ interface Props extends ButtonAction {
 
 export default function Fab({ icon, label, onPress }: Props) {
   const styles = useStyles(createStyles);
+  useSnackbarClearance(FAB_HEIGHT + spacing.lg);
+
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.fab}>
       <Icon icon={icon} color="onPrimaryContainer" />

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useStyles, type Palette } from '../theme';
+import ScreenFooter from './ScreenFooter';
 
 interface Props {
   children: ReactNode;
@@ -49,7 +50,7 @@ export default function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -64,10 +65,5 @@ const createStyles = (colors: Palette) =>
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
       paddingBottom: spacing.xl,
-    },
-    footer: {
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
     },
   });

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useColors, useStyles, type Palette } from '../theme';
 import Text from './Text';
 import Touchable from './Touchable';
+import { useSnackbarClearance } from './useSnackbarClearance';
 
 /** Excludes the bottom safe-area inset. */
-export const TAB_BAR_HEIGHT = 72;
+const TAB_BAR_HEIGHT = 72;
 
 // Four labels at this scale still fit on a 320 dp screen.
 const MAX_LABEL_SCALE = 1.4;
@@ -19,6 +20,7 @@ export default function TabBar({
 }: BottomTabBarProps) {
   const colors = useColors();
   const styles = useStyles(createStyles);
+  useSnackbarClearance(TAB_BAR_HEIGHT);
 
   function selectTab(route: { key: string; name: string }) {
     const event = navigation.emit({

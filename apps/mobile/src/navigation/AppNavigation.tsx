@@ -7,7 +7,7 @@ import { StatusBar } from 'react-native';
 import ShareCardHost from '../incomingShares/ShareCardHost';
 import { useNavigationTheme } from '../theme';
 import RootNavigator from './RootNavigator';
-import SnackbarHost from './SnackbarHost';
+import SnackbarProvider from './SnackbarProvider';
 import type { RootStackParamList } from './types';
 import { useDeepLinks } from './useDeepLinks';
 
@@ -30,9 +30,10 @@ export default function AppNavigation() {
       onStateChange={updateRouteNames}
     >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <RootNavigator />
-      <ShareCardHost />
-      <SnackbarHost routeName={routeNames.at(-1)} />
+      <SnackbarProvider>
+        <RootNavigator />
+        <ShareCardHost />
+      </SnackbarProvider>
     </NavigationContainer>
   );
 }

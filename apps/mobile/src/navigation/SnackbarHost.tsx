@@ -6,9 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FAB_CLEARANCE } from '../components/Fab';
 import Snackbar from '../components/Snackbar';
-import { TAB_BAR_HEIGHT } from '../components/TabBar';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { dismissSnackbar, selectSnackbar } from '../store/snackbar';
 import { spacing } from '../theme';
@@ -18,24 +16,9 @@ const DURATION_MS = 6_000;
 /** Moving the focus to the action takes longer than tapping it. */
 const SCREEN_READER_DURATION_MS = 20_000;
 
-/** Raises the message above a route's tab bar and bottom buttons. */
-const CLEARANCE_BY_ROUTE: Record<string, number> = {
-  Welcome: spacing.sm,
-  Tabs: TAB_BAR_HEIGHT + FAB_CLEARANCE,
-  Category: FAB_CLEARANCE,
-  Upgrade: FAB_CLEARANCE + spacing.lg,
-  Space: FAB_CLEARANCE,
-  SharedItem: FAB_CLEARANCE,
-  Import: FAB_CLEARANCE,
-  Export: FAB_CLEARANCE,
-  AddLink: FAB_CLEARANCE,
-  AddNote: FAB_CLEARANCE,
-  Camera: FAB_CLEARANCE + spacing.xxl,
-};
-
 interface Props {
-  /** The top route of the root stack. */
-  routeName?: string;
+  /** The total height of the controls at the bottom of the focused screen. */
+  clearance: number;
 }
 
 function useAutoDismiss(messageId: string | undefined): void {
@@ -56,7 +39,7 @@ function useAutoDismiss(messageId: string | undefined): void {
   }, [dispatch, messageId]);
 }
 
-export default function SnackbarHost({ routeName = '' }: Props) {
+export default function SnackbarHost({ clearance }: Props) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const message = useAppSelector(selectSnackbar);
@@ -65,8 +48,7 @@ export default function SnackbarHost({ routeName = '' }: Props) {
   if (!message) return null;
 
   const { id, text, action } = message;
-  const marginBottom =
-    insets.bottom + (CLEARANCE_BY_ROUTE[routeName] ?? spacing.lg);
+  const marginBottom = insets.bottom + clearance + spacing.sm;
   const buttonAction = action && {
     label: action.label,
     onPress: () => {
