@@ -12,7 +12,6 @@ import Text from '../components/Text';
 import type { ModalController } from '../components/useModal';
 import { spacing } from '../theme';
 import { getReplaceableCategories } from './categoryTree';
-import { useIsSpaceOwner } from './useIsSpaceOwner';
 
 interface Props {
   modal: ModalController;
@@ -32,7 +31,6 @@ export default function CategoryLimitSheet({
 }: Props) {
   const navigation = useNavigation();
   const { data: categories = [] } = useCategories(spaceId);
-  const isOwner = useIsSpaceOwner(spaceId);
   const isFreePlan = useAccount().data?.plan === 'free';
   const replaceableCategories = getReplaceableCategories(categories, parentId);
   const advice =
@@ -52,7 +50,6 @@ export default function CategoryLimitSheet({
       title="No room for another"
       isPadded={false}
       footer={
-        isOwner &&
         isFreePlan && (
           <Button
             icon={Sparkles}

@@ -8,13 +8,14 @@ import CategoryIcon from '../components/CategoryIcon';
 import OptionRow from '../components/OptionRow';
 import QueryFallback from '../components/QueryFallback';
 import { useModal, type ModalController } from '../components/useModal';
-import { updateItem } from '../items/itemActions';
+import { updateItems } from '../items/itemActions';
 import { useAppDispatch } from '../store/hooks';
 import { showSnackbar } from '../store/snackbar';
 import { spacing } from '../theme';
 import { formatCount } from '../utils/formatCount';
 import { sortCategoriesDepthFirst } from './categoryTree';
 import CreateCategorySheet from './CreateCategorySheet';
+import { useIsSpaceOwner } from './useIsSpaceOwner';
 
 interface Props {
   modal: ModalController;
@@ -26,14 +27,13 @@ interface Props {
 export default function MoveSheet({ modal, spaceId, items, onMoved }: Props) {
   const dispatch = useAppDispatch();
   const categories = useCategories(spaceId);
+  const isOwner = useIsSpaceOwner(spaceId);
   const createSheet = useModal();
 
   function moveItems(category: Category) {
     const movedItems = items.filter(item => item.categoryId !== category.id);
-    for (const item of movedItems) {
-      dispatch(updateItem(item, { categoryId: category.id }));
-    }
     if (movedItems.length > 0) {
+      dispatch(updateItems(movedItems, { categoryId: category.id }));
       dispatch(showSnackbar({ text: `Moved to ${category.name}` }));
     }
     onMoved?.();
@@ -49,12 +49,14 @@ export default function MoveSheet({ modal, spaceId, items, onMoved }: Props) {
             : 'Move to'
         }
         headerAction={
-          <Button
-            variant="text"
-            icon={Plus}
-            label="New category"
-            onPress={() => modal.closeThen(createSheet.open)}
-          />
+          isOwner && (
+            <Button
+              variant="text"
+              icon={Plus}
+              label="New category"
+              onPress={() => modal.closeThen(createSheet.open)}
+            />
+          )
         }
         isPadded={false}
       >

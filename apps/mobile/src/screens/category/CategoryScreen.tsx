@@ -25,7 +25,7 @@ export default function CategoryScreen({
   const categoryQuery = useCategory(categoryId);
   const itemsQuery = useItemList({ categoryId });
   const items = itemsQuery.data ?? [];
-  const selection = useSelection(items);
+  const selection = useSelection(itemsQuery);
   const category = categoryQuery.data;
 
   if (!category) return <FallbackScreen query={categoryQuery} />;

@@ -7,7 +7,7 @@ import MoveSheet from '../../categories/MoveSheet';
 import ActionTile from '../../components/ActionTile';
 import Text from '../../components/Text';
 import { useModal } from '../../components/useModal';
-import { deleteItems, updateItem } from '../../items/itemActions';
+import { deleteItems, updateItems } from '../../items/itemActions';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { Selection } from './useSelection';
@@ -28,9 +28,7 @@ export default function SelectionActions({
   const areAllLiked = !isEmpty && selectedItems.every(item => item.liked);
 
   function toggleLikes() {
-    for (const item of selectedItems) {
-      dispatch(updateItem(item, { liked: !areAllLiked }));
-    }
+    dispatch(updateItems(selectedItems, { liked: !areAllLiked }));
     endSelection();
   }
 

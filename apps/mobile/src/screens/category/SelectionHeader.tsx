@@ -10,7 +10,11 @@ export default function SelectionHeader({
 }) {
   return (
     <ScreenHeader
-      title={`${selection.selectedItems.length} selected`}
+      title={
+        selection.isSelectingAll
+          ? 'Selecting…'
+          : `${selection.selectedItems.length} selected`
+      }
       leading={
         <IconButton
           icon={X}
