@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { beforeAll, expect, it } from 'vitest';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { createLogger } from '../../src/logging/logger';
@@ -56,6 +57,17 @@ it('names the limit for a JSON body that is too large', async () => {
     code: 'payload_too_large',
     message: expect.stringContaining('12 MB'),
   });
+});
+
+it('answers a deadlock with a status that clients retry', async () => {
+  await server.database.execute(sql`
+    CREATE FUNCTION raise_deadlock() RETURNS trigger LANGUAGE plpgsql
+    AS 'BEGIN RAISE deadlock_detected; END'`);
+  await server.database.execute(sql`
+    CREATE TRIGGER raise_deadlock BEFORE INSERT ON items
+    FOR EACH ROW WHEN (NEW.body = 'Deadlock') EXECUTE FUNCTION raise_deadlock()`);
+
+  expect((await user.postItem({ body: 'Deadlock' })).status).toBe(503);
 });
 
 it('logs a request without its query or token', async () => {

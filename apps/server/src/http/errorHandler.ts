@@ -5,7 +5,7 @@ import {
 } from '@tuckaway/contract';
 import type { ErrorRequestHandler } from 'express';
 import { z, ZodError } from 'zod';
-import { DatabaseUnavailableError } from '../db/DatabaseUnavailableError';
+import { isTransientError } from '../db/isTransientError';
 import type { Logger } from '../logging/logger';
 import { ApiError } from './ApiError';
 
@@ -39,7 +39,7 @@ function convertClientError(error: unknown): ApiError | undefined {
 }
 
 function convertServerError(error: unknown): ApiError {
-  return error instanceof DatabaseUnavailableError
+  return isTransientError(error)
     ? new ApiError(
         'service_unavailable',
         "Tuckaway isn't available right now. Try again in a moment.",
