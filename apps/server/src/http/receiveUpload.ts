@@ -77,6 +77,7 @@ export async function receiveUpload(
       fileSize: maxFileBytes,
       fields: MAX_FIELD_COUNT,
       fieldSize: MAX_FIELD_BYTES,
+      fieldNestingDepth: 0,
     },
   }).single('file');
 
