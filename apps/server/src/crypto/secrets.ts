@@ -1,6 +1,6 @@
 import {
-  createHash,
   createHmac,
+  hash,
   hkdfSync,
   randomBytes,
   timingSafeEqual,
@@ -18,7 +18,7 @@ export function generateToken(): string {
 }
 
 export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('base64url');
+  return hash('sha256', text, 'base64url');
 }
 
 /** A short code needs a keyed hash: an unkeyed one is reversed by trying every code. */

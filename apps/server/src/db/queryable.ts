@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type pg from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { hashText } from '../crypto/secrets';
 
 interface QueryOptions {
   /** False plans the statement anew with its values, for a plan that depends on an account's size. */
@@ -32,9 +32,7 @@ export function createQueryable(
     { text, values }: Sql,
     { isPrepared = true }: QueryOptions = {},
   ) {
-    const name = isPrepared
-      ? createHash('sha1').update(text).digest('base64')
-      : undefined;
+    const name = isPrepared ? hashText(text) : undefined;
     return runQuery({ name, text, values });
   }
 

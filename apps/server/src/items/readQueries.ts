@@ -1,5 +1,5 @@
 import type { Item, ItemStatus, ItemSummary } from '@tuckaway/contract';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { Queryable, Transaction } from '../db/database';
 import { CAN_EDIT_ITEM, joinItemMembership } from '../spaces/access';
 
@@ -76,6 +76,8 @@ export function listItemPage(
   queryable: Queryable,
   { userId, spaceId, categoryId, status, before, limit }: ItemPageFilter,
 ): Promise<ItemSummary[]> {
+  // With a parameter as its LIMIT, PostgreSQL would plan the statement at every call.
+  const rowLimit = raw(limit.toFixed());
   const spaceIds = sql`
     SELECT space_id FROM space_members
     WHERE user_id = ${userId} ${spaceId ? sql`AND space_id = ${spaceId}` : empty}`;
@@ -91,11 +93,11 @@ export function listItemPage(
         ${status ? sql`AND status = ${status}` : empty}
         ${before ? sql`AND (saved_at, id) < (${before.savedAt}, ${before.id})` : empty}
       ORDER BY saved_at DESC, id DESC
-      LIMIT ${limit}
+      LIMIT ${rowLimit}
     ) AS items
     ${joinItemRelations(userId)}
     ORDER BY items.saved_at DESC, items.id DESC
-    LIMIT ${limit}`);
+    LIMIT ${rowLimit}`);
 }
 
 export function findThumbnailRef(
