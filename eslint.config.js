@@ -15,6 +15,7 @@ const SERVER_INFRASTRUCTURE = [
   'jobs',
   'logging',
   'nlp',
+  'threads',
   'time',
 ];
 const TEST_FILES = ['**/__tests__/**', 'test/**'];
