@@ -3,13 +3,13 @@ import { expect, onTestFinished, test } from 'vitest';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { createProcessPool } from '../../src/threads/createProcessPool';
 
-const MAX_RESIDENT_BYTES = 400 * BYTES_PER_MEGABYTE;
+const MAX_GROWTH_BYTES = 300 * BYTES_PER_MEGABYTE;
 
 function createTestPool(options) {
   const pool = createProcessPool({
     workerUrl: new URL('./processTasks.worker.js', import.meta.url),
     taskTimeoutMs: 200_000,
-    maxResidentBytes: MAX_RESIDENT_BYTES,
+    maxGrowthBytes: MAX_GROWTH_BYTES,
     ...options,
   });
   onTestFinished(() => pool.close());
@@ -42,7 +42,7 @@ test('a task past the memory limit is rejected, and a concurrent one continues',
   const concurrentTask = pool.runTask('blockForever').catch(() => 'rejected');
 
   await expect(
-    pool.runTask('allocateAndBlock', MAX_RESIDENT_BYTES),
+    pool.runTask('allocateAndBlock', 2 * MAX_GROWTH_BYTES),
   ).rejects.toThrow('memory limit');
 
   expect(await Promise.race([concurrentTask, 'running'])).toBe('running');

@@ -9,9 +9,12 @@ import {
   type TaskPoolOptions,
 } from './taskPool';
 
+// The allocator keeps most of what a large task has freed, so its process is replaced.
+const MAX_REUSED_GROWTH_SHARE = 1 / 3;
+
 interface ProcessPoolOptions extends TaskPoolOptions {
-  /** A process whose resident memory exceeds this is killed. */
-  maxResidentBytes: number;
+  /** A process is killed when its resident memory has grown by this much since it loaded its modules. */
+  maxGrowthBytes: number;
 }
 
 function sendRequest(child: ChildProcess, request: TaskRequest) {
@@ -35,7 +38,7 @@ function sendRequest(child: ChildProcess, request: TaskRequest) {
 export function createProcessPool({
   workerUrl,
   taskTimeoutMs,
-  maxResidentBytes,
+  maxGrowthBytes,
   workerCount = DEFAULT_WORKER_COUNT,
   idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS,
 }: ProcessPoolOptions): TaskPool {
@@ -55,7 +58,7 @@ export function createProcessPool({
   }
 
   function startChild(): ChildProcess {
-    const child = fork(workerUrl, [String(maxResidentBytes)], {
+    const child = fork(workerUrl, [String(maxGrowthBytes)], {
       serialization: 'advanced',
       // Libraries print warnings, which would corrupt the JSON log.
       stdio: 'ignore',
@@ -78,8 +81,8 @@ export function createProcessPool({
       throw error;
     });
 
-    // The allocator keeps most of what a large task has freed.
-    if (response.residentBytes > maxResidentBytes / 2) child.kill('SIGKILL');
+    if (response.growthBytes > maxGrowthBytes * MAX_REUSED_GROWTH_SHARE)
+      child.kill('SIGKILL');
     else addIdleChild(child);
 
     if ('error' in response) throw response.error;

@@ -7,7 +7,7 @@ export interface TaskRequest {
 
 type TaskOutcome = { result: unknown } | { error: Error };
 
-export type TaskResponse = TaskOutcome & { residentBytes: number };
+export type TaskResponse = TaskOutcome & { growthBytes: number };
 
 type Tasks = Record<string, (input: never) => unknown>;
 
@@ -24,9 +24,11 @@ async function runTask(
 
 /** Answers the requests of `createProcessPool` in its child process. */
 export function serveTasks(tasks: Tasks): void {
+  const initialBytes = process.memoryUsage.rss();
+  const maxGrowthBytes = Number(process.argv[2]);
   const watchdog = new Worker(
     new URL('./memoryWatchdog.worker.js', import.meta.url),
-    { workerData: Number(process.argv[2]) },
+    { workerData: initialBytes + maxGrowthBytes },
   );
   // The process then ends by itself when its parent disconnects.
   watchdog.unref();
@@ -35,7 +37,7 @@ export function serveTasks(tasks: Tasks): void {
     void runTask(tasks, request).then(outcome =>
       process.send?.({
         ...outcome,
-        residentBytes: process.memoryUsage.rss(),
+        growthBytes: process.memoryUsage.rss() - initialBytes,
       } satisfies TaskResponse),
     );
   });

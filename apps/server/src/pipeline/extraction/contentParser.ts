@@ -6,7 +6,7 @@ import type * as pageTasks from './pageParser.worker';
 
 const PAGE_TIMEOUT_MS = 20_000;
 const FILE_TIMEOUT_MS = 60_000;
-const MAX_FILE_PROCESS_BYTES = 768 * BYTES_PER_MEGABYTE;
+const MAX_FILE_GROWTH_BYTES = 600 * BYTES_PER_MEGABYTE;
 
 type Tasks = typeof pageTasks & typeof fileTasks;
 
@@ -25,7 +25,7 @@ export function createContentParser(): ContentParser {
   const filePool = createProcessPool({
     workerUrl: new URL('./fileParser.worker.js', import.meta.url),
     taskTimeoutMs: FILE_TIMEOUT_MS,
-    maxResidentBytes: MAX_FILE_PROCESS_BYTES,
+    maxGrowthBytes: MAX_FILE_GROWTH_BYTES,
   });
 
   return {
