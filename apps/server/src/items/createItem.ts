@@ -74,8 +74,7 @@ async function storeItem(
   transaction: Transaction,
   row: NewItemRow,
 ): Promise<Item> {
-  const { id } = await insertItem(transaction, row);
-  const item = await requireItem(transaction, row.creatorId, id);
+  const item = await insertItem(transaction, row);
   await indexItemKeywords(transaction, item);
   return item;
 }

@@ -26,6 +26,11 @@ function joinItemRelations(userId: string): Sql {
     LEFT JOIN item_likes ON item_likes.item_id = items.id AND item_likes.user_id = ${userId}`;
 }
 
+/** Selects the rows of `source`, which has the columns of `items`, as `userId` sees them. */
+export function selectItemDetails(source: Sql, userId: string): Sql {
+  return sql`SELECT ${DETAIL_COLUMNS} FROM ${source} AS items ${joinItemRelations(userId)}`;
+}
+
 /** Returns the item as `userId` sees it, or nothing without access. */
 export function findItem(
   queryable: Queryable,
@@ -33,7 +38,7 @@ export function findItem(
   itemId: string,
 ): Promise<Item | undefined> {
   return queryable.queryFirstRow(sql`
-    SELECT ${DETAIL_COLUMNS} FROM items ${joinItemRelations(userId)} WHERE items.id = ${itemId}`);
+    ${selectItemDetails(sql`items`, userId)} WHERE items.id = ${itemId}`);
 }
 
 export async function lockItem(

@@ -1,6 +1,13 @@
-import type { Channel, ItemKind, SavedVia, Source } from '@tuckaway/contract';
+import type {
+  Channel,
+  Item,
+  ItemKind,
+  SavedVia,
+  Source,
+} from '@tuckaway/contract';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../db/database';
+import { selectItemDetails } from './readQueries';
 
 interface SaveRequestKey {
   userId: string;
@@ -76,8 +83,8 @@ export function findDuplicate(
 export function insertItem(
   queryable: Queryable,
   row: NewItemRow,
-): Promise<{ id: string }> {
-  return queryable.queryOneRow(sql`
+): Promise<Item> {
+  const insert = sql`
     INSERT INTO items (
       id,
       space_id, creator_id, kind, source, saved_via, agent_channel, saved_at,
@@ -93,5 +100,7 @@ export function insertItem(
       ${row.url}, ${row.urlHash}, ${row.previewImageUrl},
       ${row.fileRef}, ${row.fileHash}, ${row.fileName}, ${row.fileMimeType}, ${row.fileSize}, ${row.attachmentRef}
     )
-    RETURNING id`);
+    RETURNING *`;
+  return queryable.queryOneRow(sql`
+    WITH new_item AS (${insert}) ${selectItemDetails(sql`new_item`, row.creatorId)}`);
 }
