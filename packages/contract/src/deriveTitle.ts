@@ -27,7 +27,7 @@ function getFirstLine(body: string): string {
   return collapseWhitespace(removeMarkdownMarkers(firstLine));
 }
 
-function decodePathSegment(segment: string): string {
+export function decodePathSegment(segment: string): string {
   try {
     return sanitizeText(decodeURIComponent(segment));
   } catch {
