@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { getSuccessBody } from '../../../../test/support/createTestUser';
 import { downloadExport, runImport } from '../../../../test/support/imports';
 import { createSharedSpace } from '../../../../test/support/sharing';
@@ -67,6 +67,55 @@ it('keeps a starting category that holds saves, although the export lacks it', a
   await runImport(otherUser, await downloadExport(user));
 
   expect((await otherUser.getItem(note.id)).categoryName).toBe('Recipes');
+});
+
+describe('an export without Recipes and Fitness', () => {
+  let exporter, importer;
+
+  const listCategoryNames = async () =>
+    (await listCategories(importer)).map(({ name }) => name);
+
+  async function saveNoteInOther() {
+    await saveNoteInCategory(importer, (await listCategories(importer)).at(-1));
+  }
+
+  beforeEach(async () => {
+    exporter = await server.createUser();
+    importer = await server.createUser();
+    for (const { id } of (await listCategories(exporter)).slice(0, 2))
+      await exporter.api.delete(`/v1/categories/${id}`);
+    await exporter.saveProcessedItem({ title: 'Exported' });
+  });
+
+  it('deletes no category of an account with saves, if all fit', async () => {
+    await saveNoteInOther();
+    const expectedNames = await listCategoryNames();
+
+    await runImport(importer, await downloadExport(exporter));
+
+    expect(await listCategoryNames()).toEqual(expectedNames);
+  });
+
+  it('replaces only as many categories of an account with saves as it needs', async () => {
+    await saveNoteInOther();
+    await createCategory(exporter, { name: 'Garden' });
+    await createCategory(exporter, { name: 'Music' });
+
+    await runImport(importer, await downloadExport(exporter));
+
+    expect(await listCategoryNames()).toEqual(
+      expect.arrayContaining(['Fitness', 'Garden', 'Music']),
+    );
+  });
+
+  it('keeps an empty starting category that the importer has renamed', async () => {
+    const [recipes] = await listCategories(importer);
+    await importer.api.patch(`/v1/categories/${recipes.id}`, { name: 'Food' });
+
+    await runImport(importer, await downloadExport(exporter));
+
+    expect(await listCategoryNames()).toContain('Food');
+  });
 });
 
 it("turns a category past the plan's limit, and its sub-category, into tags", async () => {

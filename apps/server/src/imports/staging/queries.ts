@@ -1,5 +1,6 @@
-import type { Import } from '@tuckaway/contract';
+import type { Category, Import } from '@tuckaway/contract';
 import sql from 'sql-template-tag';
+import type { StartingCategoryKey } from '../../categories/startingCategories';
 import type { Queryable } from '../../db/database';
 import type { ExportedCategory } from '../../exports/exportFormat';
 import type { StoredFile } from '../../files/fileStore';
@@ -100,6 +101,23 @@ export function countNewEntries(
         )
       GROUP BY space_id, coalesce(entry ->> 'contentHash', sequence_number::text)
     ) AS new_items`);
+}
+
+interface StartingCategory extends Pick<Category, 'id' | 'name' | 'icon'> {
+  systemKey: StartingCategoryKey;
+}
+
+/** Returns those without items and sub-categories, except for Other. */
+export function listEmptyStartingCategories(
+  queryable: Queryable,
+  spaceId: string,
+): Promise<StartingCategory[]> {
+  return queryable.queryRows(sql`
+    SELECT id, name, icon, system_key FROM categories
+    WHERE space_id = ${spaceId} AND system_key <> 'other'
+      AND NOT EXISTS (SELECT FROM items WHERE category_id = categories.id)
+      AND NOT EXISTS (SELECT FROM categories AS child WHERE child.space_id = ${spaceId} AND child.parent_id = categories.id)
+    ORDER BY sequence_number`);
 }
 
 /** Keeps `systemKey` unless another category of the Space has it. */

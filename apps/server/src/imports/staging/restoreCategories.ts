@@ -1,6 +1,4 @@
-import type { Category } from '@tuckaway/contract';
-import { getSpaceLimits, selectChildren } from '../../categories/categoryRules';
-import { deleteCategoryRow, listCategories } from '../../categories/queries';
+import { getSpaceLimits } from '../../categories/categoryRules';
 import type { Transaction } from '../../db/database';
 import type {
   ExportedCategory,
@@ -9,36 +7,13 @@ import type {
 import { canManageCategories, requireLockedSpace } from '../../spaces/access';
 import type { CategoryTarget } from '../importEntry';
 import { normalizeTags } from '../parsing/entryFields';
+import { deleteReplacedCategories } from './deleteReplacedCategories';
 import { describeSiblings, insertRestoredCategory } from './queries';
 
 type CategoryTargets = Record<string, CategoryTarget>;
 
 /** An editor can use a Space's categories, but create none. */
 const EDITOR_LIMITS = { categoriesPerSpace: 0, subcategoriesPerCategory: 0 };
-
-/** The exporter had deleted or renamed these, and they would use up the plan's limit. */
-async function deleteUnusedStartingCategories(
-  transaction: Transaction,
-  spaceId: string,
-  exportedCategories: ExportedCategory[],
-): Promise<void> {
-  const categories = await listCategories(transaction, spaceId);
-  const isUnused = ({ id, createdBy, isFallback, itemCount }: Category) =>
-    createdBy === 'system' &&
-    !isFallback &&
-    itemCount === 0 &&
-    selectChildren(categories, id).length === 0;
-  const isExported = ({ name, icon }: Category) =>
-    exportedCategories.some(
-      exported =>
-        !exported.parentId && exported.name === name && exported.icon === icon,
-    );
-
-  for (const category of categories) {
-    if (isUnused(category) && !isExported(category))
-      await deleteCategoryRow(transaction, category.id);
-  }
-}
 
 /** Returns nothing if the category is missing and `limit` leaves no room for it. */
 async function findOrCreateCategory(
@@ -119,11 +94,15 @@ export async function restoreCategories(
     const canManage = canManageCategories(
       await requireLockedSpace(transaction, userId, spaceId),
     );
-    if (canManage)
-      await deleteUnusedStartingCategories(transaction, spaceId, categories);
     const limits = canManage
       ? await getSpaceLimits(transaction, spaceId, now)
       : EDITOR_LIMITS;
+    if (canManage) {
+      await deleteReplacedCategories(transaction, categories, {
+        spaceId,
+        limit: limits.categoriesPerSpace,
+      });
+    }
     Object.assign(
       targets,
       await restoreCategoryTree(transaction, categories, { spaceId, limits }),
