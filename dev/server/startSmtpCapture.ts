@@ -27,12 +27,15 @@ export async function startSmtpCapture(): Promise<SmtpCapture> {
       callback(refusedRecipients.has(address) ? refusal : null);
     },
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
-        for (const { address } of session.envelope.rcptTo) {
-          emails.push({ to: address, subject, text, html: html || '' });
-        }
-        callback();
-      }, callback);
+      simpleParser(stream, { skipTextToHtml: true }).then(
+        ({ subject = '', text = '', html }) => {
+          for (const { address } of session.envelope.rcptTo) {
+            emails.push({ to: address, subject, text, html: html || '' });
+          }
+          callback();
+        },
+        callback,
+      );
     },
   });
   const listener = server.listen(0, '127.0.0.1');
