@@ -18,6 +18,8 @@ interface ConsentOptions {
   emailProofClaims: JWTPayload;
 }
 
+const UNPROVEN_EMAIL_SUFFIX = '@unproven.example';
+
 const eta = new Eta({
   views: fileURLToPath(new URL('./templates', import.meta.url)),
 });
@@ -48,7 +50,9 @@ export function createConsentRouter(
       sub: hashText(email),
       nonce,
       email,
-      ...options.emailProofClaims,
+      ...(email.endsWith(UNPROVEN_EMAIL_SUFFIX)
+        ? {}
+        : options.emailProofClaims),
     });
     return {
       state,

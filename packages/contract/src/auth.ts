@@ -31,6 +31,13 @@ export type VerifyEmailCodeRequest = z.input<
   typeof verifyEmailCodeRequestSchema
 >;
 
+/** `PUT /v1/me/email` responds with the `User`. */
+export const addEmailRequestSchema = verifyEmailCodeRequestSchema.pick({
+  email: true,
+  code: true,
+});
+export type AddEmailRequest = z.input<typeof addEmailRequestSchema>;
+
 export interface SessionResponse {
   token: string;
   user: User;

@@ -25,7 +25,7 @@ const openWelcome = options => renderApp({ services: { signIn }, ...options });
 async function expectSignedInWith(providerName) {
   await pressControl('Settings', 'tab');
   expect(
-    await screen.findByText(`Signed in with ${providerName}`),
+    await screen.findByText(`Signed up with ${providerName}`),
   ).toBeOnTheScreen();
   expect(screen.getByText(email)).toBeOnTheScreen();
 }

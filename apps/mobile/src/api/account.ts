@@ -1,4 +1,8 @@
-import type { UpdateUserRequest, User } from '@tuckaway/contract';
+import type {
+  AddEmailRequest,
+  UpdateUserRequest,
+  User,
+} from '@tuckaway/contract';
 import { cacheUser, selectUser } from '../store/accountCache';
 import { useAppSelector } from '../store/hooks';
 import { api } from './baseApi';
@@ -11,6 +15,16 @@ const accountApi = api.injectEndpoints({
       // A new item changes the usage.
       providesTags: ['account', 'items'],
     }),
+    addEmail: build.mutation<User, AddEmailRequest>({
+      query: data => ({
+        url: '/v1/me/email',
+        method: 'PUT',
+        data,
+        toCacheAction: cacheUser,
+      }),
+      // A Space's member list shows the address.
+      invalidatesTags: ['account', 'spaces'],
+    }),
     updateAccount: build.mutation<unknown, UpdateUserRequest>({
       query: data => ({ url: '/v1/me', method: 'PATCH', data }),
       invalidatesTags: ['account'],
@@ -18,7 +32,7 @@ const accountApi = api.injectEndpoints({
   }),
 });
 
-export const { useUpdateAccountMutation } = accountApi;
+export const { useAddEmailMutation, useUpdateAccountMutation } = accountApi;
 
 export function useAccount(): QueryResult<User> {
   const query = accountApi.useGetAccountQuery(undefined);

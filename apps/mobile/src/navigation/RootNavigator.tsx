@@ -19,6 +19,8 @@ import PlanScreen from '../screens/settings/PlanScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import SortingRulesScreen from '../screens/settings/SortingRulesScreen';
 import SharedItemScreen from '../screens/sharing/SharedItemScreen';
+import AddEmailCodeScreen from '../screens/signIn/AddEmailCodeScreen';
+import AddEmailScreen from '../screens/signIn/AddEmailScreen';
 import EmailAddressScreen from '../screens/signIn/EmailAddressScreen';
 import EmailCodeScreen from '../screens/signIn/EmailCodeScreen';
 import GoogleSignInScreen from '../screens/signIn/GoogleSignInScreen';
@@ -49,6 +51,8 @@ export default function RootNavigator() {
       {session ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="AddEmail" component={AddEmailScreen} />
+          <Stack.Screen name="AddEmailCode" component={AddEmailCodeScreen} />
           <Stack.Screen name="AllCategories" component={AllCategoriesScreen} />
           <Stack.Screen
             name="BrowserExtension"

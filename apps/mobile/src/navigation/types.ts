@@ -27,6 +27,8 @@ export type RootStackParamList = {
   GoogleSignIn: { attempt: SignInAttempt };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AddEmail: undefined;
+  AddEmailCode: { email: string };
   AddLink: { spaceId?: string };
   AddNote: { spaceId?: string };
   AllCategories: { spaceId: string };

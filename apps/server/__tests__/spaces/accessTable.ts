@@ -71,6 +71,7 @@ const RESOURCE_ROUTES = [
 const ACCOUNT_ROUTES = [
   ['GET /v1/me', 200],
   ['PATCH /v1/me', 200, { timezone: 'Europe/Lisbon' }],
+  ['PUT /v1/me/email', 400],
   ['DELETE /v1/me', 204, { confirmation: 'DELETE' }],
   ['DELETE /v1/auth/session', 204],
   ['GET /v1/changes', 200],

@@ -63,6 +63,27 @@ export function insertUser(
     RETURNING id`);
 }
 
+export async function isEmailTaken(
+  queryable: Queryable,
+  email: string,
+): Promise<boolean> {
+  const rowCount = await queryable.execute(
+    sql`${SELECT_ACTIVE_USERS} AND email = ${email}`,
+  );
+  return rowCount > 0;
+}
+
+/** Returns false if the account already has an email address, or is deleted. */
+export async function trySetEmail(
+  queryable: Queryable,
+  userId: string,
+  email: string,
+): Promise<boolean> {
+  const rowCount = await queryable.execute(sql`
+    UPDATE users SET email = ${email} WHERE id = ${userId} AND email IS NULL AND deleted_at IS NULL`);
+  return rowCount > 0;
+}
+
 export async function updateTimezone(
   queryable: Queryable,
   userId: string,

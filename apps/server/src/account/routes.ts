@@ -1,18 +1,18 @@
-import { updateUserRequestSchema } from '@tuckaway/contract';
+import {
+  addEmailRequestSchema,
+  updateUserRequestSchema,
+} from '@tuckaway/contract';
 import { Router } from 'express';
 import { getSession } from '../auth/authenticate';
-import type { Database } from '../db/database';
-import type { Clock } from '../time/clock';
+import type { EmailCodeDependencies } from '../auth/sendEmailCode';
+import { addEmail } from './addEmail';
 import { describeUser } from './describeUser';
 import { updateTimezone } from './queries';
 
-export function createAccountRouter({
-  database,
-  clock,
-}: {
-  database: Database;
-  clock: Clock;
-}): Router {
+export function createAccountRouter(
+  dependencies: EmailCodeDependencies,
+): Router {
+  const { database, clock } = dependencies;
   const router = Router();
 
   router.get('/me', async (request, response) => {
@@ -30,6 +30,15 @@ export function createAccountRouter({
         { ...user, timezone },
         clock.getCurrentTime(),
       ),
+    );
+  });
+
+  router.put('/me/email', async (request, response) => {
+    const { user } = getSession(request);
+    const { email, code } = addEmailRequestSchema.parse(request.body);
+    await addEmail(dependencies, user, { email, code });
+    response.json(
+      await describeUser(database, { ...user, email }, clock.getCurrentTime()),
     );
   });
 

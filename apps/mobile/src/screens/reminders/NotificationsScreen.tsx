@@ -63,7 +63,14 @@ export default function NotificationsScreen({
       <Card isPadded={false}>
         {user?.email ? (
           <ListRow icon={Mail} title="Email" subtitle={user.email} />
-        ) : null}
+        ) : (
+          <ListRow
+            icon={Mail}
+            title="Email"
+            subtitle="Add your email address"
+            onPress={() => navigation.navigate('AddEmail')}
+          />
+        )}
         <ListRow
           icon={MessageCircle}
           title="WhatsApp and Telegram"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { AuthProvider, Plan, User } from '@tuckaway/contract';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
@@ -24,8 +25,16 @@ export default function AccountCard({ user }: { user: User }) {
       <ListRow
         leading={<IconTile icon={UserRound} />}
         title={user.email ?? 'Your account'}
-        subtitle={`Signed in with ${PROVIDER_LABELS[user.authProvider]}`}
+        subtitle={`Signed up with ${PROVIDER_LABELS[user.authProvider]}`}
       />
+      {!user.email && (
+        <ListRow
+          leading={<IconTile icon={Mail} tint="blue" />}
+          title="Add email address"
+          subtitle="For reminders and signing in"
+          onPress={() => navigation.navigate('AddEmail')}
+        />
+      )}
       <ListRow
         leading={<IconTile icon={Gauge} tint="yellow" />}
         title="Plan and usage"

@@ -1,23 +1,26 @@
 import {
   EMAIL_CODE_LENGTH,
   verifyEmailCodeRequestSchema,
+  type ErrorCode,
 } from '@tuckaway/contract';
 import { useState } from 'react';
-import {
-  useSendEmailCodeMutation,
-  useVerifyEmailCodeMutation,
-} from '../../api/auth';
+import { useSendEmailCodeMutation } from '../../api/auth';
 import { toRequestError } from '../../api/requestError';
-import { startSession } from '../../session/sessionActions';
-import { useAppDispatch } from '../../store/hooks';
-import { getDeviceTimezone } from '../../utils/getDeviceTimezone';
 import type { SignInFailure } from './RetryBanner';
 
+/** A retry with the same input cannot fix these. */
+const FIELD_ERROR_CODES: (ErrorCode | null)[] = [
+  'invalid_request',
+  'rate_limited',
+  'conflict',
+];
+
 /** Verifies and resends the code that was sent to `email`. */
-export function useEmailCode(email: string) {
-  const dispatch = useAppDispatch();
-  const [verifyEmailCode, { isLoading: isVerifying }] =
-    useVerifyEmailCodeMutation();
+export function useEmailCode(
+  email: string,
+  redeemCode: (code: string) => Promise<void>,
+) {
+  const [isVerifying, setIsVerifying] = useState(false);
   const [sendEmailCode, resending] = useSendEmailCodeMutation();
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState<string>();
@@ -31,16 +34,18 @@ export function useEmailCode(email: string) {
     setFailure(undefined);
     if (validationError) return;
 
+    setIsVerifying(true);
     try {
-      const request = { email, code: digits, timezone: getDeviceTimezone() };
-      await dispatch(startSession(await verifyEmailCode(request).unwrap()));
+      await redeemCode(digits);
     } catch (error) {
       const { code: errorCode, message } = toRequestError(error);
-      if (errorCode === 'invalid_request' || errorCode === 'rate_limited') {
+      if (FIELD_ERROR_CODES.includes(errorCode)) {
         setCodeError(message);
       } else {
         setFailure({ message, onRetry: () => void verifyCode(digits) });
       }
+    } finally {
+      setIsVerifying(false);
     }
   }
 
