@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { writeNote } from '../capture/support';
 import { createSharedSpace } from '../../../../test/support/sharing';
 import {
@@ -80,6 +80,15 @@ test('the subscription warning leads to the plan', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the screen offers an export', async () => {
+  await renderApp({ user });
+  await openDeleteAccount();
+
+  await pressButton(/Export first/);
+
+  expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
+});
+
 test('deleting ends the session and leads to Welcome', async () => {
   const app = await renderApp({ user });
 
@@ -123,6 +132,36 @@ test('the phone forgets the cache, the queue and the draft', async () => {
       new RegExp(texts.join('|')),
     ),
   );
+});
+
+test('the phone forgets the queue although the reply is lost', async () => {
+  const app = await renderApp({ user });
+  app.network.intercept(request => {
+    if (request.method === 'DELETE') return faults.dropReply;
+    return isSaveRequest(request) && faults.withholdReply;
+  });
+  await saveNote(app, 'Queued note');
+  await waitUntilStored(app, 'Queued note');
+
+  await deleteAccount();
+
+  await waitFor(() =>
+    expect(app.storage.getAllValues().join('')).not.toContain('Queued note'),
+  );
+});
+
+test('an ended session is not mistaken for a deleted account', async () => {
+  const app = await renderApp({ user });
+  await openDeleteAccount();
+  await enterText(CONFIRMATION_LABEL, 'DELETE');
+  const button = screen.getByRole('button', { name: 'Delete my account' });
+
+  app.network.intercept(() =>
+    faults.respondWithError('unauthenticated', 'Sign in to continue.'),
+  );
+  fireEvent.press(button);
+
+  expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
 });
 
 test('the phone forgets a queued file', async () => {

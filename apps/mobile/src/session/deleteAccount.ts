@@ -4,7 +4,11 @@ import { deleteDrafts } from '../drafts/useStoredDraft';
 import { removeOperations } from '../offline/outbox';
 import { showSnackbar } from '../store/snackbar';
 import type { AppThunk } from '../store/types';
-import { selectSession } from './session';
+import {
+  markDeletionPending,
+  selectIsDeletionPending,
+  selectSession,
+} from './session';
 import { endSession } from './sessionActions';
 
 function deleteOutbox(userId: string): AppThunk<Promise<void>> {
@@ -25,16 +29,11 @@ async function deletePendingShares(
   }
 }
 
-/** Deletes the account on the server, then what even a sign-out keeps on the device. */
-export function deleteAccount(
-  request: DeleteAccountRequest,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { httpClient, services }) => {
+/** Signs out, and deletes what even a sign-out keeps on the device. */
+export function finishAccountDeletion(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
     const userId = selectSession(getState())?.userId;
     if (!userId) return;
-
-    // Not a mutation: another request's 401 can end the session first, which would abort it.
-    await httpClient.delete('/v1/me', { data: request });
 
     await dispatch(endSession());
     await Promise.allSettled([
@@ -43,5 +42,20 @@ export function deleteAccount(
       deletePendingShares(services.shareExtension, userId),
     ]);
     dispatch(showSnackbar({ text: 'Your account was deleted.' }));
+  };
+}
+
+/** If the response is lost, the session's next 401 confirms the deletion instead. */
+export function deleteAccount(
+  request: DeleteAccountRequest,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { httpClient }) => {
+    // Proves that the session is valid, so that a later 401 cannot mean its expiry.
+    await httpClient.get('/v1/me');
+    dispatch(markDeletionPending());
+    await httpClient.delete('/v1/me', { data: request });
+    // Another request's 401 may have finished the deletion already.
+    if (selectIsDeletionPending(getState()))
+      await dispatch(finishAccountDeletion());
   };
 }

@@ -9,7 +9,13 @@ export interface Session {
   userId: string;
 }
 
-const initialState: { current: Session | null } = { current: null };
+interface SessionState {
+  current: Session | null;
+  /** The server may have deleted the account, although no response has said so. */
+  isDeletionPending: boolean;
+}
+
+const initialState: SessionState = { current: null, isDeletionPending: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -18,12 +24,19 @@ export const sessionSlice = createSlice({
     setSession(state, { payload: session }: PayloadAction<Session>) {
       state.current = session;
     },
+    markDeletionPending(state) {
+      state.isDeletionPending = true;
+    },
   },
-  selectors: { selectSession: state => state.current },
+  selectors: {
+    selectSession: state => state.current,
+    selectIsDeletionPending: state => state.isDeletionPending,
+  },
 });
 
 /** Handled by the root reducer, which resets every slice. */
 export const clearSession = createAction('session/clearSession');
 
-export const { setSession } = sessionSlice.actions;
-export const { selectSession } = sessionSlice.selectors;
+export const { setSession, markDeletionPending } = sessionSlice.actions;
+export const { selectSession, selectIsDeletionPending } =
+  sessionSlice.selectors;

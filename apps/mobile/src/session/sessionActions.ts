@@ -91,13 +91,3 @@ export function signOut(): AppThunk<Promise<void>> {
     ]);
   };
 }
-
-/** Ends a session that the server no longer accepts. */
-export function expireSession(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(endSession());
-    dispatch(
-      showSnackbar({ text: 'You were signed out. Sign in again to continue.' }),
-    );
-  };
-}

@@ -6,7 +6,7 @@ import type { DeviceServices } from '../device/deviceServices';
 import { createOutboxMiddleware } from '../offline/outboxMiddleware';
 import { createOutboxStorage } from '../offline/outboxStorage';
 import { selectSession } from '../session/session';
-import { expireSession } from '../session/sessionActions';
+import { expireSession } from '../session/expireSession';
 import { createChunkedStorage } from './chunkedStorage';
 import { setReachable } from './connection';
 import type { StoreDependencies } from './dependencies';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Space } from '@tuckaway/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Download from 'lucide-react-native/icons/download';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import { useSpaces } from '../../api/spaces';
@@ -44,6 +45,12 @@ export default function DeletionConsequences() {
         leading={<IconTile icon={Users} tint="blue" />}
         title="Spaces you own"
         subtitle={describeOwnedSpaces(spaces)}
+      />
+      <ListRow
+        leading={<IconTile icon={Download} />}
+        title="Export first"
+        subtitle="Keep a copy of your saves and files."
+        onPress={() => navigation.navigate('Export')}
       />
     </Card>
   );
