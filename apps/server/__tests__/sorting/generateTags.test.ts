@@ -41,9 +41,9 @@ it.each([
   ['a kind of person', 'champion', 'Chess tips from a champion', ''],
   [
     'part of a hyphenated word',
-    'time gardener',
-    'Compost for first-time gardeners',
-    '',
+    'distance lorry',
+    'Tyres for long-distance lorries',
+    'Made for long-distance lorries.',
   ],
   [
     'part of a longer term',

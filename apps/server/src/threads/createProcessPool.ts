@@ -91,6 +91,9 @@ export function createProcessPool({
 
   return {
     runTask: (name, input) => limitConcurrency(() => runTask(name, input)),
-    close: () => Promise.resolve(closeController.abort()),
+    close() {
+      closeController.abort();
+      return Promise.resolve();
+    },
   };
 }

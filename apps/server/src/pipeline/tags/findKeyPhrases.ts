@@ -23,7 +23,7 @@ const SPECIFICITY = {
   vagueNoun: 0.5,
 };
 // Its parts are not nouns of the text: "long-term savers" is not about a term.
-const HYPHENATED_WORD = /\w+(?:-\w+)+/g;
+const HYPHENATED_WORD = /(?<![\p{L}\d])[\p{L}\d]+(?:-\p{L}+)+/gu;
 
 interface Noun {
   word: string;
