@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import FallbackScreen from '../../components/FallbackScreen';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import ScreenIntroduction from '../../components/ScreenIntroduction';
 import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import ConnectionBanner from '../../offline/ConnectionBanner';
@@ -25,10 +26,10 @@ export default function BrowserExtensionScreen() {
   return (
     <Screen header={<ScreenHeader title={TITLE} />}>
       <ConnectionBanner error={browsers.error} />
-      <Text color="textMuted" style={styles.paragraph}>
+      <ScreenIntroduction>
         Save any page in one click, and search your saves from Chrome on your
         computer.
-      </Text>
+      </ScreenIntroduction>
       <PairingCard browsers={browsers.data} />
 
       <SectionHeader title="Paired browsers" />
@@ -45,7 +46,7 @@ export default function BrowserExtensionScreen() {
           ))}
         </Card>
       )}
-      <Text variant="caption" color="textMuted" style={styles.paragraph}>
+      <Text variant="caption" color="textMuted" style={styles.footnote}>
         A paired browser can save and search. It cannot export, buy or delete
         your account, and it never reads your browsing history.
       </Text>
@@ -54,5 +55,5 @@ export default function BrowserExtensionScreen() {
 }
 
 const styles = StyleSheet.create({
-  paragraph: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+  footnote: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
 });
