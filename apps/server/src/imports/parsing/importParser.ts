@@ -6,8 +6,6 @@ import type { BookmarkFile } from './parseBookmarkFile';
 import type { ItemLines } from './parseExport';
 
 const TASK_TIMEOUT_MS = 120_000;
-// The largest CSV is in memory as UTF-16 text, as cells and as chunks.
-const MAX_GROWTH_MEGABYTES = 1024;
 
 /** An `ImportEntry[]` as JSON in UTF-8. The main thread passes it to PostgreSQL without parsing it. */
 export type EntryChunk = Uint8Array;
@@ -27,7 +25,6 @@ export function createImportParser(): ImportParser {
   const pool = createThreadPool({
     workerUrl: new URL('./importParser.worker.js', import.meta.url),
     taskTimeoutMs: TASK_TIMEOUT_MS,
-    maxGrowthMegabytes: MAX_GROWTH_MEGABYTES,
   });
 
   async function runTask<Value>(name: string, input: unknown): Promise<Value> {
