@@ -10,6 +10,7 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import ScreenIntroduction from '../../components/ScreenIntroduction';
 import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import { useDeviceServices } from '../../device/deviceServices';
@@ -29,9 +30,9 @@ export default function NotificationsScreen({
 
   return (
     <Screen header={<ScreenHeader title="Notifications" />}>
-      <Text color="textMuted" style={styles.paragraph}>
+      <ScreenIntroduction>
         Tuckaway only notifies you about reminders that you set.
-      </Text>
+      </ScreenIntroduction>
 
       <SectionHeader title="On this phone" />
       <Card isPadded={false}>
