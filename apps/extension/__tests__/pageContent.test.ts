@@ -33,6 +33,13 @@ test('an article is sent without its surroundings', async () => {
   expect(item.pageText).toBe(`${PARAGRAPH}\n\n${PARAGRAPH}`);
 });
 
+test('an article behind a cookie dialog is sent', async () => {
+  const item = await clipHtml(`<div role="dialog">We use cookies</div>
+    <div aria-hidden="true"><article><p>${PARAGRAPH}</p><p>${PARAGRAPH}</p></article></div>`);
+
+  expect(item.pageText).toContain(PARAGRAPH);
+});
+
 test('blocks and cells are separated, and inline elements are not', async () => {
   const item = await clipHtml(
     '<div>Sour<b>dough</b>\nloaf</div><table><tr><td>Flour</td><td>500 g</td></tr></table>',

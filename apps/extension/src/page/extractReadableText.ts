@@ -6,10 +6,24 @@ const MAX_READABILITY_ELEMENT_COUNT = 10_000;
 const BLOCK_SELECTOR =
   'p, div, section, article, header, footer, blockquote, pre, li, dt, dd, tr, figcaption, h1, h2, h3, h4, h5, h6, br';
 
+/** A modal dialog, such as a cookie notice, sets `aria-hidden` on the page, which Readability then drops. */
+function hasModalDialog(content: Document): boolean {
+  return Boolean(
+    content.querySelector('dialog, [role=dialog], [role=alertdialog]') &&
+    content.querySelector('[aria-hidden=true] p'),
+  );
+}
+
 function findArticle(content: Document): Element | undefined {
   const isSmallEnough =
     content.getElementsByTagName('*').length <= MAX_READABILITY_ELEMENT_COUNT;
-  if (!isSmallEnough || !isProbablyReaderable(content)) return undefined;
+  if (
+    !isSmallEnough ||
+    hasModalDialog(content) ||
+    !isProbablyReaderable(content)
+  ) {
+    return undefined;
+  }
 
   const article = new Readability(content, { serializer: node => node }).parse()
     ?.content;
