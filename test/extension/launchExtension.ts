@@ -4,8 +4,11 @@ import path from 'node:path';
 import { chromium, type Page } from 'playwright-core';
 import { buildExtension } from '../../apps/extension/scripts/buildExtension';
 import { getLaunchOptions } from '../browser/support/chromium';
+import { waitUntil } from '../support/waitUntil';
 
 const ACTION_TIMEOUT_MS = 60_000;
+const ALT_MODIFIER = 1;
+const SHIFT_MODIFIER = 8;
 
 const CHROMIUM_ARGUMENTS = [
   // Enables the DevTools protocol's Extensions domain.
@@ -52,14 +55,43 @@ export async function launchExtension(serverOrigin: string) {
     return popup;
   }
 
+  const { targetInfos } = await browserSession.send('Target.getTargets', {
+    filter: [{ type: 'tab' }],
+  });
+  const tabTarget = targetInfos.find(({ url }) => url === tab.url());
+  if (!tabTarget) throw new Error(`No tab target has the URL ${tab.url()}.`);
+
   /** Grants `activeTab` and opens the real popup, as a user's click does. */
-  const triggerAction = async () => {
-    const { targetInfos } = await browserSession.send('Target.getTargets', {
-      filter: [{ type: 'tab' }],
+  const triggerAction = () =>
+    browserSession.send('Extensions.triggerAction', {
+      id,
+      targetId: tabTarget.targetId,
     });
-    const targetId =
-      targetInfos.find(({ url }) => url === tab.url())?.targetId ?? '';
-    await browserSession.send('Extensions.triggerAction', { id, targetId });
+
+  const tabSession = await context.newCDPSession(tab);
+
+  /** Chromium passes a key on to its shortcuts only with `nativeVirtualKeyCode`, which Playwright omits. */
+  const pressAltShift = (letter: string) =>
+    tabSession.send('Input.dispatchKeyEvent', {
+      type: 'rawKeyDown',
+      modifiers: ALT_MODIFIER | SHIFT_MODIFIER,
+      key: letter,
+      code: `Key${letter}`,
+      windowsVirtualKeyCode: letter.charCodeAt(0),
+      nativeVirtualKeyCode: letter.charCodeAt(0),
+    });
+
+  /** Chrome does the same after 30 s without an event. */
+  const stopServiceWorker = async () => {
+    const session = await context.newCDPSession(tab);
+    const statuses: string[] = [];
+    session.on('ServiceWorker.workerVersionUpdated', ({ versions }) =>
+      statuses.push(...versions.map(version => version.runningStatus)),
+    );
+    await session.send('ServiceWorker.enable');
+    await session.send('ServiceWorker.stopAllWorkers');
+    await waitUntil(() => statuses.includes('stopped'));
+    await session.detach();
   };
 
   return {
@@ -68,7 +100,10 @@ export async function launchExtension(serverOrigin: string) {
     tab,
     waitForPopup,
     triggerAction,
+    stopServiceWorker,
     clickToolbarButton: () => waitForPopup(triggerAction),
+    pressShortcut: (letter: string) =>
+      waitForPopup(() => pressAltShift(letter)),
     disablePopupAttachment,
     async close() {
       await context.close();

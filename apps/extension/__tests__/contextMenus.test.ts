@@ -9,7 +9,7 @@ const extension = useExtension(server);
 
 const IMAGE = await createSolidImage();
 
-extension.site.get('/photo.png', (_request, response) =>
+extension.site.get('/:name.png', (_request, response) =>
   response.type('png').send(IMAGE),
 );
 
@@ -57,12 +57,12 @@ test('the image menu uploads an image that only the tab can read', async () => {
 
   const item = await saveFromMenu(user, {
     menuItemId: 'image',
-    srcUrl: extension.getSiteUrl('/photo.png'),
+    srcUrl: extension.getSiteUrl('/caf%C3%A9.png'),
   });
 
   expect(item).toMatchObject({
     kind: 'image',
-    fileName: 'photo.png',
+    fileName: 'café.png',
     fileSize: IMAGE.length,
   });
 });

@@ -20,17 +20,12 @@ function clipOffline() {
   return extension.clipPage({ expectedHeading: 'Queued' });
 }
 
-async function stopServiceWorker() {
-  const { context, tab } = extension.getBrowser();
-  const session = await context.newCDPSession(tab);
-  const statuses = [];
-  session.on('ServiceWorker.workerVersionUpdated', ({ versions }) =>
-    statuses.push(...versions.map(version => version.runningStatus)),
-  );
-  await session.send('ServiceWorker.enable');
-  await session.send('ServiceWorker.stopAllWorkers');
-  await waitUntil(() => statuses.includes('stopped'));
-  await session.detach();
+async function typeNoteOffline(note) {
+  const popup = await extension.clipPage();
+  setNetworkState('offline');
+  await popup.getByLabel('Note').fill(note);
+  await waitForHeading(popup, 'Not sent yet');
+  return popup;
 }
 
 async function clipPastMonthlyLimit() {
@@ -109,11 +104,8 @@ test('a page clipped twice offline is queued once', async () => {
 
 test('a note typed offline is kept and sent later', async () => {
   const user = await extension.pairNewUser();
-  const popup = await extension.clipPage();
+  const popup = await typeNoteOffline('For Sunday');
   const [{ id }] = await user.listItems();
-  setNetworkState('offline');
-  await popup.getByLabel('Note').fill('For Sunday');
-  await waitForHeading(popup, 'Not sent yet');
 
   setNetworkState('online');
   await getButton(popup, /^Try again/).click();
@@ -121,6 +113,18 @@ test('a note typed offline is kept and sent later', async () => {
   await expect
     .poll(() => user.getItem(id))
     .toMatchObject({ body: 'For Sunday' });
+});
+
+test('a reopened card shows its unsent note', async () => {
+  await extension.pairNewUser();
+  await typeNoteOffline('For Sunday');
+
+  setNetworkState('online');
+  const popup = await extension.clickToolbarButton();
+
+  await expect
+    .poll(() => popup.getByRole('textbox', { name: 'Note' }).inputValue())
+    .toBe('For Sunday');
 });
 
 test("one account's queued clip is not sent to another", async () => {
@@ -152,7 +156,7 @@ test('a clip past the monthly limit is kept until it can be saved', async () => 
 test('a queued clip is sent by itself after the service worker was stopped', async () => {
   const user = await extension.pairNewUser();
   await (await clipOffline()).close();
-  await stopServiceWorker();
+  await extension.getBrowser().stopServiceWorker();
 
   setNetworkState('online');
 

@@ -27,16 +27,12 @@ async function bundleSources({
   };
   await build({
     ...options,
-    entryPoints: { background: 'src/background/main.ts' },
-  });
-  await build({
-    ...options,
     entryPoints: {
-      popup: 'src/popup/main.ts',
+      background: 'src/background/main.ts',
+      startSave: 'src/popup/startSave.ts',
+      popup: 'src/popup/main.tsx',
       styles: 'src/popup/styles/index.css',
     },
-    format: 'esm',
-    splitting: true,
   });
   await build({
     ...options,

@@ -1,5 +1,6 @@
 import {
   BYTES_PER_MEGABYTE,
+  decodePathSegment,
   MAX_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
   MAX_URL_LENGTH,
@@ -8,7 +9,7 @@ import {
 } from '@tuckaway/contract';
 import { readImage } from '../page/readImage';
 import type { PageContent } from '../page/readPage';
-import type { QueueEntry } from '../shared/storage';
+import type { EncodedImage, QueueEntry } from '../shared/storage';
 
 const HTTP_URL = /^https?:\/\//;
 // An upload must finish within one request's timeout. A larger image is saved by its URL.
@@ -20,7 +21,7 @@ const IMAGE_LIMITS = {
 export interface Clip {
   type: Exclude<QueueEntry['type'], 'noteEdit'>;
   fields: Omit<CreateItemRequest, 'id' | 'savedVia'>;
-  image?: { dataUrl: string; fileName: string };
+  image?: EncodedImage;
 }
 
 /** Its message is for the user. */
@@ -97,7 +98,7 @@ function getImageFileName(imageUrl: string): string {
   const pathSegments = HTTP_URL.test(imageUrl)
     ? new URL(imageUrl).pathname.split('/')
     : [];
-  return pathSegments.findLast(Boolean) ?? 'Image';
+  return decodePathSegment(pathSegments.findLast(Boolean) ?? 'Image');
 }
 
 /** An image that the tab cannot read is saved as a link, which the server downloads. */

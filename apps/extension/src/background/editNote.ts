@@ -1,6 +1,6 @@
 import { getNoteEntryId, type NoteEdit } from '../shared/messages';
 import { readSession } from '../shared/storage';
-import { addEntry } from './queueStore';
+import { withEntryLock, writeEntry } from './queueStore';
 import { sendEntry } from './sendQueue';
 
 const DEBOUNCE_MS = 600;
@@ -17,9 +17,11 @@ export async function editNote({
   if (!session) return;
 
   const id = getNoteEntryId(itemId);
-  await addEntry(
-    { id, userId: session.userId, type: 'noteEdit', preview },
-    { type: 'editNote', itemId, body },
+  await withEntryLock(id, () =>
+    writeEntry(
+      { id, userId: session.userId, type: 'noteEdit', preview },
+      { type: 'editNote', itemId, body },
+    ),
   );
   clearTimeout(sendTimer);
   sendTimer = setTimeout(() => void sendEntry(id), DEBOUNCE_MS);

@@ -1,30 +1,16 @@
-import type { CreateItemRequest } from '@tuckaway/contract';
 import { isRefusal } from '../shared/httpClient';
 import { lightPalette } from '../shared/phoneModules';
 import {
-  defineStoredValue,
+  getStoredRequest,
   readSession,
   storedQueue,
+  type QueuedRequest,
   type QueueEntry,
 } from '../shared/storage';
-import type { Clip } from './clips';
 
 const RETRY_ALARM = 'sendQueue';
 /** Chrome's shortest period. */
 const RETRY_PERIOD_MINUTES = 0.5;
-
-export type QueuedRequest =
-  | { type: 'createItem'; fields: CreateItemRequest; image?: Clip['image'] }
-  | { type: 'editNote'; itemId: string; body: string };
-
-/** Each request has its own key, so that listing the queue reads no text or image. */
-export function getStoredRequest(entryId: string) {
-  return defineStoredValue<QueuedRequest | null>(
-    chrome.storage.local,
-    `request:${entryId}`,
-    null,
-  );
-}
 
 export function isRetryable({ error }: QueueEntry): boolean {
   return !error || !isRefusal(error);
@@ -83,18 +69,16 @@ export async function withEntryLock(
   await navigator.locks.request(`entry:${entryId}`, operation);
 }
 
-/** Replaces an entry with the same id. */
-export function addEntry(
+/** Replaces an entry with the same id. The caller holds the entry's lock. */
+export async function writeEntry(
   entry: QueueEntry,
   request: QueuedRequest,
 ): Promise<void> {
-  return withEntryLock(entry.id, async () => {
-    await getStoredRequest(entry.id).write(request);
-    await updateEntries(entries => [
-      ...entries.filter(({ id }) => id !== entry.id),
-      entry,
-    ]);
-  });
+  await getStoredRequest(entry.id).write(request);
+  await updateEntries(entries => [
+    ...entries.filter(({ id }) => id !== entry.id),
+    entry,
+  ]);
 }
 
 /** The caller holds the entry's lock. */

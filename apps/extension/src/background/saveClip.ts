@@ -1,4 +1,4 @@
-import { deriveTitle } from '@tuckaway/contract';
+import { deriveTitle, type BrowserSession } from '@tuckaway/contract';
 import {
   readSession,
   storedLatestSave,
@@ -6,8 +6,8 @@ import {
   type QueueEntry,
 } from '../shared/storage';
 import { UnsupportedClipError, type Clip } from './clips';
-import { addEntry, listEntries } from './queueStore';
-import { discardEntry, sendEntry } from './sendQueue';
+import { listEntries } from './queueStore';
+import { discardEntry, sendNewEntry } from './sendQueue';
 
 function describeClip({ fields, image }: Clip): ClipPreview {
   return {
@@ -36,22 +36,20 @@ async function discardSupersededEntries({
   }
 }
 
-async function enqueueClip(
+async function sendClip(
   clip: Clip,
-  { saveId, userId }: { saveId: string; userId: string },
-): Promise<QueueEntry> {
+  { saveId, session }: { saveId: string; session: BrowserSession },
+): Promise<void> {
+  const preview = describeClip(clip);
   const entry = {
     id: saveId,
-    userId,
+    userId: session.userId,
     type: clip.type,
-    preview: describeClip(clip),
+    preview,
   };
   await Promise.all([
-    storedLatestSave.write({
-      saveId,
-      state: { status: 'pending', preview: entry.preview },
-    }),
-    addEntry(entry, {
+    storedLatestSave.write({ saveId, state: { status: 'pending', preview } }),
+    sendNewEntry(session.token, entry, {
       type: 'createItem',
       fields: {
         ...clip.fields,
@@ -62,13 +60,10 @@ async function enqueueClip(
       image: clip.image,
     }),
   ]);
-  return entry;
+  await discardSupersededEntries(entry);
 }
 
-/**
- * Queues a clip before sending it, so that it survives the service worker, and
- * reports to the popup through `storedLatestSave`. Unpaired, it reads nothing.
- */
+/** Reports to the popup through `storedLatestSave`. Without a session, `createClip` is not called. */
 export async function saveClip(
   saveId: string,
   createClip: () => Clip | Promise<Clip>,
@@ -77,11 +72,7 @@ export async function saveClip(
   if (!session) return;
 
   try {
-    const entry = await enqueueClip(await createClip(), {
-      saveId,
-      userId: session.userId,
-    });
-    await Promise.all([sendEntry(saveId), discardSupersededEntries(entry)]);
+    await sendClip(await createClip(), { saveId, session });
   } catch (error) {
     const isUnsupported = error instanceof UnsupportedClipError;
     const message = isUnsupported

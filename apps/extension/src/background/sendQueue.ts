@@ -1,23 +1,25 @@
 import type { CreateItemResponse } from '@tuckaway/contract';
 import { toFormData, type AxiosInstance } from 'axios';
 import { createHttpClient } from '../shared/httpClient';
-import { toRequestError } from '../shared/phoneModules';
+import { toRequestError, type RequestError } from '../shared/phoneModules';
 import {
+  getStoredRequest,
   readSession,
   storedLatestSave,
   type ClipPreview,
+  type EncodedImage,
+  type QueuedRequest,
+  type QueueEntry,
   type SaveState,
 } from '../shared/storage';
-import type { Clip } from './clips';
 import {
-  getStoredRequest,
   isRetryable,
   listEntries,
   removeEntry,
   updateAlarmAndBadge,
   updateEntries,
   withEntryLock,
-  type QueuedRequest,
+  writeEntry,
 } from './queueStore';
 
 /** Updates the popup's save if it is `saveId` and still pending. */
@@ -34,10 +36,7 @@ async function settleLatestSave(
   }
 }
 
-async function decodeImage({
-  dataUrl,
-  fileName,
-}: NonNullable<Clip['image']>): Promise<File> {
+async function decodeImage({ dataUrl, fileName }: EncodedImage): Promise<File> {
   const blob = await (await fetch(dataUrl)).blob();
   return new File([blob], fileName, { type: blob.type });
 }
@@ -60,9 +59,47 @@ async function sendRequest(
 }
 
 /**
- * Makes one attempt, and records a failure on the entry. A repeat after a lost
- * response is harmless, because the item's id is the request's idempotency key.
+ * Returns the error of a failed attempt. A repeat after a lost response is
+ * harmless, because the item's id is the request's idempotency key.
  */
+async function attemptRequest(
+  token: string,
+  request: QueuedRequest,
+): Promise<RequestError | undefined> {
+  try {
+    await sendRequest(createHttpClient(token), request);
+    return undefined;
+  } catch (error) {
+    return toRequestError(error);
+  }
+}
+
+function recordAttempt(
+  entryId: string,
+  error: RequestError | undefined,
+): Promise<void> {
+  if (!error) return removeEntry(entryId);
+  return updateEntries(entries =>
+    entries.map(entry => (entry.id === entryId ? { ...entry, error } : entry)),
+  );
+}
+
+/** The first attempt runs during the write to storage, which would otherwise delay it. */
+export function sendNewEntry(
+  token: string,
+  entry: QueueEntry,
+  request: QueuedRequest,
+): Promise<void> {
+  return withEntryLock(entry.id, async () => {
+    const [error] = await Promise.all([
+      attemptRequest(token, request),
+      writeEntry(entry, request),
+    ]);
+    await recordAttempt(entry.id, error);
+  });
+}
+
+/** Does nothing unless the paired account has an entry with `entryId`. */
 export function sendEntry(entryId: string): Promise<void> {
   return withEntryLock(entryId, async () => {
     const [session, entries, request] = await Promise.all([
@@ -70,18 +107,10 @@ export function sendEntry(entryId: string): Promise<void> {
       listEntries(),
       getStoredRequest(entryId).read(),
     ]);
-    if (!session || !request || !entries.some(({ id }) => id === entryId))
-      return;
-
-    try {
-      await sendRequest(createHttpClient(session.token), request);
-      await removeEntry(entryId);
-    } catch (cause) {
-      const error = toRequestError(cause);
-      await updateEntries(queue =>
-        queue.map(entry =>
-          entry.id === entryId ? { ...entry, error } : entry,
-        ),
+    if (session && request && entries.some(({ id }) => id === entryId)) {
+      await recordAttempt(
+        entryId,
+        await attemptRequest(session.token, request),
       );
     }
   });

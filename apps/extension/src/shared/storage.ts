@@ -1,5 +1,6 @@
 import type {
   BrowserSession,
+  CreateItemRequest,
   CreateItemResponse,
   ItemSummary,
 } from '@tuckaway/contract';
@@ -27,6 +28,15 @@ export interface QueueEntry {
   error?: RequestError;
 }
 
+export interface EncodedImage {
+  dataUrl: string;
+  fileName: string;
+}
+
+export type QueuedRequest =
+  | { type: 'createItem'; fields: CreateItemRequest; image?: EncodedImage }
+  | { type: 'editNote'; itemId: string; body: string };
+
 export interface StoredValue<Value> {
   read(): Promise<Value>;
   write(value: Value): Promise<void>;
@@ -35,7 +45,7 @@ export interface StoredValue<Value> {
   subscribe(listener: (value: Value) => void): () => void;
 }
 
-export function defineStoredValue<Value>(
+function defineStoredValue<Value>(
   area: chrome.storage.StorageArea,
   key: string,
   defaultValue: Value,
@@ -70,6 +80,15 @@ export const storedQueue = defineStoredValue<QueueEntry[]>(
   'queue',
   [],
 );
+
+/** Each request has its own key, so that listing the queue reads no text or image. */
+export function getStoredRequest(entryId: string) {
+  return defineStoredValue<QueuedRequest | null>(
+    chrome.storage.local,
+    `request:${entryId}`,
+    null,
+  );
+}
 
 /** The save that the popup shows. Session storage is never written to disk. */
 export const storedLatestSave = defineStoredValue<{

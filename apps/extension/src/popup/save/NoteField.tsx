@@ -1,18 +1,31 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { MAX_TEXT_LENGTH, type Item } from '@tuckaway/contract';
 import { useId, useState } from 'react';
 import { getNoteEntryId, sendToWorker } from '../../shared/messages';
+import { getStoredRequest } from '../../shared/storage';
 import { useQueueEntries } from '../queue/useQueueEntries';
 
 interface Props {
   item: Item;
 }
 
+/** Returns the note that an earlier popup left in the queue, which is newer than the server's. */
+function useUnsentBody(itemId: string): string | null | undefined {
+  return useQuery({
+    queryKey: ['unsentBody', itemId],
+    async queryFn() {
+      const request = await getStoredRequest(getNoteEntryId(itemId)).read();
+      return request?.type === 'editNote' ? request.body : null;
+    },
+  }).data;
+}
+
 export default function NoteField({
   item: { id, kind, title, url, body },
 }: Props) {
   const fieldId = useId();
-  const [text, setText] = useState(body ?? '');
+  const [typedBody, setTypedBody] = useState<string>();
+  const unsentBody = useUnsentBody(id);
   const entry = useQueueEntries().find(
     queued => queued.id === getNoteEntryId(id),
   );
@@ -43,9 +56,9 @@ export default function NoteField({
         dir="auto"
         placeholder="Add a note"
         maxLength={MAX_TEXT_LENGTH}
-        value={text}
+        value={typedBody ?? unsentBody ?? body ?? ''}
         onChange={({ target }) => {
-          setText(target.value);
+          setTypedBody(target.value);
           edit.mutate(target.value);
         }}
       />
