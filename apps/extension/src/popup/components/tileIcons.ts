@@ -37,6 +37,7 @@ import {
   type LucideIcon,
 } from 'lucide-react';
 
+// The phone app's maps hold lucide-react-native components, which need React Native.
 export const categoryIcons: Record<CategoryIcon, LucideIcon> = {
   folder: Folder,
   'chef-hat': ChefHat,

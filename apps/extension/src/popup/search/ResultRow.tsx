@@ -1,13 +1,10 @@
-import {
-  buildWebLink,
-  type SearchResult,
-  type Snippet,
-} from '@tuckaway/contract';
+import type { SearchResult, Snippet } from '@tuckaway/contract';
 import { Heart } from 'lucide-react';
 import { Fragment } from 'react';
 import { formatElapsedTime } from '../../shared/phoneModules';
 import ItemTile from '../components/ItemTile';
 import SourceIcon from '../components/SourceIcon';
+import ItemPreview from './ItemPreview';
 
 interface Props {
   result: SearchResult;
@@ -27,14 +24,9 @@ function HighlightedSnippet({ text, highlights }: Snippet) {
   );
 }
 
-export default function ResultRow({ result: { item, snippet } }: Props) {
+function ResultSummary({ result: { item, snippet } }: Props) {
   return (
-    <a
-      className="item result"
-      href={item.url ?? buildWebLink(SERVER_ORIGIN, 'item', item.id)}
-      target="_blank"
-      rel="noreferrer"
-    >
+    <>
       <ItemTile item={item} />
       <span className="item-text">
         <strong className="truncated" dir="auto">
@@ -51,6 +43,23 @@ export default function ResultRow({ result: { item, snippet } }: Props) {
       {item.liked && (
         <Heart role="img" aria-label="Liked" className="liked-mark" size={18} />
       )}
+    </>
+  );
+}
+
+export default function ResultRow({ result }: Props) {
+  const { item } = result;
+
+  return item.url ? (
+    <a className="item result" href={item.url} target="_blank" rel="noreferrer">
+      <ResultSummary result={result} />
     </a>
+  ) : (
+    <details className="result-details">
+      <summary className="item result">
+        <ResultSummary result={result} />
+      </summary>
+      <ItemPreview item={item} />
+    </details>
   );
 }

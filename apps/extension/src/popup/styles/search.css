@@ -87,8 +87,35 @@
   background: var(--surface);
   color: inherit;
   text-decoration: none;
+  cursor: pointer;
   &:hover {
     background: var(--surfaceVariant);
+  }
+}
+
+.result-details {
+  border-radius: 20px;
+  background: var(--surface);
+  &[open] summary {
+    border-radius: 20px 20px 0 0;
+  }
+  &[open] strong {
+    overflow-wrap: anywhere;
+    white-space: normal;
+  }
+  &[open] .snippet {
+    display: block;
+  }
+}
+
+.item-preview {
+  display: flex;
+  flex-direction: column;
+  gap: 10px;
+  padding: 6px 12px 12px;
+  img {
+    width: 100%;
+    border-radius: 12px;
   }
 }
 
