@@ -54,10 +54,23 @@ export function useExtension(server: TestServer) {
     return browser.clickToolbarButton();
   }
 
-  /** Automation cannot reach Chrome's own menus and shortcuts, so this fires their event. */
-  async function dispatchEvent(callback, argument) {
+  async function pressShortcut(letter) {
     await closePopup();
-    return browser.waitForPopup(() => evaluateInWorker(callback, argument));
+    return browser.pressShortcut(letter);
+  }
+
+  /** Automation cannot reach Chrome's own menus, so this fires their event. */
+  async function clickContextMenu(click) {
+    await closePopup();
+    return browser.waitForPopup(() =>
+      evaluateInWorker(
+        async clickData => {
+          const [tab] = await chrome.tabs.query({ active: true });
+          chrome.contextMenus.onClicked.dispatch(clickData, tab);
+        },
+        { pageUrl: browser.tab.url(), editable: false, ...click },
+      ),
+    );
   }
 
   function getSiteUrl(path, hostname = 'site.example') {
@@ -79,6 +92,9 @@ export function useExtension(server: TestServer) {
     getNetwork: () => network,
     evaluateInWorker,
     clickToolbarButton,
+    clickContextMenu,
+    pressSaveShortcut: () => pressShortcut('S'),
+    pressSearchShortcut: () => pressShortcut('F'),
     openPage,
 
     async pairNewUser(login?) {
@@ -95,20 +111,5 @@ export function useExtension(server: TestServer) {
       await waitForHeading(popup, expectedHeading);
       return popup;
     },
-
-    pressSearchShortcut: () =>
-      dispatchEvent(
-        command => chrome.commands.onCommand.dispatch(command),
-        'search',
-      ),
-
-    clickContextMenu: click =>
-      dispatchEvent(
-        async clickData => {
-          const [tab] = await chrome.tabs.query({ active: true });
-          chrome.contextMenus.onClicked.dispatch(clickData, tab);
-        },
-        { pageUrl: browser.tab.url(), editable: false, ...click },
-      ),
   };
 }

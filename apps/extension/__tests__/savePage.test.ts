@@ -31,13 +31,30 @@ test('the toolbar button saves the page', async () => {
   });
 });
 
+test('the save shortcut saves a page on a site that was never clipped', async () => {
+  const user = await extension.pairNewUser();
+  const url = extension.getSiteUrl('/shortcut', 'unclipped.example');
+  extension.site.get('/shortcut', (_request, response) =>
+    response.send('<p>Hourly ferries</p>'),
+  );
+  await extension.getBrowser().tab.goto(url);
+
+  await waitForHeading(await extension.pressSaveShortcut(), 'Saved');
+
+  const [{ id }] = await user.listItems();
+  expect(await user.getItem(id)).toMatchObject({
+    url,
+    pageText: 'Hourly ferries',
+  });
+});
+
 test('the card shows the category and tags as they arrive', async () => {
   const { popup } = await clipRecipe(await extension.pairNewUser());
 
   await expect.poll(() => getSelectedOption(popup, 'Category')).toBe('Recipes');
-  expect(await popup.getByRole('listitem').allTextContents()).toContain(
-    'lemon',
-  );
+  await expect
+    .poll(() => popup.getByRole('listitem').allTextContents())
+    .toContain('lemon');
 });
 
 test('the category picker moves the save', async () => {
