@@ -43,7 +43,7 @@ export type EntryOrigin = Omit<ImportProblem, 'reason'>;
 export interface ValidEntry {
   origin: EntryOrigin;
   item: ImportedItem;
-  /** The hash by which `createItem` finds a duplicate. A note has none. */
+  /** The hash by which `storeItem` finds a duplicate. A note has none. */
   contentHash?: string;
   /** Names the data that the item is saved without. */
   warning?: string;

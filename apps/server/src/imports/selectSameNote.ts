@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 
 /**
  * Selects the note that the current row of `import_entries` was exported from,
- * or was imported as before. `createItem` never treats a note as a duplicate.
+ * or was imported as before. `storeItem` never treats a note as a duplicate.
  */
 export const SELECT_SAME_NOTE = sql`
   SELECT FROM items

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_TAGS_PER_ITEM, type Item } from '@tuckaway/contract';
+import type { UserRecord } from '../../account/user';
 import type { Transaction } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import type { UploadedFile } from '../../http/receiveUpload';
-import { createItem } from '../../items/createItem';
 import { editItemText } from '../../items/editItemText';
 import { setItemLike } from '../../items/editQueries';
 import type { NewItem } from '../../items/newItem';
+import { storeItem } from '../../items/storeItem';
 import type { ImportedItem } from '../importEntry';
 import type { StagedEntry } from './batchQueries';
 import { restoreItem } from './restoreItem';
@@ -22,7 +23,8 @@ export type SaveOutcome =
   | { type: 'failed'; reason: string };
 
 interface SaveContext {
-  userId: string;
+  /** From `lockUser`. */
+  user: UserRecord;
   now: Date;
 }
 
@@ -64,30 +66,30 @@ async function addMissingTags(
 async function saveImportedItem(
   transaction: Transaction,
   importedItem: ImportedItem,
-  { userId, now, ...entry }: PreparedEntry & SaveContext,
+  { user, now, ...entry }: PreparedEntry & SaveContext,
 ): Promise<SaveOutcome> {
+  const userId = user.id;
   const { tags, liked, restored } = importedItem;
   const newItem = buildNewItem(importedItem, entry);
-  const { item, isCreated } = await createItem(transaction, {
-    userId,
+  const { item, isDuplicate } = await storeItem(transaction, {
+    user,
     newItem,
     now,
-    isProcessingDeferred: true,
   });
 
   if (liked) await setItemLike(transaction, { userId, itemId: item.id, liked });
-  if (restored && isCreated) {
+  if (restored && !isDuplicate) {
     await restoreItem(transaction, item, {
       state: restored,
       categoryTarget: entry.categoryTarget,
       file: entry.file,
     });
   }
-  if (!restored && !isCreated)
+  if (!restored && isDuplicate)
     await addMissingTags(transaction, item, { userId, addedTags: tags });
-  return isCreated
-    ? { type: 'created', itemId: item.id }
-    : { type: 'duplicate' };
+  return isDuplicate
+    ? { type: 'duplicate' }
+    : { type: 'created', itemId: item.id };
 }
 
 export async function saveEntry(
@@ -112,7 +114,7 @@ export async function saveEntry(
       ...context,
     });
   } catch (error) {
-    // `createItem` refuses before it writes, so the transaction can continue.
+    // `storeItem` refuses before it writes, so the transaction can continue.
     if (error instanceof ApiError)
       return { type: 'failed', reason: error.message };
     throw error;

@@ -66,7 +66,7 @@ async function saveBatch(
     return outcomes;
 
   for (const entry of batch) {
-    outcomes.set(entry, await saveEntry(transaction, entry, { userId, now }));
+    outcomes.set(entry, await saveEntry(transaction, entry, { user, now }));
   }
   const result = summarizeOutcomes(outcomes);
   await addBatchResult(transaction, importId, result);

@@ -1,0 +1,83 @@
+import {
+  MAX_TEXT_LENGTH,
+  PLAN_LIMITS,
+  type CreateItemResponse,
+  type Item,
+} from '@tuckaway/contract';
+import type { UserRecord } from '../account/user';
+import type { Transaction } from '../db/database';
+import { ApiError } from '../http/ApiError';
+import { indexItemKeywords } from '../search/indexing/indexItemKeywords';
+import { requireLockedSpace } from '../spaces/access';
+import { tryConsumeUsage } from '../usage/usage';
+import { editItemText } from './editItemText';
+import { assertHasContent, buildItemRow, type NewItem } from './newItem';
+import { requireLockedItem } from './requireItem';
+import { findDuplicate, insertItem, type NewItemRow } from './saveQueries';
+
+/** Returns the existing item, with the new text appended if the saver may edit it. */
+async function mergeIntoDuplicate(
+  transaction: Transaction,
+  row: NewItemRow,
+  itemId: string,
+): Promise<Item> {
+  const userId = row.creatorId;
+  const item = await requireLockedItem(transaction, userId, itemId);
+  if (!row.body || !item.canEdit || item.body?.includes(row.body)) return item;
+
+  const body = item.body ? `${item.body}\n\n${row.body}` : row.body;
+  if (body.length > MAX_TEXT_LENGTH) {
+    throw new ApiError(
+      'payload_too_large',
+      `This is already saved, and its note would pass the limit of ${MAX_TEXT_LENGTH.toLocaleString('en-US')} characters.`,
+    );
+  }
+  return editItemText(transaction, { userId, itemId, edit: { body } });
+}
+
+async function consumeSave(
+  transaction: Transaction,
+  user: UserRecord,
+  now: Date,
+): Promise<void> {
+  if (await tryConsumeUsage(transaction, { user, metric: 'saves', now }))
+    return;
+  throw new ApiError(
+    'save_limit_reached',
+    `Monthly limit reached. The free plan has ${PLAN_LIMITS.free.savesPerMonth} saves a month; Pro has no limit.`,
+  );
+}
+
+/**
+ * The rules of every save: access, duplicates, quota and the keyword index.
+ * `user` must come from `lockUser` in the same transaction. A refusal is an
+ * `ApiError` thrown before any write, so the caller can catch it and continue.
+ */
+export async function storeItem(
+  transaction: Transaction,
+  { user, newItem, now }: { user: UserRecord; newItem: NewItem; now: Date },
+): Promise<CreateItemResponse> {
+  assertHasContent(newItem);
+  const space = await requireLockedSpace(
+    transaction,
+    user.id,
+    newItem.spaceId ?? user.personalSpaceId,
+  );
+  const row = buildItemRow(newItem, {
+    creatorId: user.id,
+    spaceId: space.id,
+    now,
+  });
+
+  const duplicate =
+    row.kind === 'note' ? undefined : await findDuplicate(transaction, row);
+  if (duplicate) {
+    const item = await mergeIntoDuplicate(transaction, row, duplicate.id);
+    return { item, isDuplicate: true };
+  }
+
+  await consumeSave(transaction, user, now);
+  const item = await insertItem(transaction, row);
+  await indexItemKeywords(transaction, item);
+  return { item, isDuplicate: false };
+}
