@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ButtonAction } from './Button';
 import Icon, { type Glyph } from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 import { radii, spacing, useStyles, type Palette } from '../theme';
+
+// Fits "Calendar". It scales with the text, so a wrapping row breaks before a label does.
+const BASE_WIDTH = 64;
 
 interface Props extends ButtonAction {
   icon: Glyph;
@@ -17,12 +20,13 @@ export default function ActionTile({
   isDisabled,
 }: Props) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis: BASE_WIDTH * fontScale }]}
     >
       <Icon icon={icon} size={20} color="primary" />
       <Text variant="captionStrong" align="center">
@@ -35,7 +39,8 @@ export default function ActionTile({
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     tile: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       alignItems: 'center',
       gap: spacing.xs,
       paddingHorizontal: spacing.xs,

@@ -6,6 +6,7 @@ import { radii, spacing, useColors } from '../theme';
 import Button, { type ButtonAction } from './Button';
 import Icon, { type Glyph } from './Icon';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { icon: Info, fill: 'primaryContainer', color: 'onPrimaryContainer' },
@@ -38,6 +39,8 @@ export default function Banner({
 }: Props) {
   const colors = useColors();
   const { fill, color } = TONES[tone];
+  const isProblem = tone !== 'info';
+  useAnnouncement(isProblem ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
@@ -45,7 +48,7 @@ export default function Banner({
         <Icon icon={icon} size={20} color={color} />
         <Text
           role="alert"
-          aria-live="polite"
+          aria-live={isProblem ? 'off' : 'polite'}
           variant="secondary"
           color={color}
           style={styles.message}

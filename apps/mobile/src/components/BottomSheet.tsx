@@ -98,15 +98,23 @@ const createStyles = (colors: Palette) =>
       borderRadius: radii.full,
       backgroundColor: colors.outline,
     },
+    // With large text, the action wraps below the title.
     header: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
       alignItems: 'center',
       gap: spacing.sm,
       minHeight: MIN_TOUCH_TARGET,
       paddingHorizontal: spacing.lg,
       pointerEvents: 'box-none',
     },
-    title: { flex: 1, paddingHorizontal: spacing.xs, pointerEvents: 'none' },
+    title: {
+      flex: 1,
+      minWidth: '45%',
+      paddingHorizontal: spacing.xs,
+      pointerEvents: 'none',
+    },
     paddedContent: {
       gap: spacing.md,
       paddingTop: spacing.sm,

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   MIN_TOUCH_TARGET,
   radii,
@@ -9,6 +8,7 @@ import {
 } from '../theme';
 import Button, { type ButtonAction } from './Button';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;
@@ -17,10 +17,7 @@ interface Props {
 
 export default function Snackbar({ message, action }: Props) {
   const styles = useStyles(createStyles);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.snackbar}>

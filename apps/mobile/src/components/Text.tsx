@@ -10,6 +10,9 @@ import {
   type TextVariant,
 } from '../theme';
 
+// At iOS's largest text size, a heading's words would otherwise be wider than the screen.
+const MAX_SCALED_FONT_SIZE = 48;
+
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -26,6 +29,9 @@ export default function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        MAX_SCALED_FONT_SIZE / typography[variant].fontSize
+      }
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -10,6 +10,7 @@ import {
   type Palette,
 } from '../theme';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -30,6 +31,7 @@ export default function TextField({
   const colors = useColors();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -66,7 +68,6 @@ export default function TextField({
       {error ? (
         <Text
           role="alert"
-          aria-live="polite"
           variant="secondary"
           color="error"
           style={styles.caption}

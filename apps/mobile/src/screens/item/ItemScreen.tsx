@@ -75,5 +75,5 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -57,7 +57,13 @@ function AllowanceValue({
   return typeof allowance === 'boolean' ? (
     <Icon icon={allowance ? Check : Minus} size={18} color={color} />
   ) : (
-    <Text variant="label" color={color} align="center">
+    <Text
+      variant="label"
+      color={color}
+      align="center"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {allowance}
     </Text>
   );
