@@ -3,6 +3,7 @@ import { createAgentJobHandlers } from './agent/jobHandlers';
 import { createAuthJobHandlers } from './auth/jobHandlers';
 import { createBillingJobHandlers } from './billing/jobHandlers';
 import { createExtensionJobHandlers } from './extension/jobHandlers';
+import { createFileCleanupJobHandlers } from './fileCleanup/jobHandlers';
 import { createFileJobHandlers } from './files/jobHandlers';
 import { createIdentityJobHandlers } from './identity/jobHandlers';
 import { createImportJobHandlers } from './imports/jobHandlers';
@@ -20,6 +21,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
     ...createAuthJobHandlers(services),
     ...createExtensionJobHandlers(services),
     ...createFileJobHandlers(services),
+    ...createFileCleanupJobHandlers(services),
     ...createBillingJobHandlers(services),
     ...createAccountDeletionJobHandlers(services),
     ...createIdentityJobHandlers(services),

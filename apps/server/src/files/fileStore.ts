@@ -20,6 +20,7 @@ export interface FileStore {
   createReadStream(ref: string): Readable;
   /** Unlike the reads of a whole file, this does not verify the content's integrity. */
   openFile(ref: string): Promise<RandomAccessFile>;
+  listFiles(): AsyncIterable<{ ref: string; writtenAt: Date }>;
   /** Succeeds if the file is already gone. */
   deleteFile(ref: string): Promise<void>;
 }

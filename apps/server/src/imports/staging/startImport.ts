@@ -111,7 +111,8 @@ export async function startImport(
         ),
     );
   } catch (error) {
-    await fileStore.deleteFile(upload.ref);
+    // After any other error the commit may have succeeded, so the upload stays.
+    if (error instanceof ApiError) await fileStore.deleteFile(upload.ref);
     throw error;
   }
 }
