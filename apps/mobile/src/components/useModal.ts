@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 export interface ModalController {
   isVisible: boolean;
@@ -22,6 +23,8 @@ export function useModal(): ModalController {
   const commands = useMemo(
     () => ({
       open: () => {
+        // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+        if (!isPresentedRef.current) Keyboard.dismiss();
         isPresentedRef.current = true;
         setIsVisible(true);
       },

@@ -1,5 +1,4 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { Keyboard } from 'react-native';
 import Chip from '../../../components/Chip';
 import type { Glyph } from '../../../components/Icon';
 import type { ModalController } from '../../../components/useModal';
@@ -13,11 +12,6 @@ interface Props {
 }
 
 export default function MenuChip({ name, value, icon, sheet }: Props) {
-  function openSheet() {
-    Keyboard.dismiss();
-    sheet.open();
-  }
-
   return (
     <Chip
       label={value ?? name}
@@ -25,7 +19,7 @@ export default function MenuChip({ name, value, icon, sheet }: Props) {
       icon={icon}
       trailingIcon={ChevronDown}
       isSelected={value !== undefined}
-      onPress={openSheet}
+      onPress={sheet.open}
     />
   );
 }
