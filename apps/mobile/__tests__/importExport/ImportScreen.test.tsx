@@ -113,7 +113,7 @@ test('an unknown kind of file is explained, without an offer to try again', asyn
   await chooseFile(app, 'Dear diary');
 
   expect(await screen.findByText(/can't read this kind of file/)).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 test('an oversized file is refused without an upload', async () => {
@@ -132,7 +132,7 @@ test('an upload that lost its connection can be tried again', async () => {
   await screen.findByText('Not imported');
 
   app.network.intercept(null);
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByLabelText('2 added')).toBeVisible();
 });

@@ -7,7 +7,8 @@ import { Linking } from 'react-native';
 import { useBilling } from '../api/billing';
 import Card from '../components/Card';
 import Icon from '../components/Icon';
-import IconTile, { type TileAppearance } from '../components/IconTile';
+import type { TileAppearance } from '../components/IconTile';
+import InfoRow from '../components/InfoRow';
 import ListRow from '../components/ListRow';
 import { useAppDispatch } from '../store/hooks';
 import { showSnackbar } from '../store/snackbar';
@@ -22,11 +23,7 @@ function StatusCard({ subscription }: { subscription: Subscription }) {
   const tile = subscription.status === 'active' ? ACTIVE_TILE : PROBLEM_TILE;
   return (
     <Card isPadded={false}>
-      <ListRow
-        accessible
-        leading={<IconTile {...tile} />}
-        {...describeSubscription(subscription)}
-      />
+      <InfoRow {...tile} {...describeSubscription(subscription)} />
     </Card>
   );
 }

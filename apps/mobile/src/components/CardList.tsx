@@ -36,6 +36,16 @@ export interface CardListProps<Row> extends Omit<
   scrollResetKey?: unknown;
 }
 
+/** The empty view adds a gap below `children`, and none if they render nothing. */
+function ListHeader({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.header}>
+      {children}
+      <View />
+    </View>
+  );
+}
+
 function RowSeparator() {
   return <View style={styles.separator} />;
 }
@@ -75,9 +85,7 @@ export default function CardList<Row>({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReachedThreshold={1}
       ItemSeparatorComponent={RowSeparator}
-      ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : null
-      }
+      ListHeaderComponent={<ListHeader>{header}</ListHeader>}
       ListEmptyComponent={empty}
       ListFooterComponent={
         isLoadingMore ? (
@@ -103,8 +111,13 @@ export default function CardList<Row>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: FAB_CLEARANCE },
-  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  // flexGrow centers an empty state, as `Screen` does.
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: FAB_CLEARANCE,
+  },
+  header: { gap: spacing.sm },
   separator: { height: spacing.sm },
   footer: { padding: spacing.xl },
 });

@@ -8,6 +8,8 @@ import { sourceGlyphs } from './sourceGlyphs';
 import Text from './Text';
 import { useElapsedTime } from './useElapsedTime';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const STATUS_CAPTIONS = {
   queued: { label: 'Queued', color: 'onWarningContainer' },
   refused: { label: 'Not saved', color: 'error' },
@@ -30,7 +32,10 @@ export default function ItemCaption({ item, caption }: Props) {
   const isRefused = useAppSelector(state =>
     Boolean(selectQueuedSave(state, item.id)?.failure),
   );
-  const elapsedTime = useElapsedTime(item.savedAt);
+  const elapsedTime = useElapsedTime(item.savedAt).replaceAll(
+    ' ',
+    NO_BREAK_SPACE,
+  );
   const status = isRefused ? 'refused' : item.status;
 
   return (

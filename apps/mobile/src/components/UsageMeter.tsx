@@ -24,7 +24,7 @@ export default function UsageMeter({
   action,
 }: Props) {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, limit === null && styles.cardWithoutBar]}>
       <View>
         <View style={styles.header}>
           <Text variant="secondary" color="textMuted" style={styles.label}>
@@ -58,6 +58,7 @@ export default function UsageMeter({
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
+  cardWithoutBar: { gap: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,14 +1,12 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
-import { StyleSheet } from 'react-native';
 import { useListChannelsQuery } from '../../api/channels';
 import { toQueryResult } from '../../api/queryResult';
 import EmptyState from '../../components/EmptyState';
 import FallbackScreen from '../../components/FallbackScreen';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import Text from '../../components/Text';
+import ScreenIntroduction from '../../components/ScreenIntroduction';
 import ConnectionBanner from '../../offline/ConnectionBanner';
-import { spacing } from '../../theme';
 import ChatTips from './ChatTips';
 import ConnectedChannel from './ConnectedChannel';
 import DisconnectedChannel from './DisconnectedChannel';
@@ -37,9 +35,9 @@ export default function SaveFromChatScreen() {
   return (
     <Screen header={header}>
       <ConnectionBanner error={channels.error} />
-      <Text color="textMuted" style={styles.introduction}>
+      <ScreenIntroduction>
         Forward a link or a screenshot to Tuckaway and it is saved at once.
-      </Text>
+      </ScreenIntroduction>
       {channels.data.map(({ channel, state }) =>
         state === 'connected' ? (
           <ConnectedChannel key={channel} channel={channel} />
@@ -56,7 +54,3 @@ export default function SaveFromChatScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
-});

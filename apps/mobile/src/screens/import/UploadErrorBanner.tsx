@@ -22,9 +22,7 @@ export default function UploadErrorBanner({
       <Banner
         tone="error"
         message={message}
-        actions={
-          isFileRefused ? [] : [{ label: 'Try again', onPress: onRetry }]
-        }
+        actions={isFileRefused ? [] : [{ label: 'Retry', onPress: onRetry }]}
       />
     );
   }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { updateItemRequestSchema, type Item } from '@tuckaway/contract';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import DiscardChangesDialog from '../../components/DiscardChangesDialog';
@@ -13,6 +13,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { useFormDraft } from '../../drafts/useFormDraft';
 import { editItem } from '../../items/itemActions';
 import { useAppDispatch } from '../../store/hooks';
+import { spacing } from '../../theme';
 
 const formSchema = updateItemRequestSchema.pick({ title: true, body: true });
 
@@ -58,16 +59,18 @@ export default function EditItemForm({ item }: { item: Item }) {
   return (
     <Screen header={<ScreenHeader title="Edit" actions={saveButton} />}>
       {isRestored && <Banner message="Your unsaved changes were restored." />}
-      <FormTextField control={control} name="title" label="Title" />
-      <FormTextField
-        control={control}
-        name="body"
-        label="Note"
-        placeholder="Why is this worth keeping?"
-        hint="You can use Markdown, like **bold** or # Heading."
-        multiline
-        style={styles.note}
-      />
+      <View style={styles.fields}>
+        <FormTextField control={control} name="title" label="Title" />
+        <FormTextField
+          control={control}
+          name="body"
+          label="Note"
+          placeholder="Why is this worth keeping?"
+          hint="You can use Markdown, like **bold** or # Heading."
+          multiline
+          style={styles.note}
+        />
+      </View>
       <DiscardChangesDialog
         hasChanges={isDirty && !isSubmitSuccessful}
         onDiscard={deleteDraft}
@@ -77,6 +80,7 @@ export default function EditItemForm({ item }: { item: Item }) {
 }
 
 const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, paddingTop: spacing.sm },
   // At a fixed height the field scrolls by itself, which keeps the cursor above the keyboard.
   note: { height: 240 },
 });

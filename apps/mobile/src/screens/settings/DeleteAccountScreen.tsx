@@ -3,18 +3,16 @@ import {
   deleteAccountRequestSchema,
 } from '@tuckaway/contract';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/account';
 import { toRequestError } from '../../api/requestError';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import Text from '../../components/Text';
+import ScreenIntroduction from '../../components/ScreenIntroduction';
 import TextField from '../../components/TextField';
 import { deleteAccount } from '../../session/deleteAccount';
 import { useAppDispatch } from '../../store/hooks';
-import { spacing } from '../../theme';
 import DeletionConsequences from './DeletionConsequences';
 
 export default function DeleteAccountScreen() {
@@ -64,15 +62,11 @@ export default function DeleteAccountScreen() {
         </>
       }
     >
-      <Text color="textMuted" style={styles.introduction}>
+      <ScreenIntroduction>
         This deletes your account{email ? ` (${email})` : ''} for good. It can't
         be undone.
-      </Text>
+      </ScreenIntroduction>
       <DeletionConsequences />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
-});

@@ -4,8 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Server from 'lucide-react-native/icons/server';
 import Users from 'lucide-react-native/icons/users';
 import Card from '../../components/Card';
-import IconTile from '../../components/IconTile';
-import ListRow from '../../components/ListRow';
+import InfoRow from '../../components/InfoRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 
@@ -51,9 +50,9 @@ export default function PrivacyScreen() {
     <Screen header={<ScreenHeader title="Privacy" />}>
       {STATEMENTS.map(({ icon, tint, title, description }) => (
         <Card key={title} isPadded={false}>
-          <ListRow
-            accessible
-            leading={<IconTile icon={icon} tint={tint} />}
+          <InfoRow
+            icon={icon}
+            tint={tint}
             title={title}
             subtitle={description}
           />

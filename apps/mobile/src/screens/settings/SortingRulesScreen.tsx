@@ -1,5 +1,4 @@
 import Route from 'lucide-react-native/icons/route';
-import { StyleSheet } from 'react-native';
 import { toQueryResult } from '../../api/queryResult';
 import { useListRoutingRulesQuery } from '../../api/routing';
 import CardList from '../../components/CardList';
@@ -7,10 +6,9 @@ import EmptyState from '../../components/EmptyState';
 import FallbackScreen from '../../components/FallbackScreen';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import Text from '../../components/Text';
+import ScreenIntroduction from '../../components/ScreenIntroduction';
 import type { RootScreenProps } from '../../navigation/types';
 import ConnectionBanner from '../../offline/ConnectionBanner';
-import { spacing } from '../../theme';
 import SortingRuleRow from './SortingRuleRow';
 
 const TITLE = 'Sorting rules';
@@ -34,10 +32,10 @@ export default function SortingRulesScreen({
           <>
             <ConnectionBanner error={rules.error} />
             {rules.data.length > 0 && (
-              <Text color="textMuted" style={styles.introduction}>
+              <ScreenIntroduction>
                 Tuckaway learned these from you. Removing one leaves your saves
                 where they are.
-              </Text>
+              </ScreenIntroduction>
             )}
           </>
         }
@@ -57,7 +55,3 @@ export default function SortingRulesScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
-});
