@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import {
+  BACKGROUND_NICE_INCREMENT,
   DEFAULT_IDLE_TIMEOUT_MS,
   DEFAULT_WORKER_COUNT,
   type TaskPool,
@@ -22,6 +23,7 @@ export function createThreadPool({
     minThreads: 0,
     maxThreads: workerCount,
     idleTimeout: idleTimeoutMs,
+    niceIncrement: BACKGROUND_NICE_INCREMENT,
     // A thread that blocks between tasks would not collect its garbage.
     atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },

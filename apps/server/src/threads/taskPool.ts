@@ -19,3 +19,6 @@ export interface TaskPool {
   runTask<Result>(name: string, input: unknown): Promise<Result>;
   close(): Promise<void>;
 }
+
+/** On Linux, lets requests and chat replies take the CPU ahead of processing. */
+export const BACKGROUND_NICE_INCREMENT = 10;
