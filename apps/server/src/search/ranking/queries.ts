@@ -42,7 +42,7 @@ function matchScannedItems(filters: SearchFilters): Sql {
   return sql`space_id = ANY (${spaceIds})`;
 }
 
-/** An exact scan, with no approximate index. */
+/** An exact scan, with no approximate index. `OFFSET 0` makes PostgreSQL compute each cosine once. */
 export function listSimilarChunks(
   queryable: Queryable,
   { filters, modelId, vector, minCosine }: SimilarityQuery,
@@ -50,10 +50,14 @@ export function listSimilarChunks(
   const cosine = sql`inner_product(search_embedding, ${formatVector(vector)}::halfvec)`;
   return queryable.queryRows(
     sql`
-      SELECT chunk_index, round(${cosine} * 1000) / 1000 AS cosine,
-        ${aggregateList(sql`item_id`)} AS item_id_list
-      FROM item_embeddings
-      WHERE ${matchScannedItems(filters)} AND model_id = ${modelId} AND ${cosine} >= ${minCosine}
+      SELECT chunk_index, cosine, ${aggregateList(sql`item_id`)} AS item_id_list
+      FROM (
+        SELECT item_id, chunk_index, round(${cosine} * 1000) / 1000 AS cosine
+        FROM item_embeddings
+        WHERE ${matchScannedItems(filters)} AND model_id = ${modelId}
+        OFFSET 0
+      ) AS chunks
+      WHERE cosine >= ${minCosine}
       GROUP BY chunk_index, cosine`,
     UNPREPARED,
   );
