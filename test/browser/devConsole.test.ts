@@ -40,13 +40,11 @@ it('the Telegram chat saves a note, and its Like button works', async () => {
 it('the WhatsApp chat saves an attached file', async () => {
   await connectChat('WhatsApp');
 
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'café.txt',
-      mimeType: 'text/plain',
-      buffer: Buffer.from('Menu'),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'café.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Menu'),
+  });
   await getButton('Send').click();
   await page.getByText('Saved', { exact: true }).waitFor();
 
