@@ -31,7 +31,7 @@ export default function AccountCard({ user }: { user: User }) {
         <ListRow
           leading={<IconTile icon={Mail} tint="blue" />}
           title="Add email address"
-          subtitle="For reminders and signing in"
+          subtitle="For reminders and sign-in"
           onPress={() => navigation.navigate('AddEmail')}
         />
       )}
