@@ -9,7 +9,7 @@ import type { RequestError } from './phoneModules';
 /** What a card shows before the server has the item. */
 export type ClipPreview = Pick<ItemSummary, 'kind' | 'title' | 'url'>;
 
-export type PairingState =
+type PairingState =
   | { status: 'unpaired' | 'revoked' }
   | { status: 'paired'; session: BrowserSession };
 
