@@ -8,6 +8,7 @@ import { purgeAccountJob } from './jobs';
 import {
   deleteCredentials,
   deleteShareLinksToItems,
+  lockAffectedSpaces,
   markUserDeleted,
 } from './queries';
 
@@ -20,8 +21,9 @@ export async function deleteAccount(
   const user = await lockUser(transaction, userId);
   // A concurrent request has deleted the account.
   if (!user) return;
+  await lockAffectedSpaces(transaction, userId);
 
-  // A membership takes the user's share links and reminders in that Space with it.
+  // Deleting a membership also deletes the user's share links and reminders in that Space.
   await leaveAllSharedSpaces(transaction, userId);
   await deleteMember(transaction, { spaceId: user.personalSpaceId, userId });
 

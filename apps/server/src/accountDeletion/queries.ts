@@ -2,6 +2,24 @@ import sql from 'sql-template-tag';
 import type { UserRecord } from '../account/user';
 import type { Transaction } from '../db/database';
 
+/**
+ * Locks, in id order, each Space in which the deletion changes rows. That
+ * includes a former Space that has a share link to one of the user's items.
+ */
+export async function lockAffectedSpaces(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await transaction.execute(sql`
+    SELECT FROM spaces WHERE id IN (
+      SELECT space_id FROM space_members WHERE user_id = ${userId}
+      UNION
+      SELECT space_id FROM items JOIN share_links ON share_links.item_id = items.id
+      WHERE items.creator_id = ${userId}
+    )
+    ORDER BY id FOR NO KEY UPDATE`);
+}
+
 export async function markUserDeleted(
   transaction: Transaction,
   userId: string,
