@@ -21,7 +21,10 @@ interface Props {
   clearance: number;
 }
 
-function useAutoDismiss(messageId: string | undefined): void {
+function useAutoDismiss(
+  messageId: string | undefined,
+  hasAction: boolean,
+): void {
   const dispatch = useAppDispatch();
 
   useEffect(() => {
@@ -30,20 +33,20 @@ function useAutoDismiss(messageId: string | undefined): void {
     const timers = [
       setTimeout(() => {
         void AccessibilityInfo.isScreenReaderEnabled().then(isEnabled => {
-          if (!isEnabled) dismissMessage();
+          if (!isEnabled || !hasAction) dismissMessage();
         });
       }, DURATION_MS),
       setTimeout(dismissMessage, SCREEN_READER_DURATION_MS),
     ];
     return () => timers.forEach(timer => clearTimeout(timer));
-  }, [dispatch, messageId]);
+  }, [dispatch, messageId, hasAction]);
 }
 
 export default function SnackbarHost({ clearance }: Props) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const message = useAppSelector(selectSnackbar);
-  useAutoDismiss(message?.id);
+  useAutoDismiss(message?.id, message?.action !== undefined);
 
   if (!message) return null;
 
