@@ -23,10 +23,7 @@ import { FAB_CLEARANCE } from './Fab';
 // FlashList otherwise keeps the first visible row in place, which scrolls a new save out of view.
 const SCROLL_ANCHORING = { disabled: true };
 
-export interface CardListProps<Row> extends Omit<
-  FlashListProps<Row>,
-  'onRefresh'
-> {
+interface CardListProps<Row> extends Omit<FlashListProps<Row>, 'onRefresh'> {
   header?: ReactNode;
   empty?: ReactElement;
   /** The indicator shows until the returned promise settles. */
