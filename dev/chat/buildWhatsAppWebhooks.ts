@@ -19,7 +19,7 @@ function describeFile(
 }
 
 /** `content` holds `type` and the field that it names. */
-export function buildMessageWebhook(externalId: string, content: object) {
+function buildMessageWebhook(externalId: string, content: object) {
   const message = {
     from_user_id: externalId,
     id: `wamid.${randomUUID()}`,

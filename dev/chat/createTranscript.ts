@@ -44,4 +44,4 @@ export function createTranscript() {
   };
 }
 
-export type Transcript = ReturnType<typeof createTranscript>;
+type Transcript = ReturnType<typeof createTranscript>;

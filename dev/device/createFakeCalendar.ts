@@ -5,7 +5,7 @@ import type {
 
 type Outcome = Awaited<ReturnType<Calendar['addEvent']>>;
 
-export interface FakeCalendar extends Calendar {
+interface FakeCalendar extends Calendar {
   addedEvents: CalendarEvent[];
   setOutcome: (outcome: Outcome) => void;
 }

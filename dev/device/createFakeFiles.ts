@@ -3,7 +3,7 @@ import axios from 'axios';
 import FormData from 'form-data';
 import type { Files, LocalFile } from '../../apps/mobile/src/device/files';
 
-export interface FakeFiles extends Files {
+interface FakeFiles extends Files {
   addFile: (file: {
     name: string;
     mimeType: string;

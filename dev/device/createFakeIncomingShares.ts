@@ -3,7 +3,7 @@ import type {
   IncomingShares,
 } from '../../apps/mobile/src/device/incomingShares';
 
-export interface FakeIncomingShares extends IncomingShares {
+interface FakeIncomingShares extends IncomingShares {
   /** A share that is delivered before the app subscribes acts as a cold start. */
   deliverShare: (share: Partial<IncomingShare>) => void;
   getReturnCount: () => number;

@@ -1,7 +1,7 @@
 import { drawPdf, drawPicture, drawScreenshot } from './drawFiles';
 import type { Sample } from './sample';
 
-export interface SampleFile extends Sample {
+interface SampleFile extends Sample {
   name: string;
   mimeType: string;
   body?: string;

@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Email } from '../../apps/server/src/email/emailSender';
 
-export interface SmtpCapture {
+interface SmtpCapture {
   url: string;
   emails: Email[];
   /** Mail to these addresses is refused with a temporary error. */

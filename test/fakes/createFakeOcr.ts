@@ -3,7 +3,7 @@ import type { Ocr } from '../../apps/server/src/pipeline/extraction/images/ocr';
 const FIRST_LINE_TOP = 0.3;
 const LINE_HEIGHT = 0.05;
 
-export interface FakeOcr extends Ocr {
+interface FakeOcr extends Ocr {
   /** Sets the text that every image contains from now on. */
   setText(text: string): void;
   /** Makes recognition reject with `error`, or succeed again with `null`. */

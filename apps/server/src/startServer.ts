@@ -9,7 +9,7 @@ import { exitWithError } from './logging/StartupError';
 import { loadQueryModel } from './search/queryEmbedding';
 import { closeServices, type Services } from './services';
 
-export interface Server {
+interface Server {
   /** Lets running requests and jobs finish, then closes the services. */
   stop(): Promise<void>;
 }

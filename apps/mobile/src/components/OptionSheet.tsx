@@ -2,7 +2,7 @@ import BottomSheet from './BottomSheet';
 import OptionRow, { type OptionRowProps } from './OptionRow';
 import type { ModalController } from './useModal';
 
-export interface SheetOption extends OptionRowProps {
+interface SheetOption extends OptionRowProps {
   /** Required when labels are not unique. */
   id?: string;
 }

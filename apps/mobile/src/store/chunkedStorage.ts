@@ -9,7 +9,7 @@ const MAX_CHUNK_LENGTH = 500_000;
 const CHUNK_SEPARATOR = '#';
 const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
 
-export interface ChunkedStorage {
+interface ChunkedStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;

@@ -13,7 +13,7 @@ export const MAX_ENTRY_COUNT = 50_000;
  * them in the same order to every process, so any API process understands a
  * cursor. It is the hash of a payload, which may name another user.
  */
-export interface ChangeLog {
+interface ChangeLog {
   /** Returns the id of the user or Space that changed. */
   append(payload: string): string;
   readChanges(cursor: string | undefined, scopeIds: string[]): ChangesResponse;

@@ -12,7 +12,7 @@ export interface EmailSender {
   close(): void;
 }
 
-export interface SmtpConfig {
+interface SmtpConfig {
   url: string;
   from: string;
   /** Refuses to send unless the connection is encrypted. */

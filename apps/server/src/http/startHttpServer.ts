@@ -3,7 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { StartupError } from '../logging/StartupError';
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Stops accepting connections, and lets running requests finish. */
   stop(): Promise<void>;

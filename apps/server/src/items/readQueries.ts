@@ -64,7 +64,7 @@ export function listItemsById(
     ORDER BY requested.position`);
 }
 
-export interface ItemPageFilter {
+interface ItemPageFilter {
   userId: string;
   spaceId?: string;
   categoryId?: string;

@@ -14,7 +14,7 @@ interface SaveRequestKey {
   requestId: string;
 }
 
-export interface SaveOutcome {
+interface SaveOutcome {
   itemId: string;
   isDuplicate: boolean;
 }

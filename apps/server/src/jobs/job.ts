@@ -20,7 +20,7 @@ export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
   return job;
 }
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   runAt?: Date;
   /** Lower runs first; the default is 0. */
   priority?: number;

@@ -15,7 +15,7 @@ interface WorkerDependencies {
   logger: Logger;
 }
 
-export interface Worker {
+interface Worker {
   /** Resolves when the running jobs have finished. */
   stop(): Promise<void>;
 }

@@ -6,7 +6,7 @@ export type { Logger };
  * Keeps only the fields that cannot hold content or credentials. Database
  * errors carry row values, and HTTP client errors carry request headers.
  */
-export function serializeError(error: unknown) {
+function serializeError(error: unknown) {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.name,

@@ -26,7 +26,7 @@ export async function deleteEarlierMoves(
     WHERE user_id = ${userId} AND space_id = ${item.spaceId} AND ${item.id} = ANY(moved_item_ids)`);
 }
 
-export interface ActiveRule {
+interface ActiveRule {
   tag: string;
   wasActive: boolean;
 }

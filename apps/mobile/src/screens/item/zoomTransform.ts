@@ -1,17 +1,17 @@
 const MAX_SCALE = 6;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
 
 /** `x` and `y` are the offset of the content's center from the viewport's center. */
-export interface ZoomTransform extends Point {
+interface ZoomTransform extends Point {
   scale: number;
 }
 

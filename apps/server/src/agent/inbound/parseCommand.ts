@@ -1,4 +1,4 @@
-export interface Command {
+interface Command {
   name: 'start' | 'help' | 'find';
   argument: string;
 }

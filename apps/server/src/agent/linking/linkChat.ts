@@ -19,7 +19,7 @@ const LINK_ATTEMPT_LIMIT: RateLimit = {
   windowMinutes: 10,
 };
 
-export interface LinkAttempt {
+interface LinkAttempt {
   isLimitExceeded: boolean;
   /** Missing for an unknown code and past the attempt limit. */
   linkCode?: LinkCodeRecord;

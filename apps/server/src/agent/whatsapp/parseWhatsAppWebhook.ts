@@ -46,7 +46,7 @@ export interface DeliveryFailure {
   errorCode?: number;
 }
 
-export interface WhatsAppWebhook {
+interface WhatsAppWebhook {
   /** Oldest first. */
   envelopes: InboundEnvelope[];
   deliveryFailures: DeliveryFailure[];

@@ -36,7 +36,7 @@ function readNotifiedToken(body: unknown): string | undefined {
     ?.purchaseToken;
 }
 
-export interface GooglePlayClient extends StoreClient {
+interface GooglePlayClient extends StoreClient {
   /** Does nothing if the purchase is already acknowledged. */
   acknowledgePurchase(purchaseToken: string): Promise<void>;
 }

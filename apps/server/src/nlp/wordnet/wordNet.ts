@@ -4,7 +4,7 @@ import { findLine, loadWordNetFile, readLineAt } from './wordNetFiles';
 export const PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'adverb'] as const;
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
 
-export type Relation = 'hypernym' | 'holonym';
+type Relation = 'hypernym' | 'holonym';
 
 interface Pointer {
   relation: Relation;

@@ -7,7 +7,7 @@ const SHARED_SUBJECT_WEIGHT = 0.15;
 // A topic that scores this much below another is e times less probable.
 const TOPIC_TEMPERATURE = 0.04;
 
-export interface ComparedItem {
+interface ComparedItem {
   tags: string[];
   analysis: TopicAnalysis;
   /** The starting category of the item's subject was deleted, so another may have taken its role. */

@@ -9,7 +9,7 @@ import {
 import { isStopWord } from '../analysis/stopWords';
 import { tokenizeText } from '../analysis/tokenizeText';
 
-export interface RelatedTerm {
+interface RelatedTerm {
   word: string;
   term: string;
   /** From 0 to 1: how strongly the text implies the term. */

@@ -15,7 +15,7 @@ import {
 } from './filterPhrases';
 import { createMatchText, maskSpans, type Span } from './phrases';
 
-export interface ParseQueryOptions {
+interface ParseQueryOptions {
   now: Date;
   /** IANA name of the user's time zone. */
   timezone: string;

@@ -31,7 +31,7 @@ export interface CollectionStatistics {
   exactMatchCount: number;
 }
 
-export interface Scorer {
+interface Scorer {
   statistics: CollectionStatistics;
   /** Returns 0 for an item that is not a match. */
   scoreItem(itemId: string, semanticMatches: SemanticMatches): number;

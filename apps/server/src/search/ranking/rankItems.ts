@@ -8,12 +8,12 @@ export interface RankedItem {
   id: string;
 }
 
-export interface PageRequest {
+interface PageRequest {
   after?: RankedItem;
   limit: number;
 }
 
-export interface Ranking {
+interface Ranking {
   page: RankedItem[];
   totalCount: number;
   facets: SearchFacets;

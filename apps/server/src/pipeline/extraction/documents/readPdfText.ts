@@ -10,7 +10,7 @@ const GENERATED_TITLE =
   /^(untitled|microsoft |powerpoint presentation|(document|slide) ?\d*$)|\.[a-z]{3,4}$/i;
 const HYPHENATED_LINE_BREAK = /(?<=\p{Ll})-\n(?=\p{Ll})/gu;
 
-export interface PdfText {
+interface PdfText {
   title?: string;
   pageTexts: string[];
 }

@@ -4,7 +4,7 @@ import { convertHtmlToText } from '../pages/convertHtmlToText';
 
 const MAX_BYTES_PER_CHARACTER = 4;
 
-export interface TextFile {
+interface TextFile {
   bytes: Uint8Array;
   name: string;
   mimeType: string;

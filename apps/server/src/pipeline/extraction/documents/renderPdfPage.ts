@@ -15,7 +15,7 @@ interface CanvasFactory {
   destroy(target: CanvasAndContext): void;
 }
 
-export interface PdfPageInput {
+interface PdfPageInput {
   filePath: string;
   pageNumber: number;
 }

@@ -13,7 +13,7 @@ const MIN_PHONE_ASPECT_RATIO = 1.9;
 const SAMPLE_SIDE = 128;
 const MIN_FLAT_FRACTION = 0.5;
 
-export interface ScreenshotEvidence {
+interface ScreenshotEvidence {
   metadata: Metadata;
   thumbnail: Buffer;
   fileName: string;

@@ -24,7 +24,7 @@ const REQUEST_HEADERS = {
   'Accept-Language': 'en,*;q=0.5',
 };
 
-export interface PageFetcherOptions extends AddressPolicy {
+interface PageFetcherOptions extends AddressPolicy {
   /** Covers the whole request: redirects, headers and body. */
   timeoutMs?: number;
 }

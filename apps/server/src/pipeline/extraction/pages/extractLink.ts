@@ -11,7 +11,7 @@ import { fetchPreviewImage } from './fetchPreviewImage';
 import type { ParsedPage } from './parsePage';
 import { getUrlSource, isVideoUrl } from './socialPages';
 
-export interface SavedLink {
+interface SavedLink {
   url: string;
   /** A client or an earlier run has stored the page's text. */
   hasPageText: boolean;

@@ -13,7 +13,7 @@ const HTML_START = /^\s*<(!|html|head|body|title|meta)/i;
 const SNIFFED_BYTE_COUNT = 512;
 
 /** `url` is the furthest that the link could be followed. */
-export type LinkTarget = { url: string } & (
+type LinkTarget = { url: string } & (
   | { type: 'page'; page: ParsedPage }
   | { type: 'file'; resource: FetchedResource }
   | { type: 'interstitial' }

@@ -20,7 +20,7 @@ const LOGIN_PATH = /\/(log-?in|sign[-_]?in|authwall)(\.\w+|\/identifier)?\/?$/i;
 const BLOCKING_NOTICE =
   /(enable|turn on) (javascript|js|cookies)|javascript is (disabled|required|not available)|verify (that )?you are (a )?human|not a robot|unusual traffic/i;
 
-export interface InterstitialEvidence {
+interface InterstitialEvidence {
   url: string;
   title: string;
   description: string;

@@ -1,6 +1,6 @@
 import { MIMEType } from 'node:util';
 
-export interface ContentType {
+interface ContentType {
   /** Lower case, without parameters; empty when the header is absent or invalid. */
   mimeType: string;
   charset?: string;

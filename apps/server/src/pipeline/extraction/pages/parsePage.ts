@@ -15,7 +15,7 @@ const MAX_STUB_TEXT_LENGTH = 400;
 const SITE_NAME_SEPARATORS = ['|', '-', '–', '—', '·', '•'];
 const MAX_DETAIL_COUNT = 300;
 
-export interface PageInput {
+interface PageInput {
   url: string;
   bytes: Uint8Array;
   charset?: string;

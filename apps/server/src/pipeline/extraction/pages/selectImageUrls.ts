@@ -7,7 +7,7 @@ const PLACEHOLDER_FILE_NAME =
   /^((ajax|pre|lazy|img|image)[-_]?)?(load(ing|er)|spinner|placeholder|spacer|blank|pixel|transparent|1x1)([-_@]?(\d\w*|icon|image|spinner|small|large))?\./i;
 const DECORATION_FILE_NAME = /logo|icon|avatar|badge|sprite|\.(gif|svg)$/i;
 
-export interface ImageReferences {
+interface ImageReferences {
   /** Named as the preview by the page's metadata. */
   declaredUrls: (string | undefined)[];
   articleUrls: string[];

@@ -3,7 +3,7 @@ import { Parser } from 'htmlparser2';
 // The parser's time for each tag grows with the number of open elements.
 const MAX_DEPTH = 5000;
 
-export interface HtmlHandler {
+interface HtmlHandler {
   onOpenTag(
     name: string,
     attributes: Record<string, string>,

@@ -8,7 +8,7 @@ interface Bounds {
   to?: DateTime;
 }
 
-export type DateResolution =
+type DateResolution =
   | { status: 'valid'; from: string | null; to: string | null }
   | { status: 'invalid' | 'topic'; cause: string };
 
