@@ -1,11 +1,8 @@
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { createPdf } from '../../../../test/fixtures/pdfs';
-import {
-  createSlideXml,
-  createWordFile,
-  createZip,
-} from './support/officeFiles';
+import { createZip } from '../../../../test/fixtures/zipFiles';
+import { createSlideXml, createWordFile } from './support/officeFiles';
 import { useExtractionServer } from './support/useExtractionServer';
 
 const { saveFile, searchItemIds, getThumbnailMetadata, downloadBytes } =

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { useTestServer } from '../../../../test/support/useTestServer';
-import { createApp } from '../../src/app';
+import { listRoutes } from '../http/listRoutes';
 import { createFixture, substituteParameters } from './accessFixture';
 import { ACCESS_TABLE } from './accessTable';
 
@@ -12,26 +12,13 @@ const server = useTestServer({
   },
 });
 
-function listRoutes(router) {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (route)
-      return route.stack.map(
-        ({ method }) => `${method.toUpperCase()} ${route.path}`,
-      );
-    return handle.stack ? listRoutes(handle) : [];
-  });
-}
-
-/** Removes the query, the parameter names and the mount path, which Express does not expose. */
+/** Removes the query and the parameter names. */
 function normalizeRoute(route) {
-  return route
-    .replace(/\?.*/, '')
-    .replace(/:\w+/g, ':id')
-    .replace(/ (\/v1)?(\/auth)?/, ' ');
+  return route.replace(/\?.*/, '').replace(/:\w+/g, ':id');
 }
 
 test('the access table has a row for every route', () => {
-  const appRoutes = listRoutes(createApp(server.services).router);
+  const appRoutes = listRoutes(server.services);
   const tableRoutes = ACCESS_TABLE.map(({ route }) => route);
 
   expect(new Set(tableRoutes.map(normalizeRoute))).toEqual(

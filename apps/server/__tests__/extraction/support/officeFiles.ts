@@ -1,14 +1,4 @@
-import { buffer } from 'node:stream/consumers';
-import { ZipFile } from 'yazl';
-
-export function createZip(parts) {
-  const zipFile = new ZipFile();
-  for (const [name, content] of Object.entries(parts)) {
-    zipFile.addBuffer(Buffer.from(content), name);
-  }
-  zipFile.end();
-  return buffer(zipFile.outputStream);
-}
+import { createZip } from '../../../../../test/fixtures/zipFiles';
 
 export function createWordFile(bodyXml) {
   return createZip({
