@@ -46,7 +46,7 @@ export function findSampleLink(url: string): SampleLink | undefined {
 export function serveSampleLinks(sites: FakeSites): void {
   for (const link of SAMPLE_LINKS) {
     sites.serve(link.url, { body: renderPage(link) });
-    sites.handle(getPictureUrl(link), (_request, response) => {
+    sites.setHandler(getPictureUrl(link), (_request, response) => {
       response.setHeader('Content-Type', 'image/jpeg');
       void drawPicture(link.emoji).then(picture => response.end(picture));
     });

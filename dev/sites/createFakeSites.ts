@@ -16,7 +16,7 @@ export interface FakeSites {
   /** The real fetcher, with each request sent to the loopback server. */
   pageFetcher: PageFetcher;
   /** A `url` without a query also matches any query. Other URLs answer 404. */
-  handle(url: string, listener: RequestListener): void;
+  setHandler(url: string, listener: RequestListener): void;
   serve(url: string, response: SiteResponse): void;
   redirect(url: string, targetUrl: string): void;
   getLoopbackUrl(url: string): string;
@@ -49,14 +49,14 @@ export function createFakeSites(): FakeSites {
     return `http://127.0.0.1:${port}/${encodeURIComponent(url)}`;
   }
 
-  function handle(url: string, listener: RequestListener): void {
+  function setHandler(url: string, listener: RequestListener): void {
     listeners.set(new URL(url).href, listener);
   }
 
   return {
     requestedUrls,
     getLoopbackUrl,
-    handle,
+    setHandler,
     pageFetcher: {
       async fetchUrl(url) {
         const resource = await loopbackFetcher.fetchUrl(getLoopbackUrl(url));
@@ -64,13 +64,13 @@ export function createFakeSites(): FakeSites {
       },
     },
     serve(url, { body, status = 200, contentType = 'text/html', headers }) {
-      handle(url, (_request, response) => {
+      setHandler(url, (_request, response) => {
         response.writeHead(status, { 'Content-Type': contentType, ...headers });
         response.end(body);
       });
     },
     redirect(url, targetUrl) {
-      handle(url, (_request, response) => {
+      setHandler(url, (_request, response) => {
         response.writeHead(302, { Location: getLoopbackUrl(targetUrl) }).end();
       });
     },

@@ -43,11 +43,13 @@ async function openWithLinkedChat() {
 /** The shared test server has both channels enabled. */
 function openWithEnabledChannels(names) {
   const channels = names.map(channel => ({ channel, state: 'disconnected' }));
-  const respond = (_request, response) =>
+  const sendChannels = (_request, response) =>
     response.end(JSON.stringify({ channels }));
   return openSaveFromChat({
     beforeLaunch: app =>
-      app.network.intercept(({ url }) => url === '/v1/channels' && respond),
+      app.network.intercept(
+        ({ url }) => url === '/v1/channels' && sendChannels,
+      ),
   });
 }
 

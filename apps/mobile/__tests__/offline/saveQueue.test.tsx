@@ -125,11 +125,11 @@ test('a queued photo shows its local copy as the thumbnail', async () => {
 
 test('a queued note can be opened', async () => {
   app.network.disconnect();
-  await saveNote(app, 'Gift ideas', { body: 'A kite for Sam' });
+  await saveNote(app, 'Gift ideas', { body: 'A red kite' });
 
   fireEvent.press(await screen.findByText('Gift ideas'));
 
-  expect(await screen.findByText('A kite for Sam')).toBeOnTheScreen();
+  expect(await screen.findByText('A red kite')).toBeOnTheScreen();
 });
 
 test('a duplicate says "Already saved" and leaves one row', async () => {

@@ -80,7 +80,7 @@ it.each(['/help', 'Help', '/start', '/settings'])(
   },
 );
 
-it.each(['/tmp is full', '/r/cooking', 'help Sam move house'])(
+it.each(['/tmp is full', '/r/cooking', 'help with moving house'])(
   '"%s" is saved as a note',
   async text => {
     expect(await chat.requestReply(text)).toBe('Saved');

@@ -153,14 +153,14 @@ it("turns a sub-category past the plan's limit into a tag, and keeps the parent"
 });
 
 it('restores a Space without members, and not into a shared Space of the same name', async () => {
-  const [user, otherUser, friend] = await Promise.all([
+  const [user, otherUser, editor] = await Promise.all([
     server.createUser(),
     server.createUser(),
     server.createUser(),
   ]);
-  const space = await createSharedSpace(user, friend);
+  const space = await createSharedSpace(user, editor);
   await user.saveProcessedItem({ title: 'Private plans', spaceId: space.id });
-  await createSharedSpace(otherUser, friend);
+  await createSharedSpace(otherUser, editor);
 
   await runImport(otherUser, await downloadExport(user));
 

@@ -21,7 +21,7 @@ beforeEach(() => ocr.setError(null));
 test('a title that the user types during the fetch is kept', async () => {
   const url = 'https://slow.example/';
   const pendingResponse = new Promise(resolve =>
-    sites.handle(url, (_request, response) => resolve(response)),
+    sites.setHandler(url, (_request, response) => resolve(response)),
   );
   const { id } = await getUser().saveItem({ url });
   const response = await pendingResponse;

@@ -90,7 +90,7 @@ test.each(['audio/mpeg', 'text/event-stream', 'application/octet-stream'])(
   'a link to an endless %s stream becomes ready without a file',
   async contentType => {
     const url = 'https://radio.example/night-jazz';
-    sites.handle(
+    sites.setHandler(
       url,
       createEndlessResponse({ contentType, chunk: Buffer.alloc(65_536) }),
     );

@@ -153,7 +153,7 @@ describe('text', () => {
     const start =
       '<html><head><title>Atlas</title></head><body><p>Maps of old harbours.</p>';
     const chunk = `<img src="data:image/png;base64,${'A'.repeat(3_000_000)}">`;
-    sites.handle(
+    sites.setHandler(
       url,
       createEndlessResponse({ contentType: 'text/html', start, chunk }),
     );

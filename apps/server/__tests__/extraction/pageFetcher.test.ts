@@ -118,7 +118,7 @@ describe('limits', () => {
   });
 
   test('the body of an audio stream is not read', async () => {
-    sites.handle(
+    sites.setHandler(
       PAGE_URL,
       createEndlessResponse({ contentType: 'audio/mpeg', chunk: 'audio' }),
     );
@@ -129,13 +129,13 @@ describe('limits', () => {
   });
 
   test('a server that never answers times out', async () => {
-    sites.handle(PAGE_URL, () => undefined);
+    sites.setHandler(PAGE_URL, () => undefined);
 
     await expect(fetchWithTimeout(100)).rejects.toThrow('timeout');
   });
 
   test('a body that stalls ends at the timeout with what has arrived', async () => {
-    sites.handle(PAGE_URL, (_request, response) => response.write('start'));
+    sites.setHandler(PAGE_URL, (_request, response) => response.write('start'));
 
     expect(await fetchWithTimeout(3000)).toMatchObject({
       bytes: Buffer.from('start'),

@@ -53,7 +53,7 @@ function getExpectedFields({ url, title, body }) {
 }
 
 /** The fixture, with text inserted at any offset. */
-function damageFixture(name) {
+function corruptFixture(name) {
   const text = readFixture(name);
   return fc
     .tuple(fc.nat(text.length), anyText)
@@ -101,7 +101,7 @@ it.each(['firefox.html', 'raindrop.csv', 'instapaper.csv'])(
   'gives storable entries or a refusal for a damaged %s',
   name => {
     fc.assert(
-      fc.property(damageFixture(name), content => {
+      fc.property(corruptFixture(name), content => {
         try {
           return !UNSTORABLE_ESCAPE.test(JSON.stringify(parseEntries(content)));
         } catch (error) {
@@ -114,7 +114,7 @@ it.each(['firefox.html', 'raindrop.csv', 'instapaper.csv'])(
 
 it('gives storable entries for a damaged line of an export', () => {
   fc.assert(
-    fc.property(damageFixture('exportVersion1/items.jsonl'), content => {
+    fc.property(corruptFixture('exportVersion1/items.jsonl'), content => {
       const { entries } = parseItemLines({
         bytes: Buffer.from(content),
         firstLineNumber: 1,

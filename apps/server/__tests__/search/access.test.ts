@@ -32,21 +32,21 @@ describe("another account's items", () => {
   );
 
   it('cannot be searched through their Space', async () => {
-    const [user, stranger] = [
+    const [user, otherUser] = [
       await server.createUser(),
       await server.createUser(),
     ];
 
     const response = await user.api.get('/v1/search', {
-      params: { spaceId: stranger.personalSpaceId },
+      params: { spaceId: otherUser.personalSpaceId },
     });
 
     expect(response.status).toBe(404);
   });
 
   it('cannot be searched through their category', async () => {
-    const stranger = await createUserWithProcessedItems(server, ['Kettle']);
-    const { categoryId } = await stranger.getItem(stranger.items[0].id);
+    const otherUser = await createUserWithProcessedItems(server, ['Kettle']);
+    const { categoryId } = await otherUser.getItem(otherUser.items[0].id);
 
     expect(
       await searchTitles(await server.createUser(), '', { categoryId }),
@@ -68,11 +68,11 @@ describe("another account's items", () => {
   });
 
   it('have no similar saves to request', async () => {
-    const stranger = await createUserWithProcessedItems(server, ['Kettle']);
+    const otherUser = await createUserWithProcessedItems(server, ['Kettle']);
     const user = await server.createUser();
 
     const response = await user.api.get(
-      `/v1/items/${stranger.items[0].id}/similar`,
+      `/v1/items/${otherUser.items[0].id}/similar`,
     );
 
     expect(response.status).toBe(404);

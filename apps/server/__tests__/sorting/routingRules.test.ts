@@ -17,7 +17,7 @@ const saveNote = (hashtags, fields = {}) =>
 const saveAndMove = async (hashtags, categoryName) =>
   sorting.moveItem(await saveNote(hashtags), categoryName);
 
-async function teachRule(hashtags, categoryName) {
+async function createRuleFromMoves(hashtags, categoryName) {
   await saveAndMove(hashtags, categoryName);
   return saveAndMove(hashtags, categoryName);
 }
@@ -30,7 +30,7 @@ describe('a move', () => {
   });
 
   it('routes later items when it is the second of its kind', async () => {
-    await teachRule('#yoga', 'Fitness');
+    await createRuleFromMoves('#yoga', 'Fitness');
 
     expect(await saveNote('#yoga for travel')).toMatchObject({
       categoryName: 'Fitness',
@@ -61,14 +61,17 @@ describe('a move', () => {
   });
 
   it('stops counting when the item is moved again', async () => {
-    await sorting.moveItem(await teachRule('#yoga', 'Money'), 'Fitness');
+    await sorting.moveItem(
+      await createRuleFromMoves('#yoga', 'Money'),
+      'Fitness',
+    );
 
     expect(await sorting.listRules()).toEqual([]);
   });
 
   it('still counts after the item is deleted', async () => {
     await user.api.delete(
-      `/v1/items/${(await teachRule('#yoga', 'Fitness')).id}`,
+      `/v1/items/${(await createRuleFromMoves('#yoga', 'Fitness')).id}`,
     );
 
     expect(await sorting.listRules()).toHaveLength(1);
@@ -77,8 +80,8 @@ describe('a move', () => {
   it('does not redirect a whole category when a narrower tag explains it', async () => {
     await sorting.createCategory('Honeymoon');
 
-    await teachRule('#travel #japan', 'Honeymoon');
-    await teachRule('#travel #japan', 'Honeymoon');
+    await createRuleFromMoves('#travel #japan', 'Honeymoon');
+    await createRuleFromMoves('#travel #japan', 'Honeymoon');
 
     expect(await sorting.listRules()).toMatchObject([{ tags: ['japan'] }]);
   });
@@ -86,7 +89,7 @@ describe('a move', () => {
   it('teaches only the tag that names its target, if there is one', async () => {
     await sorting.createCategory('Yoga');
 
-    await teachRule('#yoga #workout', 'Yoga');
+    await createRuleFromMoves('#yoga #workout', 'Yoga');
 
     expect(await sorting.listRules()).toMatchObject([{ tags: ['yoga'] }]);
   });
@@ -105,7 +108,7 @@ describe('a move', () => {
 
 describe('a rule', () => {
   it('does not match another source', async () => {
-    await teachRule('#yoga', 'Fitness');
+    await createRuleFromMoves('#yoga', 'Fitness');
 
     expect(
       (await saveNote('#yoga', { savedVia: 'extension' })).categoryName,
@@ -113,21 +116,21 @@ describe('a rule', () => {
   });
 
   it('wins with the most matching tags', async () => {
-    await teachRule('#yoga #mat', 'Shopping');
-    await teachRule('#yoga', 'Fitness');
+    await createRuleFromMoves('#yoga #mat', 'Shopping');
+    await createRuleFromMoves('#yoga', 'Fitness');
 
     expect((await saveNote('#yoga #mat')).categoryName).toBe('Shopping');
   });
 
   it('wins a tie when it is the newest', async () => {
-    await teachRule('#yoga', 'Shopping');
-    await teachRule('#yoga', 'Fitness');
+    await createRuleFromMoves('#yoga', 'Shopping');
+    await createRuleFromMoves('#yoga', 'Fitness');
 
     expect((await saveNote('#yoga')).categoryName).toBe('Fitness');
   });
 
   it('stops applying when its category is deleted', async () => {
-    await teachRule('#yoga', 'Fitness');
+    await createRuleFromMoves('#yoga', 'Fitness');
 
     await sorting.deleteCategory('Fitness');
 
@@ -135,8 +138,8 @@ describe('a rule', () => {
   });
 
   it('is listed as one sentence per source and category', async () => {
-    await teachRule('#yoga #hips #neck', 'Fitness');
-    await teachRule('#soup', 'Recipes');
+    await createRuleFromMoves('#yoga #hips #neck', 'Fitness');
+    await createRuleFromMoves('#soup', 'Recipes');
 
     expect((await sorting.listRules()).map(describeRoutingRule)).toEqual([
       'Notes tagged “soup” go to Recipes',
@@ -145,7 +148,7 @@ describe('a rule', () => {
   });
 
   it('needs two new moves after it is removed', async () => {
-    const { learnedRule } = await teachRule('#yoga #hips', 'Fitness');
+    const { learnedRule } = await createRuleFromMoves('#yoga #hips', 'Fitness');
 
     await user.api.delete(`/v1/routing-rules/${learnedRule.id}`);
     await saveAndMove('#yoga #hips', 'Fitness');
@@ -154,7 +157,7 @@ describe('a rule', () => {
   });
 
   it('cannot be removed by another user', async () => {
-    const { learnedRule } = await teachRule('#yoga', 'Fitness');
+    const { learnedRule } = await createRuleFromMoves('#yoga', 'Fitness');
     const { api } = await server.createUser();
 
     expect(
@@ -172,7 +175,7 @@ describe('in a shared Space', () => {
   });
 
   it('a rule of the Personal Space does not apply', async () => {
-    await teachRule('#yoga', 'Fitness');
+    await createRuleFromMoves('#yoga', 'Fitness');
 
     expect((await saveNote('#yoga', { spaceId })).categoryName).toBe('Other');
   });

@@ -94,7 +94,7 @@ test('a link whose page has gone offline stays ready', async () => {
 
 test('an item moved while its page loads is finished in the new Space', async () => {
   const pageResponse = new Promise(resolve =>
-    sites.handle(url, (_request, response) => resolve(response)),
+    sites.setHandler(url, (_request, response) => resolve(response)),
   );
   const item = await editor.saveItem({ url });
   const response = await pageResponse;

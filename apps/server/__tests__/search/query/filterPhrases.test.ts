@@ -73,7 +73,7 @@ test.each([
   'meeting notes',
   'photos of Rome',
   'youtube.com/watch',
-  'the wine Anna liked',
+  'the wine everyone liked',
   'most liked post',
   'my favorite pasta',
   'that avocado recipe',

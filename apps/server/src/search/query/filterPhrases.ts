@@ -53,7 +53,7 @@ const SOURCE_PHRASE = createPhrasePattern(
 );
 
 const LIKED = '(?:liked|hearted|favou?rited)';
-// Other uses are text: "the wine Anna liked", "most liked post".
+// Other uses are text: "the wine everyone liked", "most liked post".
 const LIKED_PHRASE = createPhrasePattern([
   String.raw`(?<=\bi(?:'ve| have| had)?(?: really| saved and)? )${LIKED}`,
   `${PHRASE_START}${LIKED}`,
