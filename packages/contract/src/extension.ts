@@ -43,7 +43,7 @@ export const extensionSaveRequestSchema = createItemRequestSchema
   // A duplicate's body is appended to the existing item, which the token may not edit.
   .refine(({ kind, body }) => kind === 'note' || !body, {
     path: ['body'],
-    message: 'Add the note after saving.',
+    error: 'Add the note after saving.',
   });
 
 /** Whether the browsers paired with `userId` may edit and delete `item`. */
