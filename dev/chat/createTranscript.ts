@@ -43,5 +43,3 @@ export function createTranscript() {
         })),
   };
 }
-
-type Transcript = ReturnType<typeof createTranscript>;
