@@ -11,7 +11,11 @@ import { createSampleAccounts } from '../samples/createSampleAccounts';
 import { findSampleLink, serveSampleLinks } from '../samples/serveSampleLinks';
 import { createFakeSites } from '../sites/createFakeSites';
 import { API_URL, METRO_PORT, PREVIEW_URL } from './addresses';
-import { createDatabaseIfMissing, getDatabaseUrl } from './databases';
+import {
+  createDatabaseIfMissing,
+  getDatabaseName,
+  getDatabaseUrl,
+} from './databases';
 import { startDevServer } from './startDevServer';
 
 /** Serves the samples and all `.example` hosts locally, and fetches any other URL. */
@@ -39,7 +43,7 @@ try {
       APP_STORE_URL: 'https://apps.example/tuckaway',
       PLAY_STORE_URL: 'https://play.example/tuckaway',
       FILE_DIRECTORY: fileURLToPath(
-        new URL('../../.data/files', import.meta.url),
+        new URL(`../../.data/${getDatabaseName(databaseUrl)}`, import.meta.url),
       ),
       ...process.env,
       DATABASE_URL: databaseUrl,
