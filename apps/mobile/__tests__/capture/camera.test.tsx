@@ -70,7 +70,7 @@ test('a failed capture can be tried again', async () => {
   await openAddOption('Photo', 'Camera');
   await pressShutter();
 
-  await pressButton('Try again');
+  await pressButton('Retry');
   await takePhoto('IMG_1.jpg');
 
   expect(

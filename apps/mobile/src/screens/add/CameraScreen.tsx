@@ -41,7 +41,7 @@ export default function CameraScreen({ route }: RootScreenProps<'Camera'>) {
           icon={CameraOff}
           title="The camera stopped"
           message="Another app may be using it."
-          action={{ label: 'Try again', onPress: capture.restartCamera }}
+          action={{ label: 'Retry', onPress: capture.restartCamera }}
         />
       );
     }
