@@ -8,7 +8,7 @@ it.each([
   ['a brand', 'New Roomba', 'vacuum cleaner'],
   ['a plural', 'Two Kindles', 'ereader ebook'],
   ['a hyphenated phrase', 'Chicken pad-thai', 'thai food'],
-  ['a word with accents', 'Crème brûlée', 'french food'],
+  ['a word with accents', 'Crème brûlée', 'dessert sweet'],
   ['a regional synonym', 'Grilled zucchini', 'courgette, zucchini'],
 ])('finds the concept of %s', (_description, text, expectedConcept) => {
   expect(findConcepts(text)).toContain(expectedConcept);
