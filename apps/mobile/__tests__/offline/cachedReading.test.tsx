@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createUser,
   faults,
@@ -44,6 +44,23 @@ test('lists stay readable after a restart in airplane mode', async () => {
 
   expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
   expect(screen.getByText('Lentil soup')).toBeOnTheScreen();
+});
+
+test('an outage between two change polls is followed by a refetch of every topic', async () => {
+  const { network } = await renderCachedApp();
+  const countPollsWithoutCursor = () =>
+    network.requests.filter(({ url }) => url === '/v1/changes').length;
+  await user.createItem({ body: 'A later note' });
+  await screen.findByText('A later note');
+  const initialCount = countPollsWithoutCursor();
+
+  network.disconnect();
+  await screen.findByText(/^Offline/);
+  network.connect();
+
+  await waitFor(() =>
+    expect(countPollsWithoutCursor()).toBeGreaterThan(initialCount),
+  );
 });
 
 test('an opened item stays readable offline after other items have changed', async () => {

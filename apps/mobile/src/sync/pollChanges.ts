@@ -62,8 +62,9 @@ export async function pollChanges(
       cursor = changes.cursor;
       failureCount = 0;
       store.dispatch(api.util.invalidateTags(changes.topics));
+      // An outage ends the pause, so that the next poll fails even if it is short.
       await waitForState(store, {
-        until: () => false,
+        until: selectIsOffline,
         timeoutMs: MIN_POLL_INTERVAL_MS,
         signal,
       });
