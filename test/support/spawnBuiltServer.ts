@@ -22,20 +22,16 @@ export async function spawnBuiltServer(
   rootDirectory = '.',
 ): Promise<ServerProcess> {
   const port = await getPort({ host: '127.0.0.1' });
-  const child = spawn(
-    process.execPath,
-    ['--enable-source-maps', 'apps/server/dist/main.js'],
-    {
-      cwd: rootDirectory,
-      env: {
-        ...environment,
-        PORT: String(port),
-        PUBLIC_URL: 'https://tuckaway.example',
-        LOG_LEVEL: 'info',
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
+  const child = spawn(process.execPath, ['apps/server/dist/main.js'], {
+    cwd: rootDirectory,
+    env: {
+      ...environment,
+      PORT: String(port),
+      PUBLIC_URL: 'https://tuckaway.example',
+      LOG_LEVEL: 'info',
     },
-  );
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exit = once(child, 'exit');
 
   await new Promise<void>((resolve, reject) => {
