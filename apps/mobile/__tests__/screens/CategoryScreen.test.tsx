@@ -20,6 +20,12 @@ beforeEach(async () => {
   await screen.findByText(pasta.title);
 });
 
+async function selectAllItems() {
+  await pressButton('Select');
+  await pressButton('Select all');
+  await screen.findByText('2 selected');
+}
+
 test('only the items of the category are listed', () => {
   expect(screen.getByText(soup.title)).toBeVisible();
   expect(screen.queryByText('Flights to Porto')).toBeNull();
@@ -34,8 +40,7 @@ test('a long press moves an item out of the category', async () => {
 });
 
 test('selected items are moved together', async () => {
-  await pressButton('Select');
-  await pressButton('Select all');
+  await selectAllItems();
   await pressButton('Move');
   await pressControl('Work', 'radio');
 
@@ -53,8 +58,7 @@ test('Like applies to the selected items only', async () => {
 });
 
 test('one Undo restores all the deleted items', async () => {
-  await pressButton('Select');
-  await pressButton('Select all');
+  await selectAllItems();
   await pressButton('Delete');
   await screen.findByText('Nothing here yet');
 
