@@ -2,8 +2,8 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-import getPort from 'get-port';
 import type { Environment } from '../../apps/server/src/config';
+import { findFreePort } from './findFreePort';
 import type { ServerProcess } from './spawnServer';
 
 /** Returns the standard output, and throws if npm fails. */
@@ -21,7 +21,7 @@ export async function spawnBuiltServer(
   environment: Environment,
   rootDirectory = '.',
 ): Promise<ServerProcess> {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const child = spawn(process.execPath, ['apps/server/dist/main.js'], {
     cwd: rootDirectory,
     env: {

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import getPort from 'get-port';
 import type { Environment } from '../../apps/server/src/config';
+import { findFreePort } from './findFreePort';
 
 export interface ServerProcess {
   url: string;
@@ -18,7 +18,7 @@ export async function spawnServer(
   environment: Environment,
   { hasRealModels = false } = {},
 ): Promise<ServerProcess> {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const child = fork(
     new URL('./spawnedServerMain.ts', import.meta.url),
     hasRealModels ? ['--real-models'] : [],

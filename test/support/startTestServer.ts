@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import type { Environment } from '../../apps/server/src/config';
 import type { ServiceOverrides } from '../../apps/server/src/services';
 import type { TestLogin } from '../../dev/server/createTestLogin';
@@ -8,6 +7,7 @@ import { createLoopbackPageFetcher } from './createLoopbackPageFetcher';
 import { createPipelineFakes } from './createPipelineFakes';
 import { createTestStorage } from './createTestStorage';
 import { createApiClient, createTestUser } from './createTestUser';
+import { findFreePort } from './findFreePort';
 
 export interface TestServerOptions extends ServiceOverrides {
   /** Uses the real OCR, embedder, classifier and summarizer instead of the fakes. */
@@ -25,7 +25,7 @@ export async function startTestServer({
   ...overrides
 }: TestServerOptions = {}) {
   const storage = await createTestStorage(postgresUrl);
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const clock = createFakeClock();
 
   const server = await startDevServer(
