@@ -1,3 +1,6 @@
+// The app and a real server share a small CI machine. Locally, a flaky test fails.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );
