@@ -8,8 +8,15 @@ export function useStoredValue<Value>(
   const [value, setValue] = useState<Value>();
 
   useEffect(() => {
-    const unsubscribe = storedValue.subscribe(setValue);
-    void storedValue.read().then(setValue);
+    let hasChanged = false;
+    const unsubscribe = storedValue.subscribe(changedValue => {
+      hasChanged = true;
+      setValue(changedValue);
+    });
+    // Chrome can deliver a change event ahead of the result of an earlier read.
+    void storedValue.read().then(initialValue => {
+      if (!hasChanged) setValue(initialValue);
+    });
     return unsubscribe;
   }, [storedValue]);
 
