@@ -22,7 +22,7 @@ async function openSheet(login = {}) {
 test('a quick choice sets a push reminder', async () => {
   const { user, item } = await openSheet();
 
-  await pressControl(/^Tomorrow/, 'radio');
+  await pressControl(/^Tomorrow.*9:00/, 'radio');
   await pressButton('Set reminder');
 
   const fireAt = setHours(startOfTomorrow(), 9).toISOString();
