@@ -14,7 +14,9 @@ import { itemCacheSlice, toPersistedItemCache } from './itemCache';
 import { PERSISTED_SLICES, rootReducer } from './rootReducer';
 import type { RootState } from './types';
 
-const PERSIST_THROTTLE_MS = 250;
+// redux-persist serializes one changed slice per interval, and writes only once
+// none is left. All of them must fit between two live updates, a second apart.
+const PERSIST_THROTTLE_MS = 50;
 
 function createPersistedReducer() {
   return persistReducer<RootState>(
