@@ -3,6 +3,7 @@ import { deriveTitle } from '../src';
 
 it.each([
   [{ kind: 'note', body: '\n## **Shopping** list\n- milk' }, 'Shopping list'],
+  [{ kind: 'note', body: '---\n| Day | Km |' }, 'Day · Km'],
   [
     {
       kind: 'link',

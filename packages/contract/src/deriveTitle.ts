@@ -1,7 +1,10 @@
 import type { ItemKind } from './item';
+import { convertMarkdownToText } from './markdown';
 import { collapseWhitespace, sanitizeText, truncateText } from './text';
 
 const MAX_DERIVED_TITLE_LENGTH = 100;
+/** Leaves room for the URLs that the conversion to text removes. */
+const MAX_MARKDOWN_LENGTH = 2000;
 
 export const ITEM_KIND_LABELS: Record<ItemKind, string> = {
   link: 'Link',
@@ -11,20 +14,16 @@ export const ITEM_KIND_LABELS: Record<ItemKind, string> = {
   document: 'Document',
 };
 
-const MARKDOWN_MARKERS = /^ *(#{1,6}|>|[-*+]( \[[ x]\])?)[ \t]+|\*\*/gm;
-
-/** Removes the markers of headings, quotations, list items and bold text. */
-export function removeMarkdownMarkers(markdown: string): string {
-  return markdown.replace(MARKDOWN_MARKERS, '');
-}
-
 export function getDisplayHost(url: string): string {
   return new URL(url).hostname.replace(/^www\./, '');
 }
 
 function getFirstLine(body: string): string {
-  const [firstLine = ''] = body.trim().split('\n', 1);
-  return collapseWhitespace(removeMarkdownMarkers(firstLine));
+  const text = convertMarkdownToText(
+    truncateText(body.trim(), MAX_MARKDOWN_LENGTH),
+  );
+  const [firstLine = ''] = text.trim().split('\n', 1);
+  return collapseWhitespace(firstLine);
 }
 
 export function decodePathSegment(segment: string): string {

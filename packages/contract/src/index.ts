@@ -14,6 +14,7 @@ export * from './item';
 export * from './itemRequests';
 export * from './limits';
 export * from './links';
+export * from './markdown';
 export * from './primitives';
 export * from './push';
 export * from './reminder';

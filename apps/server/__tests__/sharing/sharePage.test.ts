@@ -75,6 +75,17 @@ describe('the excerpt', () => {
     );
   });
 
+  test('of a note has one line for each row of a table', async () => {
+    const { document } = await shareItem({
+      title: 'Plan',
+      body: '| Day | Km |\n| --- | --- |\n| Monday | 5 |',
+    });
+
+    expect(document.querySelector('.excerpt').textContent).toBe(
+      'Day · Km\nMonday · 5',
+    );
+  });
+
   test('of a long note is its first 400 characters', async () => {
     const { document } = await shareItem({
       title: 'Log',

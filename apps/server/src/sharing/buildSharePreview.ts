@@ -1,21 +1,15 @@
 import {
   collapseWhitespace,
+  convertMarkdownToText,
   deriveTitle,
-  removeMarkdownMarkers,
   SUMMARY_WORD_THRESHOLD,
   truncateText,
   type SharePreview,
 } from '@tuckaway/contract';
-import removeMarkdown from 'remove-markdown';
 import { countWords } from '../pipeline/summaries/countWords';
 import type { PreviewSource } from './queries';
 
 const MAX_EXCERPT_LENGTH = 400;
-// Bounds the conversion time, and leaves room for the URLs that it removes.
-const MAX_MARKDOWN_LENGTH = 2000;
-
-// Keeps list numbers, and every HTML tag, which a note shows as text.
-const MARKDOWN_OPTIONS = { stripListLeaders: false, htmlTagsToSkip: ['[^>]*'] };
 
 // On anything but a note, `body` is the saver's private note and is never shown.
 
@@ -40,22 +34,11 @@ function getPublicSummary({
   return hasLongPublicText ? summary : null;
 }
 
-function removeTitleLine(text: string, title: string): string {
-  const [firstLine = '', ...laterLines] = text.trim().split('\n');
-  return collapseWhitespace(firstLine) === title ? laterLines.join('\n') : text;
-}
-
 function getPublicText(source: PreviewSource): string {
-  const { kind, title, body, description, pageText, ocrText } = source;
-  if (kind !== 'note')
-    return removeTitleLine(description ?? pageText ?? ocrText ?? '', title);
-
-  // A title that is derived from the first line has lost only its markers.
-  const markdown = removeTitleLine(removeMarkdownMarkers(body ?? ''), title);
-  return removeMarkdown(
-    truncateText(markdown, MAX_MARKDOWN_LENGTH),
-    MARKDOWN_OPTIONS,
-  );
+  const { kind, body, description, pageText, ocrText } = source;
+  return kind === 'note'
+    ? convertMarkdownToText(body ?? '')
+    : (description ?? pageText ?? ocrText ?? '');
 }
 
 function getExcerpt(source: PreviewSource): string | null {
@@ -63,6 +46,7 @@ function getExcerpt(source: PreviewSource): string | null {
     .split('\n')
     .map(collapseWhitespace)
     .filter(Boolean);
+  if (lines[0] === source.title) lines.shift();
   return truncateText(lines.join('\n'), MAX_EXCERPT_LENGTH) || null;
 }
 

@@ -1,5 +1,8 @@
-import { collapseWhitespace, sanitizeText } from '@tuckaway/contract';
-import removeMarkdown from 'remove-markdown';
+import {
+  collapseWhitespace,
+  convertMarkdownToText,
+  sanitizeText,
+} from '@tuckaway/contract';
 
 // A longer text is read in evenly spaced windows, which bounds the cost.
 const WINDOW_COUNT = 20;
@@ -10,6 +13,7 @@ const MIN_WRAPPED_LINE_LENGTH = 55;
 const CODE_FENCE = /^ {0,8}(?:```|~~~).*$/m;
 const HEADING_OR_TABLE_ROW = /^(?:#{1,6} |\|).*$/gm;
 const LIST_MARKER = /^ {0,8}(?:[-*+•]|\d{1,3}\.) /gm;
+const HTML_TAG = /<\/?[a-z][^<>]*>/gi;
 const BACK_MATTER_HEADING =
   /^[#\d. ]{0,8}(?:references|bibliography|footnotes|acknowledge?ments?|see also|further reading|licen[sc]e|contributing|about the author|comments)$/im;
 
@@ -63,7 +67,9 @@ function splitParagraphs(text: string): string[] {
     previousLine = line;
   }
   return paragraphs.map(lines =>
-    collapseWhitespace(removeMarkdown(lines.join(' '))),
+    collapseWhitespace(
+      convertMarkdownToText(lines.join(' ')).replace(HTML_TAG, ''),
+    ),
   );
 }
 
