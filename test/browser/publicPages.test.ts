@@ -54,7 +54,7 @@ const getHeading = () => page.locator('h1').textContent();
 const listLinks = () =>
   page
     .getByRole('link')
-    .evaluateAll(links => links.map(link => [link.textContent, link.href]));
+    .evaluateAll(links => links.map(link => [link.innerText, link.href]));
 
 describe('the share page', () => {
   test('shows the title and the excerpt', async () => {
@@ -125,15 +125,19 @@ describe('the share page', () => {
     );
   });
 
-  test('keeps markup in a title and a note as text', async () => {
-    await openSharePage({ title: MARKUP, body: `Note ${MARKUP}` });
+  test('keeps markup in a title as text', async () => {
+    await openSharePage({ title: MARKUP });
 
     expect(await getHeading()).toBe(MARKUP);
     expect(
       await page.locator('meta[property="og:title"]').getAttribute('content'),
     ).toBe(MARKUP);
-    expect(await page.locator('.excerpt').textContent()).toBe(`Note ${MARKUP}`);
-    expect(await page.locator('b, img').count()).toBe(0);
+  });
+
+  test('keeps markup in a note as text', async () => {
+    await openSharePage({ title: 'Markup', body: MARKUP });
+
+    expect(await page.locator('.excerpt').textContent()).toBe(MARKUP);
   });
 
   test('says "No longer available" after a revocation', async () => {

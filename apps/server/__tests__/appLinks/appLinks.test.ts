@@ -48,7 +48,7 @@ describe('with both stores configured', () => {
     ]);
   });
 
-  it.each(['item', 'category', 'space'])(
+  it.each(['item', 'category', 'space', 'reminder'])(
     'offers the app and both stores at /%s/<id>',
     async target => {
       const id = randomUUID();
@@ -63,6 +63,12 @@ describe('with both stores configured', () => {
       );
     },
   );
+
+  it('offers the stores on the home page', async () => {
+    const { data: html } = await server.api.get('/');
+
+    expect(html).toContain('href="https://apps.example/tuckaway">App Store');
+  });
 
   it('shows the same page for an existing item as for an unknown one', async () => {
     const user = await server.createUser();

@@ -15,9 +15,15 @@ const LINK_PAGES = [
 ] as const;
 
 const LINK_PAGE_DESCRIPTION =
-  'Open this link on your phone. It stays private: only people with access can see what’s inside.';
+  'It stays private: only people with access can see what’s inside.';
+
+const HOME_PAGE = {
+  title: 'Save anything. Find it in your own words.',
+  description: 'Tuckaway sorts your links, screenshots and notes for you.',
+};
 
 const INCOMPLETE_LINK_PAGE = {
+  icon: 'unlink',
   title: 'This link is incomplete',
   description: 'Check that you copied all of it.',
 };
@@ -46,6 +52,10 @@ export function createAppLinkRouter({
     });
   }
 
+  router.get('/', (_request, response) => {
+    response.send(renderTemplate('pages/home', { ...HOME_PAGE, installLinks }));
+  });
+
   for (const { target, title } of LINK_PAGES) {
     router.get(`/${target}/:id`, (request, response) => {
       const { data: id } = idSchema.safeParse(request.params.id);
@@ -59,7 +69,8 @@ export function createAppLinkRouter({
         return;
       }
       response.send(
-        renderTemplate('pages/openInApp', {
+        renderTemplate('pages/notice', {
+          icon: 'smartphone',
           title,
           description: LINK_PAGE_DESCRIPTION,
           // Safari keeps a link to the page's own host, so this one uses the app's scheme.

@@ -1,4 +1,4 @@
-import type { SharePreview } from '@tuckaway/contract';
+import type { ItemKind, SharePreview } from '@tuckaway/contract';
 import type { Queryable } from '../db/database';
 import { buildSharePreview } from './buildSharePreview';
 import { findPreviewSource, findShareLinkRow } from './queries';
@@ -7,8 +7,9 @@ import { isSlug } from './slug';
 export const UNAVAILABLE_MESSAGE =
   'The link was revoked, or the save was deleted. Ask the person who sent it for a new one.';
 
-interface SharedItem {
+export interface SharedItem {
   itemId: string;
+  kind: ItemKind;
   thumbnailRef: string | null;
   preview: SharePreview;
 }
@@ -26,6 +27,7 @@ export async function findSharedItem(
 
   return {
     itemId: source.id,
+    kind: source.kind,
     thumbnailRef: source.thumbnailRef,
     preview: buildSharePreview(source, `/s/${slug}/image`),
   };

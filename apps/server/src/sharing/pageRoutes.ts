@@ -2,7 +2,7 @@ import {
   buildAppLink,
   buildWebLink,
   getDisplayHost,
-  type SharePreview,
+  type ItemKind,
 } from '@tuckaway/contract';
 import { Router } from 'express';
 import type { AppLinkConfig } from '../appLinks/config';
@@ -10,7 +10,20 @@ import type { Database } from '../db/database';
 import type { FileStore } from '../files/fileStore';
 import { ApiError } from '../http/ApiError';
 import { renderTemplate } from '../http/renderTemplate';
-import { findSharedItem, UNAVAILABLE_MESSAGE } from './findSharedItem';
+import {
+  findSharedItem,
+  UNAVAILABLE_MESSAGE,
+  type SharedItem,
+} from './findSharedItem';
+
+/** Shown for an item without an image. */
+const KIND_TILES: Record<ItemKind, { icon: string; tint: string }> = {
+  link: { icon: 'link', tint: 'blue' },
+  note: { icon: 'notebook-pen', tint: 'yellow' },
+  image: { icon: 'image', tint: 'green' },
+  screenshot: { icon: 'image', tint: 'green' },
+  document: { icon: 'file-text', tint: 'purple' },
+};
 
 interface SharePageConfig {
   publicUrl: string;
@@ -26,11 +39,13 @@ interface SharePageDependencies {
 function renderSharePage(
   { publicUrl, appLinks }: SharePageConfig,
   slug: string,
-  { title, excerpt, sourceUrl, imagePath }: SharePreview,
+  { kind, preview }: SharedItem,
 ): string {
+  const { title, excerpt, sourceUrl, imagePath } = preview;
   return renderTemplate('pages/sharedItem', {
     title,
     description: excerpt,
+    tile: KIND_TILES[kind],
     imagePath,
     imageUrl: imagePath && publicUrl + imagePath,
     pageUrl: buildWebLink(publicUrl, 's', slug),
@@ -52,11 +67,12 @@ export function createSharePageRouter({
     const { slug } = request.params;
     const sharedItem = await findSharedItem(database, slug);
     if (sharedItem) {
-      response.send(renderSharePage(config, slug, sharedItem.preview));
+      response.send(renderSharePage(config, slug, sharedItem));
       return;
     }
     response.status(410).send(
       renderTemplate('pages/notice', {
+        icon: 'unlink',
         title: 'No longer available',
         description: UNAVAILABLE_MESSAGE,
         installLinks: config.appLinks.installLinks,

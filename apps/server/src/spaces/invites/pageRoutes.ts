@@ -27,7 +27,8 @@ export function createInvitePageRouter({
     try {
       const { spaceName } = await previewInvite(database, { token, now });
       response.send(
-        renderTemplate('pages/openInApp', {
+        renderTemplate('pages/notice', {
+          icon: 'users',
           title: `Join ${spaceName}`,
           description:
             'You’re invited to a shared Space, where everyone saves into one collection and can search all of it. If you don’t have the app yet, install it and open this link again.',
@@ -40,6 +41,7 @@ export function createInvitePageRouter({
       if (!(error instanceof ApiError)) throw error;
       response.status(ERROR_STATUS_BY_CODE[error.code]).send(
         renderTemplate('pages/notice', {
+          icon: 'unlink',
           title: 'Invite no longer valid',
           description: error.message,
           installLinks,
