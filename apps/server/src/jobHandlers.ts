@@ -13,6 +13,7 @@ import { createPushJobHandlers } from './push/jobHandlers';
 import { createReminderJobHandlers } from './reminders/jobHandlers';
 import { createSearchJobHandlers } from './search/jobHandlers';
 import type { Services } from './services';
+import { createSpaceDeletionJobHandlers } from './spaces/deletion/jobHandlers';
 import { createInviteJobHandlers } from './spaces/invites/jobHandlers';
 import { createMovedItemJobHandlers } from './spaces/moving/jobHandlers';
 
@@ -25,6 +26,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
     ...createBillingJobHandlers(services),
     ...createAccountDeletionJobHandlers(services),
     ...createIdentityJobHandlers(services),
+    ...createSpaceDeletionJobHandlers(services),
     ...createInviteJobHandlers(services),
     ...createMovedItemJobHandlers(services),
     ...createAgentJobHandlers(services),

@@ -53,6 +53,7 @@ export interface Category {
 
 export interface CategoryListResponse {
   categories: Category[];
+  nextCursor: string | null;
 }
 
 const categoryNameSchema = createTextSchema(MAX_CATEGORY_NAME_LENGTH)
@@ -81,6 +82,9 @@ export interface SubcategorySuggestion {
   proposedName: string;
   /** The number of items that accepting the suggestion moves. */
   itemCount: number;
+  /** The newest of those items, at most 100. */
+  itemIds: string[];
+  state: 'open';
 }
 
 /** `GET /v1/categories/:id/suggestions`: the open suggestion, if there is one. */

@@ -5,21 +5,28 @@ import { SOURCE_LABELS, type Source } from './source';
 /** The active rules that share a source and a target category. */
 export interface RoutingRule {
   id: string;
+  userId: string;
   spaceId: string;
   spaceName: string;
   /** `null` matches every source: the rule comes from an accepted suggestion. */
   source: Source | null;
   /** An item matches if it has any of these tags. */
   tags: string[];
+  /** `source` and `tags` in one string, such as "source:youtube|tag:workout". */
+  matchKey: string;
+  /** The category that the latest counted move left; `null` if it is deleted or unknown. */
+  fromCategoryId: string | null;
   toCategoryId: string;
   toCategoryName: string;
   toCategoryIcon: CategoryIcon;
   moveCount: number;
+  active: true;
 }
 
 /** `GET /v1/routing-rules` */
 export interface RoutingRuleListResponse {
   rules: RoutingRule[];
+  nextCursor: string | null;
 }
 
 /** `PATCH /v1/items/:id` */

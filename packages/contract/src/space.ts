@@ -28,6 +28,7 @@ export interface Space {
 /** `GET /v1/spaces` lists the Personal Space first. */
 export interface SpaceListResponse {
   spaces: Space[];
+  nextCursor: string | null;
 }
 
 /** The body of both creating and renaming a Space. */
@@ -51,6 +52,7 @@ export interface SpaceMember {
 /** The owner is first, then the editors in the order in which they joined. */
 export interface MemberListResponse {
   members: SpaceMember[];
+  nextCursor: string | null;
 }
 
 /** An account has no name, so the local part of its email address stands for it. */
@@ -71,6 +73,7 @@ export interface Invite {
 /** Live invites only, newest first. */
 export interface InviteListResponse {
   invites: Invite[];
+  nextCursor: string | null;
 }
 
 /** What the holder of an invite learns before joining. */

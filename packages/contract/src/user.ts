@@ -25,6 +25,8 @@ export interface User {
   timezone: string;
   personalSpaceId: string;
   createdAt: string;
+  /** A deleted account has no session, so no response has a date here. */
+  deletedAt: null;
   usage: Usage;
 }
 

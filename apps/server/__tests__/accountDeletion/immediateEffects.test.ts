@@ -68,7 +68,13 @@ it("ends another member's share link to the user's item", async () => {
   expect((await server.api.get(`/s/${slug}`)).status).toBe(410);
 });
 
-it('forgets the linked chats and the email address', async () => {
+it('erases the email address', async () => {
+  await deleteAccount(server, user);
+
+  expect(await listTablesContaining(server.database, [user.email])).toEqual([]);
+});
+
+it('erases the linked chats', async () => {
   const chat = { channel: 'telegram', externalId: randomUUID() };
   await server.database.runTransaction(transaction =>
     replaceChannelLink(transaction, { userId: user.id, chat, now: new Date() }),
@@ -77,7 +83,7 @@ it('forgets the linked chats and the email address', async () => {
   await deleteAccount(server, user);
 
   expect(
-    await listTablesContaining(server.database, [chat.externalId, user.email]),
+    await listTablesContaining(server.database, [chat.externalId]),
   ).toEqual([]);
 });
 
@@ -109,6 +115,16 @@ it('gives an owned Space to its oldest editor', async () => {
 
   const { data } = await newestEditor.api.get(`/v1/spaces/${space.id}`);
   expect(data).toMatchObject({ ownerId: oldestEditor.id, memberCount: 2 });
+});
+
+it("removes the user from another owner's Space", async () => {
+  const owner = await server.createUser();
+  const space = await createSharedSpace(owner, user);
+
+  await deleteAccount(server, user);
+
+  const { data } = await owner.api.get(`/v1/spaces/${space.id}/members`);
+  expect(data.members).toMatchObject([{ userId: owner.id }]);
 });
 
 it('lets nobody join an owned Space that had no editor', async () => {

@@ -14,7 +14,7 @@ import {
   removeMember,
 } from '../../../../test/support/sharing';
 import { useTestServer } from '../../../../test/support/useTestServer';
-import { ITEM_BATCH_SIZE } from '../../src/accountDeletion/purgeQueries';
+import { ITEM_BATCH_SIZE } from '../../src/spaces/deletion/queries';
 import { createSignInClient } from '../identity/support';
 import { deleteAccount, waitUntilPurged } from './support';
 

@@ -50,17 +50,24 @@ it('falls back to push when the chat was unlinked', async () => {
   expect(listSentPushes(server, user)).toHaveLength(1);
 });
 
-it('falls back to push, and marks the link, when the bot turns out to be blocked', async () => {
+it('falls back to push when the bot turns out to be blocked', async () => {
   const { user, chat } = await createChatReminder(server, 'telegram');
   queueTelegramErrors(server, chat, [403]);
 
   await runReminderJobs(server);
 
   expect(listSentPushes(server, user)).toHaveLength(1);
-  expect((await user.api.get('/v1/channels')).data.channels).toContainEqual({
-    channel: 'telegram',
-    state: 'blocked',
-  });
+});
+
+it('marks the link when the bot turns out to be blocked', async () => {
+  const { user, chat } = await createChatReminder(server, 'telegram');
+  queueTelegramErrors(server, chat, [403]);
+
+  await runReminderJobs(server);
+
+  expect((await user.api.get('/v1/channels')).data.channels).toContainEqual(
+    expect.objectContaining({ channel: 'telegram', state: 'blocked' }),
+  );
 });
 
 it.each([

@@ -190,7 +190,16 @@ describe('editing', () => {
 });
 
 describe('cancelling and deleting', () => {
-  it('keeps a cancelled reminder and never sends it', async () => {
+  it('keeps a cancelled reminder', async () => {
+    const user = await server.createUser();
+    const reminder = await createReminder(user);
+
+    await user.api.post(`/v1/reminders/${reminder.id}/cancel`);
+
+    expect((await getReminder(user, reminder)).state).toBe('cancelled');
+  });
+
+  it('never sends a cancelled reminder', async () => {
     const user = await server.createUser();
     const reminder = await createReminder(user);
 
@@ -198,7 +207,6 @@ describe('cancelling and deleting', () => {
     await runReminderJobs(server);
 
     expect(listSentPushes(server, user)).toEqual([]);
-    expect((await getReminder(user, reminder)).state).toBe('cancelled');
   });
 
   it('refuses to cancel a sent reminder', async () => {

@@ -1,10 +1,20 @@
 import { MAX_SPACES_PER_USER } from '@tuckaway/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createSortingClient } from '../../../../test/support/createSortingClient';
-import { createSharedSpace } from '../../../../test/support/sharing';
+import { listTablesContaining } from '../../../../test/support/listTablesContaining';
+import {
+  createReminder,
+  listReminders,
+} from '../../../../test/support/reminders';
+import {
+  createInvite,
+  createSharedSpace,
+  createShareLink,
+} from '../../../../test/support/sharing';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { createSpace } from '../../src/spaces/createSpace';
+import { ITEM_BATCH_SIZE } from '../../src/spaces/deletion/queries';
 
 const server = useTestServer();
 let owner, editor, space;
@@ -126,6 +136,50 @@ describe('deleting a Space', () => {
     await owner.api.delete(`/v1/spaces/${space.id}`);
 
     expect(await editor.listItems()).toMatchObject([{ title: 'Diary' }]);
+  });
+
+  test('its share links end at once', async () => {
+    const item = await editor.saveItem({ title: 'Wi-Fi', spaceId: space.id });
+    const { slug } = await createShareLink(editor, item);
+
+    await owner.api.delete(`/v1/spaces/${space.id}`);
+
+    expect((await server.api.get(`/s/${slug}`)).status).toBe(410);
+  });
+
+  test('its reminders end at once', async () => {
+    const item = await editor.saveItem({ title: 'Wi-Fi', spaceId: space.id });
+    await createReminder(editor, { itemId: item.id });
+
+    await owner.api.delete(`/v1/spaces/${space.id}`);
+
+    expect(await listReminders(editor)).toEqual([]);
+  });
+
+  test('its invites end at once', async () => {
+    const { token } = await createInvite(owner, space);
+
+    await owner.api.delete(`/v1/spaces/${space.id}`);
+
+    const response = await editor.api.post(`/v1/invites/${token}/accept`);
+    expect(response.status).toBe(404);
+  });
+
+  test('no row is left, also with more items than one batch holds', async () => {
+    const privateWord = 'quokkazwirl';
+    await server.createUser({ email: owner.email, plan: 'pro' });
+    await owner.api.patch(`/v1/spaces/${space.id}`, { name: privateWord });
+    for (let index = 0; index <= ITEM_BATCH_SIZE; index++)
+      await owner.saveItem({ body: privateWord, spaceId: space.id });
+
+    await owner.api.delete(`/v1/spaces/${space.id}`);
+
+    await expect
+      .poll(() => listTablesContaining(server.database, [privateWord]), {
+        timeout: 60_000,
+        interval: 250,
+      })
+      .toEqual([]);
   });
 
   test('its stored files are deleted', async () => {

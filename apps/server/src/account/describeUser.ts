@@ -12,6 +12,7 @@ export async function describeUser(
   return {
     ...user,
     plan: isProUser(user, now) ? 'pro' : 'free',
+    deletedAt: null,
     usage: await getUsage(queryable, user, now),
   };
 }

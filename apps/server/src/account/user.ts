@@ -1,7 +1,7 @@
 import { PLAN_LIMITS, type PlanLimits, type User } from '@tuckaway/contract';
 
 /** A row of `users`. Its `plan` may have lapsed: ask `isProUser`. */
-export type UserRecord = Omit<User, 'usage'>;
+export type UserRecord = Omit<User, 'deletedAt' | 'usage'>;
 
 type Subscription = Pick<UserRecord, 'plan' | 'proExpiresAt'>;
 

@@ -6,6 +6,7 @@ import {
 import { Router } from 'express';
 import { getSession } from '../auth/authenticate';
 import type { Database } from '../db/database';
+import { paginateList } from '../http/paginateList';
 import { parseId } from '../http/parseId';
 import { requireSpace } from '../spaces/access';
 import type { Clock } from '../time/clock';
@@ -27,7 +28,11 @@ export function createCategoryRouter({
     const spaceId = parseId(request.params.id);
     await requireSpace(database, getSession(request).user.id, spaceId);
     const categories = await listCategories(database, spaceId);
-    response.json({ categories } satisfies CategoryListResponse);
+    const { page, nextCursor } = paginateList(categories, request.query);
+    response.json({
+      categories: page,
+      nextCursor,
+    } satisfies CategoryListResponse);
   });
 
   router.post('/spaces/:id/categories', async (request, response) => {

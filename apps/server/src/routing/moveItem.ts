@@ -8,11 +8,11 @@ import { findBroadTags } from './findBroadTags';
 import {
   deleteEarlierMoves,
   deleteRules,
+  getRuleGroup,
   insertMove,
   setUserCategory,
   type Move,
 } from './moveQueries';
-import { listRoutingRules } from './queries';
 
 /** Only an item's latest move counts, so a corrected mistake teaches nothing. */
 async function learnFromMove(
@@ -37,12 +37,7 @@ async function learnFromMove(
 
   const activatedTags = newTags.filter(tag => !broadTags.includes(tag));
   if (activatedTags.length === 0) return undefined;
-  const rules = await listRoutingRules(transaction, move.userId);
-  const rule = rules.find(
-    ({ source, toCategoryId }) =>
-      source === move.item.source && toCategoryId === move.categoryId,
-  );
-  return rule && { ...rule, tags: activatedTags };
+  return getRuleGroup(transaction, move, activatedTags);
 }
 
 /**

@@ -1,23 +1,29 @@
 import type { ItemSummary, RoutingRule } from '@tuckaway/contract';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../db/database';
 
-/** Returns the user's active rules, grouped by source and target category, newest first. */
+/** Selects the active rules that match `condition`, grouped by source and target category, newest first. */
+export function selectRuleGroups(condition: Sql): Sql {
+  return sql`
+    SELECT min(rules.id::text) AS id, rules.user_id, spaces.id AS space_id, spaces.name AS space_name,
+      rules.source, array_agg(rules.tag ORDER BY rules.move_count DESC, rules.tag) AS tags,
+      concat_ws('|', 'source:' || rules.source, string_agg('tag:' || rules.tag, '|' ORDER BY rules.tag)) AS match_key,
+      (array_agg(rules.from_category_id ORDER BY rules.updated_at DESC))[1] AS from_category_id,
+      categories.id AS to_category_id, categories.name AS to_category_name,
+      categories.icon AS to_category_icon, max(rules.move_count) AS move_count, true AS active
+    FROM routing_rules AS rules
+    JOIN categories ON categories.id = rules.to_category_id
+    JOIN spaces ON spaces.id = rules.space_id
+    WHERE rules.is_active AND ${condition}
+    GROUP BY rules.user_id, spaces.id, categories.id, rules.source
+    ORDER BY max(rules.updated_at) DESC`;
+}
+
 export function listRoutingRules(
   queryable: Queryable,
   userId: string,
 ): Promise<RoutingRule[]> {
-  return queryable.queryRows(sql`
-    SELECT min(rules.id::text) AS id, spaces.id AS space_id, spaces.name AS space_name, rules.source,
-      array_agg(rules.tag ORDER BY rules.move_count DESC, rules.tag) AS tags,
-      categories.id AS to_category_id, categories.name AS to_category_name,
-      categories.icon AS to_category_icon, max(rules.move_count) AS move_count
-    FROM routing_rules AS rules
-    JOIN categories ON categories.id = rules.to_category_id
-    JOIN spaces ON spaces.id = rules.space_id
-    WHERE rules.user_id = ${userId} AND rules.is_active
-    GROUP BY spaces.id, categories.id, rules.source
-    ORDER BY max(rules.updated_at) DESC`);
+  return queryable.queryRows(selectRuleGroups(sql`user_id = ${userId}`));
 }
 
 /** Deletes the group of `ruleId` with its counted moves. Returns the number of rows. */

@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { getSession } from '../auth/authenticate';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
+import { paginateList } from '../http/paginateList';
 import { parseId } from '../http/parseId';
 import { deleteRuleGroup, listRoutingRules } from './queries';
 
@@ -15,7 +16,11 @@ export function createRoutingRouter({
 
   router.get('/routing-rules', async (request, response) => {
     const rules = await listRoutingRules(database, getSession(request).user.id);
-    response.json({ rules } satisfies RoutingRuleListResponse);
+    const { page, nextCursor } = paginateList(rules, request.query);
+    response.json({
+      rules: page,
+      nextCursor,
+    } satisfies RoutingRuleListResponse);
   });
 
   router.delete('/routing-rules/:id', async (request, response) => {

@@ -74,15 +74,3 @@ export async function updateSpaceName(
     sql`UPDATE spaces SET name = ${name} WHERE id = ${spaceId}`,
   );
 }
-
-/**
- * Deletes the items first. A transaction that holds an item's lock can need the
- * Space's row for a foreign key check, and would deadlock with a cascade.
- */
-export async function deleteSpaceRows(
-  transaction: Transaction,
-  spaceId: string,
-): Promise<void> {
-  await transaction.execute(sql`DELETE FROM items WHERE space_id = ${spaceId}`);
-  await transaction.execute(sql`DELETE FROM spaces WHERE id = ${spaceId}`);
-}

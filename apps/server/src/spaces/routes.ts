@@ -7,10 +7,11 @@ import {
 import { Router } from 'express';
 import { getSession } from '../auth/authenticate';
 import type { Database } from '../db/database';
+import { paginateList } from '../http/paginateList';
 import { parseId } from '../http/parseId';
 import { requireSpace } from './access';
 import { createSpace } from './createSpace';
-import { deleteSpace } from './deleteSpace';
+import { deleteSpace } from './deletion/deleteSpace';
 import { leaveSpace } from './leaveSpace';
 import { listMembers } from './memberQueries';
 import { moveItemToSpace } from './moving/moveItemToSpace';
@@ -27,7 +28,8 @@ export function createSpaceRouter({
 
   router.get('/spaces', async (request, response) => {
     const spaces = await listSpaces(database, getSession(request).user.id);
-    response.json({ spaces } satisfies SpaceListResponse);
+    const { page, nextCursor } = paginateList(spaces, request.query);
+    response.json({ spaces: page, nextCursor } satisfies SpaceListResponse);
   });
 
   router.post('/spaces', async (request, response) => {
@@ -78,7 +80,8 @@ export function createSpaceRouter({
     const spaceId = parseId(request.params.id);
     await requireSpace(database, getSession(request).user.id, spaceId);
     const members = await listMembers(database, spaceId);
-    response.json({ members } satisfies MemberListResponse);
+    const { page, nextCursor } = paginateList(members, request.query);
+    response.json({ members: page, nextCursor } satisfies MemberListResponse);
   });
 
   router.delete('/spaces/:id/members/:userId', async (request, response) => {

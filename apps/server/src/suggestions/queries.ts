@@ -1,4 +1,4 @@
-import type { SubcategorySuggestion } from '@tuckaway/contract';
+import { MAX_PAGE_SIZE, type SubcategorySuggestion } from '@tuckaway/contract';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../db/database';
 
@@ -42,10 +42,10 @@ export function findOpenSuggestion(
   categoryId: string,
 ): Promise<SubcategorySuggestion | undefined> {
   return queryable.queryFirstRow(sql`
-    SELECT id, category_id, proposed_name, item_count
+    SELECT id, category_id, proposed_name, state, item_count, item_ids[:${MAX_PAGE_SIZE}]
     FROM subcategory_suggestions AS suggestions
     CROSS JOIN LATERAL (
-      SELECT count(*) AS item_count FROM items
+      SELECT count(*) AS item_count, array_agg(id ORDER BY saved_at DESC) AS item_ids FROM items
       WHERE items.category_id = suggestions.category_id AND tags @> ARRAY[suggestions.tag]
     ) AS tagged_items
     WHERE category_id = ${categoryId} AND state = 'open' AND item_count >= ${MIN_ITEM_COUNT}

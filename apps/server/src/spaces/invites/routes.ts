@@ -1,6 +1,7 @@
 import type { InviteListResponse } from '@tuckaway/contract';
 import { Router } from 'express';
 import { getSession } from '../../auth/authenticate';
+import { paginateList } from '../../http/paginateList';
 import { parseId } from '../../http/parseId';
 import { acceptInvite } from './acceptInvite';
 import {
@@ -26,7 +27,8 @@ export function createInviteRouter(dependencies: InviteDependencies): Router {
     const userId = getSession(request).user.id;
     const spaceId = parseId(request.params.id);
     const invites = await listInvites(dependencies, { userId, spaceId });
-    response.json({ invites } satisfies InviteListResponse);
+    const { page, nextCursor } = paginateList(invites, request.query);
+    response.json({ invites: page, nextCursor } satisfies InviteListResponse);
   });
 
   router.delete('/spaces/:id/invites/:inviteId', async (request, response) => {
