@@ -1,16 +1,13 @@
-import { EventEmitter, once } from 'node:events';
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  run,
-  type Runner,
-  type RunnerOptions,
-  type WorkerEvents,
-} from 'graphile-worker';
+import type { RunnerOptions } from 'graphile-worker';
+import sql from 'sql-template-tag';
 import type { Database } from '../db/database';
 import type { Logger } from '../logging/logger';
 import { unlockPoolJobs } from './heartbeats';
+import { startRunner } from './startRunner';
 
-const RESTART_DELAY_MS = 1000;
+const RETRY_DELAY_MS = 1000;
 
 interface RunningPool {
   /** Returns the id that locks the pool's jobs. It changes at each restart. */
@@ -19,10 +16,7 @@ interface RunningPool {
   stop(): Promise<void>;
 }
 
-/**
- * Starts a graphile-worker runner, and replaces it after a database outage: a
- * runner that lost a statement can hold locks on jobs that it will never run.
- */
+/** Starts a runner, and replaces it after each database outage. */
 export async function startPool(
   { database, logger }: { database: Database; logger: Logger },
   options: RunnerOptions,
@@ -30,44 +24,46 @@ export async function startPool(
   const stopController = new AbortController();
   const { signal } = stopController;
   const stopRequest = once(signal, 'abort');
-  let poolId = '';
 
-  function startRunner(): Promise<Runner> {
-    const events: WorkerEvents = new EventEmitter();
-    events.once('pool:create', ({ workerPool }) => (poolId = workerPool.id));
-    events.once(
-      'pool:listen:error',
-      ({ workerPool }) => void workerPool.gracefulShutdown(),
-    );
-    return run({ ...options, events });
-  }
-
-  /** Returns nothing if the pool is stopped before the database responds. */
-  async function restartRunner(): Promise<Runner | undefined> {
+  /** Repeats `operation` until it succeeds. Returns false if the pool is stopped first. */
+  async function retryOperation(
+    operation: () => Promise<unknown>,
+  ): Promise<boolean> {
     while (!signal.aborted) {
       try {
-        await unlockPoolJobs(database, poolId);
-        return await startRunner();
+        await operation();
+        return true;
       } catch (error) {
-        logger.warn({ err: error }, 'Job pool restart failed');
-        await sleep(RESTART_DELAY_MS);
+        logger.warn({ err: error }, 'Job pool is waiting for the database');
+        await sleep(RETRY_DELAY_MS);
       }
     }
-    return undefined;
+    return false;
   }
 
-  async function superviseRunner(runner: Runner | undefined): Promise<void> {
-    while (runner) {
-      await Promise.race([runner.promise, stopRequest]);
-      // `stop` rejects if the runner has already stopped itself.
-      await Promise.allSettled([runner.stop(), runner.promise]);
-      runner = await restartRunner();
-    }
+  async function waitForDatabase(): Promise<void> {
+    // At the start of an outage, some connections still respond.
+    await Promise.race([sleep(RETRY_DELAY_MS), stopRequest]);
+    await retryOperation(() => database.execute(sql`SELECT`));
   }
 
-  const supervision = superviseRunner(await startRunner());
+  let runner = await startRunner(options, waitForDatabase);
+
+  async function replaceRunner(): Promise<void> {
+    await unlockPoolJobs(database, runner.poolId);
+    runner = await startRunner(options, waitForDatabase);
+  }
+
+  async function superviseRunner(): Promise<void> {
+    do {
+      await Promise.race([runner.shutdown, stopRequest]);
+      await runner.stop();
+    } while (await retryOperation(replaceRunner));
+  }
+
+  const supervision = superviseRunner();
   return {
-    getId: () => poolId,
+    getId: () => runner.poolId,
     stop() {
       stopController.abort();
       return supervision;
