@@ -1,3 +1,4 @@
+import express from 'express';
 import { z } from 'zod';
 import { agentEnvironmentSchema, buildAgentConfig } from './agent/config';
 import {
@@ -5,6 +6,7 @@ import {
   buildAppLinkConfig,
 } from './appLinks/config';
 import { billingEnvironmentSchema, buildBillingConfig } from './billing/config';
+import { createParsingSchema } from './configVariables';
 import {
   buildIdentityConfig,
   identityEnvironmentSchema,
@@ -17,13 +19,19 @@ function isLoopbackUrl(url: string): boolean {
   return LOOPBACK_HOSTS.includes(new URL(url).hostname);
 }
 
+const trustedProxiesSchema = createParsingSchema(addresses => {
+  // Express throws for a list that it cannot parse.
+  express().set('trust proxy', addresses);
+  return addresses;
+}, 'Expected comma-separated IP addresses or subnets');
+
 /** docs/configuration.md describes each variable. */
 const environmentSchema = z.object({
   ROLE: z.enum(['api', 'worker', 'all']).default('all'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: trustedProxiesSchema.default('loopback'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   ENCRYPTION_KEY: z
     .string()
@@ -92,11 +100,11 @@ export type Config = ReturnType<typeof loadConfig>;
 
 function isDatabaseConnectionPrivate(databaseUrl: string): boolean {
   const { hostname, searchParams } = new URL(databaseUrl);
-  const host = searchParams.get('host') ?? decodeURIComponent(hostname);
+  // As in pg, the last of a repeated parameter applies.
+  const { host = decodeURIComponent(hostname), sslmode } =
+    Object.fromEntries(searchParams);
   const isLocal = LOOPBACK_HOSTS.includes(host) || host.startsWith('/');
-  return (
-    isLocal || /^(require|verify-)/.test(searchParams.get('sslmode') ?? '')
-  );
+  return isLocal || sslmode === 'verify-full';
 }
 
 /** Throws unless all traffic that leaves this machine is encrypted. */

@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import type { Express } from 'express';
 import { createApp } from './app';
 import { startChangeFeed } from './changes/changeFeed';
@@ -5,7 +6,7 @@ import { migrateDatabase } from './db/migrateDatabase';
 import { startHttpServer } from './http/startHttpServer';
 import { createJobHandlers } from './jobHandlers';
 import { startWorker } from './jobs/startWorker';
-import { exitWithError } from './logging/StartupError';
+import { exitWithError, StartupError } from './logging/StartupError';
 import { loadQueryModel } from './search/queryEmbedding';
 import { closeServices, type Services } from './services';
 
@@ -16,6 +17,17 @@ interface Server {
 
 /** Lets an entry point serve its own routes beside the API's. */
 type WrapApp = (app: Express) => Express;
+
+async function prepareFileDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw new StartupError(
+      `FILE_DIRECTORY must be a writable directory (${String(error)}).`,
+    );
+  }
+}
 
 async function startApi(services: Services, wrapApp: WrapApp): Promise<Server> {
   await loadQueryModel(services);
@@ -40,6 +52,7 @@ export async function startServer(
   wrapApp: WrapApp = app => app,
 ): Promise<Server> {
   const { config, logger } = services;
+  await prepareFileDirectory(config.fileDirectory);
   await migrateDatabase(config.databaseUrl, logger);
 
   const api =

@@ -5,18 +5,32 @@ import { StartupError } from '../logging/StartupError';
 import type { Logger } from '../logging/logger';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
+
+function createClient(databaseUrl: string): pg.Client {
+  try {
+    return new pg.Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: 10_000,
+    });
+  } catch (error) {
+    // pg reads the certificate files that the URL names.
+    throw new StartupError(`DATABASE_URL is invalid (${String(error)}).`);
+  }
+}
+
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: 10_000,
-  });
+  const client = createClient(databaseUrl);
   try {
     await client.connect();
     return client;
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
+    const advice = message.includes('certificate')
+      ? 'Its certificate must name that host, and a private authority needs sslrootcert in DATABASE_URL.'
+      : 'Start it, or correct DATABASE_URL.';
     throw new StartupError(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || String(code)}). Start it, or set DATABASE_URL to its address.`,
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || String(code)}). ${advice}`,
     );
   }
 }
@@ -32,6 +46,19 @@ async function assertPgvectorAvailable(client: pg.Client): Promise<void> {
   }
 }
 
+/** PostgreSQL checks no privilege if the extension exists. */
+async function createVectorExtension(client: pg.Client): Promise<void> {
+  try {
+    await client.query('CREATE EXTENSION IF NOT EXISTS vector');
+  } catch (error) {
+    if ((error as pg.DatabaseError).code !== INSUFFICIENT_PRIVILEGE_CODE)
+      throw error;
+    throw new StartupError(
+      'The role of DATABASE_URL may not create pgvector. Run `CREATE EXTENSION vector` in that database as a superuser.',
+    );
+  }
+}
+
 /** Processes that start together take turns: the lock lasts until `client` disconnects. */
 export async function migrateDatabase(
   databaseUrl: string,
@@ -41,6 +68,7 @@ export async function migrateDatabase(
   try {
     await assertPgvectorAvailable(client);
     await client.query(`SELECT pg_advisory_lock(hashtext('migrations'))`);
+    await createVectorExtension(client);
     await migrateJobQueue({ connectionString: databaseUrl });
     await runMigrationFiles({
       dbClient: client,
