@@ -1,12 +1,16 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import {
   APP_SCHEME,
   DEEP_LINK_TARGETS,
   MAX_FILE_MEGABYTES,
 } from '@tuckaway/contract';
 import { AndroidConfig } from 'expo/config-plugins';
+import { readZip } from '../../../../test/fixtures/zipFiles';
+import { dependencies } from '../../package.json';
 import { darkPalette, lightPalette } from '../../src/theme/palette';
 import { readProjectFile, resolveProjectPath } from './readProjectFile';
 
+const NODE_MODULES = resolveProjectPath('../../node_modules');
 const buildScript = readProjectFile('android/app/build.gradle');
 let manifest;
 
@@ -35,6 +39,28 @@ function listPermissions({ isRemoved }) {
     element => (element.$['tools:node'] === 'remove') === isRemoved,
   );
   return listAttributes(elements, 'name').map(name => name.split('.').at(-1));
+}
+
+/** Notifee ships its manifest in a prebuilt archive. */
+async function readNotifeeManifest() {
+  const directory = `${NODE_MODULES}/@notifee/react-native/android/libs`;
+  const archivePath = readdirSync(directory, { recursive: true }).find(name =>
+    name.endsWith('.aar'),
+  );
+  const entries = await readZip(readFileSync(`${directory}/${archivePath}`));
+  return entries['AndroidManifest.xml'];
+}
+
+async function listLibraryPermissions() {
+  const sourceManifests = Object.keys(dependencies)
+    .map(name => `${NODE_MODULES}/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(manifestPath => existsSync(manifestPath))
+    .map(manifestPath => readFileSync(manifestPath));
+  const xml = [...sourceManifests, await readNotifeeManifest()].join();
+  return Array.from(
+    xml.matchAll(/<uses-permission[^>]*\.permission\.(\w+)/g),
+    ([, permission]) => permission,
+  );
 }
 
 describe('the manifest', () => {
@@ -87,12 +113,16 @@ describe('the manifest', () => {
     ]);
   });
 
-  it.each(['AD_ID', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'])(
-    'removes the permission %s',
-    permission => {
-      expect(listPermissions({ isRemoved: true })).toContain(permission);
-    },
-  );
+  it('removes every other permission that a library merges in', async () => {
+    expect([
+      ...listPermissions({ isRemoved: false }),
+      ...listPermissions({ isRemoved: true }),
+    ]).toEqual(expect.arrayContaining(await listLibraryPermissions()));
+  });
+
+  it('blocks the advertising id', () => {
+    expect(listPermissions({ isRemoved: true })).toContain('AD_ID');
+  });
 
   it('keeps saved items out of Android backups', () => {
     expect(listAttributes(manifest.application, 'allowBackup')).toEqual([
