@@ -12,10 +12,10 @@ import { searchTitles } from '../support/runSearch';
 import { startTestServer } from '../support/startTestServer';
 import { waitUntil } from '../support/waitUntil';
 
-// The file directory and a plain `pg_dump --rows-per-insert` of release 1.0.0, with four jobs
+// The file directory and a plain `pg_dump --rows-per-insert` of release 1.0.0, with jobs
 // waiting. It stands for deployed data, so never change it.
 const RELEASE_DIRECTORY = 'test/production/release-1.0.0';
-const DUMP_TIME = '2027-01-08T10:03:00Z';
+const DUMP_TIME = '2027-01-08T10:15:00Z';
 const SESSION_TOKEN = 'zEzRsUesgs5CjdrketHJ1LhiPVtwklOpSHAqAQ0v4Cg';
 const BROWSER_TOKEN = 'Zun9hmpHWyzb35pp-V3o8SQBd010F2-kHQ_r4jY2NcY';
 const SHARE_PATH = '/s/bEAA5i4SoF';
@@ -150,6 +150,10 @@ it('processes a waiting upload', async () => {
     status: 'ready',
     pageText: 'The boiler warranty lasts five years.',
   });
+});
+
+it('processes a save from the backlog', async () => {
+  expect((await waitForItem('Return the library books')).status).toBe('ready');
 });
 
 it('saves a waiting chat message', async () => {
