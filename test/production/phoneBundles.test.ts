@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { runNpm } from '../support/spawnBuiltServer';
-import { DEVELOPMENT_FILE, listBundledFiles } from './listBundledFiles';
+import { DEVELOPMENT_FILE_PATTERN, listBundledFiles } from './listBundledFiles';
 
 const BUNDLE_TIMEOUT_MS = 15 * 60_000;
 
@@ -21,6 +21,8 @@ it.each(['ios', 'android'])(
 
     const files = await listBundledFiles(`apps/mobile/${mapPath}`);
     expect(files).toContainEqual(expect.stringMatching(/\/App\.tsx$/));
-    expect(files.filter(file => DEVELOPMENT_FILE.test(file))).toEqual([]);
+    expect(files.filter(file => DEVELOPMENT_FILE_PATTERN.test(file))).toEqual(
+      [],
+    );
   },
 );

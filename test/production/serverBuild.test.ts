@@ -9,7 +9,7 @@ import { runImport } from '../support/imports';
 import { searchTitles } from '../support/runSearch';
 import { runNpm, spawnBuiltServer } from '../support/spawnBuiltServer';
 import { useTestServer } from '../support/useTestServer';
-import { DEVELOPMENT_FILE, listBundledFiles } from './listBundledFiles';
+import { DEVELOPMENT_FILE_PATTERN, listBundledFiles } from './listBundledFiles';
 
 // Provides the database, the stand-ins and the test login. It runs no worker.
 const host = useTestServer({ environment: { ROLE: 'api' } });
@@ -65,7 +65,7 @@ it('contains no development file', async () => {
   const files = (await Promise.all(mapPaths.map(listBundledFiles))).flat();
 
   expect(files).toContain('../src/items/createItem.ts');
-  expect(files.filter(file => DEVELOPMENT_FILE.test(file))).toEqual([]);
+  expect(files.filter(file => DEVELOPMENT_FILE_PATTERN.test(file))).toEqual([]);
 });
 
 it('has no test login', async () => {

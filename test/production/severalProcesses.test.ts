@@ -58,12 +58,12 @@ it('applies each migration once', async () => {
 });
 
 it('serves a file from the API process that did not receive it', async () => {
-  const [first, second] = await signInToEachProcess();
-  const item = await first.saveItem({
+  const [uploader, downloader] = await signInToEachProcess();
+  const item = await uploader.saveItem({
     file: new File(['Rent is due'], 'lease.txt'),
   });
 
-  const response = await second.api.get(`/v1/items/${item.id}/file`);
+  const response = await downloader.api.get(`/v1/items/${item.id}/file`);
 
   expect(response.data).toBe('Rent is due');
 });

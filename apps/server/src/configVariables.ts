@@ -12,15 +12,14 @@ export function createParsingSchema<Value>(
   parseText: (text: string) => Value,
   message: string,
 ) {
-  function canParse(text: string): boolean {
+  return z.string().transform((text, context) => {
     try {
-      parseText(text);
-      return true;
+      return parseText(text);
     } catch {
-      return false;
+      context.addIssue(message);
+      return z.NEVER;
     }
-  }
-  return z.string().refine(canParse, message).transform(parseText);
+  });
 }
 
 /** Accepts `\n` for a line break, so that the key fits on one line. */
