@@ -1,6 +1,10 @@
 // The app and a real server share a small CI machine. Locally, a flaky test fails.
 if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
+// The preset's version is a mock function, which would retain each of React's millions of calls.
+const nodePerformance = require('node:perf_hooks').performance;
+performance.now = () => nodePerformance.now();
+
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );
