@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { screen } from '@testing-library/react-native';
 import { MAX_TEXT_LENGTH } from '@tuckaway/contract';
 import { createChunkedStorage } from '../../src/store/chunkedStorage';
 import { cacheItems } from '../../src/store/itemCache';
+import {
+  addRecentSearch,
+  selectRecentSearches,
+} from '../../src/store/recentSearches';
 import {
   createUser,
   renderApp,
@@ -48,6 +53,17 @@ test('the cache on disk keeps 1,000 of 8,000 items', async () => {
   await app.restart();
 
   expect(Object.keys(app.getState().itemCache.summaries)).toHaveLength(1_000);
+});
+
+test('the cache is written as soon as the app leaves the foreground', async () => {
+  const { app } = await renderOfflineApp();
+  await app.dispatch(addRecentSearch('ferry'));
+
+  app.setAppState('background');
+  await setImmediate();
+  await app.restart();
+
+  expect(selectRecentSearches(app.getState())).toEqual(['ferry']);
 });
 
 test('a failed read of the outbox does not lead to an overwrite', async () => {

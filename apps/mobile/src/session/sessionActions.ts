@@ -63,14 +63,15 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the account's data from the device, except for its outbox. */
+/** Removes the account's data from the device, except for its outbox and drafts. */
 export function endSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, { services, flushCache }) => {
     dispatch(clearSession());
     dispatch(api.util.resetApiState());
     await Promise.allSettled([
       services.tokenStorage.deleteToken(),
       deleteSessionUser(),
+      flushCache(),
       services.files.deleteDownloads(),
       Image.clearDiskCache(),
       Image.clearMemoryCache(),

@@ -1,8 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { SessionResponse, User } from '@tuckaway/contract';
 
-// The keychain holds only the token, which the iOS share extension also reads.
-// This storage tells whose token it is when the app starts offline.
+// Identifies the account of the keychain's token when the app starts offline.
 const openStorage = () => createAsyncStorage('session');
 
 /** Enough characters to tell two tokens apart, and too few to use one. */

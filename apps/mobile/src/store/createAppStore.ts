@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { api } from '../api/baseApi';
 import { createHttpClient } from '../api/httpClient';
 import type { DeviceServices } from '../device/deviceServices';
@@ -29,6 +30,8 @@ function createPersistedReducer() {
           whitelist: [itemCacheSlice.reducerPath],
         }),
       ],
+      // A field that an earlier release did not store keeps its initial value.
+      stateReconciler: autoMergeLevel2,
       throttle: PERSIST_THROTTLE_MS,
       // After its default timeout, a slow read would count as an empty cache.
       timeout: 0,
@@ -41,6 +44,7 @@ export function createAppStore(services: DeviceServices) {
   const dependencies: StoreDependencies = {
     services,
     outboxStorage: createOutboxStorage(),
+    flushCache: () => persistor.flush(),
     httpClient: createHttpClient({
       apiUrl: services.appInfo.apiUrl,
       getToken: () => selectSession(store.getState())?.token,
@@ -60,5 +64,7 @@ export function createAppStore(services: DeviceServices) {
       }).concat(api.middleware, createOutboxMiddleware(dependencies)),
   });
 
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store);
+
+  return { store, persistor };
 }

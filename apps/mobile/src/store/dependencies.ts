@@ -7,4 +7,6 @@ export interface StoreDependencies {
   services: DeviceServices;
   httpClient: AxiosInstance;
   outboxStorage: OutboxStorage;
+  /** Writes the persisted slices now, instead of on redux-persist's timer. */
+  flushCache: () => Promise<unknown>;
 }

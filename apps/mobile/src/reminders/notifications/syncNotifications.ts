@@ -14,7 +14,8 @@ const selectPendingQuery =
   pushApi.endpoints.listPendingNotifications.select(undefined);
 
 function applyPlan(plan: NotificationPlan): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services: { notifications } }) => {
+  return async (dispatch, _getState, { services, flushCache }) => {
+    const { notifications } = services;
     for (const link of plan.linksToCancel) {
       await notifications.cancelScheduledNotification(link);
       dispatch(removeSubmittedLink(link));
@@ -27,6 +28,8 @@ function applyPlan(plan: NotificationPlan): AppThunk<Promise<void>> {
       await notifications.scheduleNotification(content, time);
       dispatch(addSubmittedLink(content.deepLink));
     }
+    // A link that is not on disk when the app ends would be shown again.
+    await flushCache();
   };
 }
 
