@@ -53,7 +53,7 @@ export function createFakeFiles(): FakeFiles {
       return Promise.resolve();
     },
 
-    async uploadFile({ url, headers, fields, file, onProgress }) {
+    async uploadFile({ url, headers, fields, file, signal, onProgress }) {
       const form = new FormData();
       for (const [name, value] of Object.entries(fields)) {
         form.append(name, value);
@@ -64,6 +64,7 @@ export function createFakeFiles(): FakeFiles {
       });
       const { status, data } = await axios.post<string>(url, form, {
         headers,
+        signal,
         responseType: 'text',
         validateStatus: null,
         onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),

@@ -1,4 +1,4 @@
-import { File, UploadType } from 'expo-file-system';
+import { File, Paths, UploadType } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { files } from '../../src/device/native/files';
@@ -38,6 +38,13 @@ describe('the queue directory', () => {
     expect(new File(files.getQueuedFileUri('save-2')).name).toBe('Week 6.pdf');
   });
 
+  it('finds a file where release 1.0.0 queued it', () => {
+    const file = new File(Paths.document, 'SaveQueue', 'save-0', 'Lease.pdf');
+    file.create({ intermediates: true });
+
+    expect(files.getQueuedFileUri('save-0')).toBe(file.uri);
+  });
+
   it('has no URI for a deleted file', async () => {
     await files.copyToQueue('save-3', createFile());
 
@@ -56,11 +63,13 @@ describe('uploadFile', () => {
     const upload = jest
       .spyOn(File.prototype, 'upload')
       .mockResolvedValue({ status: 402, body: '{}', headers: {} });
+    const { signal } = new AbortController();
 
     const response = await files.uploadFile({
       url,
       headers,
       fields: { id: 'save-1' },
+      signal,
       file: createFile(),
     });
 
@@ -72,6 +81,7 @@ describe('uploadFile', () => {
         sessionType: 'foreground',
         headers,
         parameters: { id: 'save-1' },
+        signal,
         fieldName: 'file',
         mimeType: 'application/pdf',
       }),
@@ -111,6 +121,14 @@ describe('downloads', () => {
       expect.objectContaining({ headers }),
     );
     expect(new File(file.uri).name).toBe('Week 6.pdf');
+  });
+
+  it('keeps a percent sign out of the path, which the PDF viewer decodes twice', async () => {
+    const request = { url, headers, ...metadata, name: '20% off.pdf' };
+
+    const file = await files.downloadFile(request);
+
+    expect(new File(file.uri).name).toBe('20_ off.pdf');
   });
 
   it('reports the number of bytes received', async () => {

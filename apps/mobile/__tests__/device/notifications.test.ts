@@ -152,3 +152,19 @@ it('reports the tap that launched the app', async () => {
 
   expect(deepLink).toBe(CONTENT.deepLink);
 });
+
+it('reports a tap that arrived before the subscription, once', () => {
+  const { notifications, library } = loadNotifications('ios');
+  const listener = jest.fn();
+  const [handleEvent] = library.default.onForegroundEvent.mock.lastCall;
+  handleEvent({
+    type: library.EventType.PRESS,
+    detail: { notification: { id: CONTENT.deepLink } },
+  });
+
+  const unsubscribe = notifications.subscribeToTaps(listener);
+  unsubscribe();
+  notifications.subscribeToTaps(listener);
+
+  expect(listener.mock.calls).toEqual([[CONTENT.deepLink]]);
+});

@@ -16,11 +16,12 @@ export interface UploadRequest {
   /** Text parts, which are sent before the `file` part. */
   fields: Record<string, string>;
   file: LocalFile;
+  signal?: AbortSignal;
   /** Receives the fraction sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
 
-export interface UploadResponse {
+interface UploadResponse {
   status: number;
   body: string;
 }

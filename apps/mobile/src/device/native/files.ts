@@ -50,7 +50,7 @@ export const files: Files = {
 
   deleteQueuedFile: saveId => deleteDirectory(getQueueDirectory(saveId)),
 
-  async uploadFile({ url, headers, fields, file, onProgress }) {
+  async uploadFile({ url, headers, fields, file, signal, onProgress }) {
     const { status, body } = await new File(file.uri).upload(url, {
       uploadType: UploadType.MULTIPART,
       // An iOS background session waits for the network instead of failing,
@@ -60,6 +60,7 @@ export const files: Files = {
       parameters: fields,
       fieldName: 'file',
       mimeType: file.mimeType,
+      signal,
       onProgress: ({ bytesSent, totalBytes }) =>
         onProgress?.(bytesSent / totalBytes),
     });
@@ -70,7 +71,9 @@ export const files: Files = {
     const { name, mimeType, cacheKey = randomUUID() } = request;
     const directory = new Directory(getDownloadsDirectory(), cacheKey);
     directory.create({ intermediates: true, idempotent: true });
-    const file = new File(directory, sanitizeFileName(name));
+    // On iOS, react-native-pdf percent-decodes a path twice, and crashes if that fails.
+    const fileName = sanitizeFileName(name).replaceAll('%', '_');
+    const file = new File(directory, fileName);
     if (!file.exists) await downloadToFile(request, file);
     return { uri: file.uri, name, mimeType, size: file.size };
   },

@@ -82,13 +82,18 @@ async function scheduleNotification(
 /** Call it once, outside React: Android can deliver an event without rendering the app. */
 export function createNotifications(): Notifications {
   let tapListener: ((deepLink: string) => void) | undefined;
+  // With iOS scenes, getInitialNotification is always empty. The tap that launched
+  // the app arrives as an event, possibly before the first screen has subscribed.
+  let undeliveredLink: string | undefined;
 
-  function handleTap(notification: Notification | undefined): void {
-    if (notification?.id) tapListener?.(notification.id);
+  function handleTap(deepLink: string | undefined): void {
+    if (!deepLink) return;
+    if (tapListener) tapListener(deepLink);
+    else undeliveredLink = deepLink;
   }
 
   function handleEvent({ type, detail }: Event): void {
-    if (type === EventType.PRESS) handleTap(detail.notification);
+    if (type === EventType.PRESS) handleTap(detail.notification?.id);
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -115,9 +120,11 @@ export function createNotifications(): Notifications {
     cancelAllNotifications: () => notifee.cancelAllNotifications(),
     subscribeToTaps(listener) {
       tapListener = listener;
+      handleTap(undeliveredLink);
+      undeliveredLink = undefined;
       void notifee
         .getInitialNotification()
-        .then(initial => handleTap(initial?.notification));
+        .then(initial => handleTap(initial?.notification.id));
       return () => {
         tapListener = undefined;
       };

@@ -10,6 +10,8 @@ export const photoLibrary: PhotoLibrary = {
       await launchImageLibrary({
         mediaType: 'photo',
         selectionLimit: MAX_SELECTION_COUNT,
+        // Converts HEIC on iOS, which the library would label as JPEG unconverted.
+        assetRepresentationMode: 'compatible',
       });
     if (didCancel) return { status: 'cancelled' };
     if (errorCode === 'permission') return { status: 'denied' };
