@@ -20,6 +20,22 @@ const SERVER_INFRASTRUCTURE = [
 ];
 const TEST_FILES = ['**/__tests__/**', 'test/**'];
 
+const MISSING_ON_PHONE_MESSAGE = 'Hermes and React Native do not implement it.';
+const GLOBALS_MISSING_ON_PHONE = [
+  'crypto',
+  'document',
+  'DOMParser',
+  'FinalizationRegistry',
+  'localStorage',
+  'location',
+];
+const METHODS_MISSING_ON_PHONE = [
+  'formatRange',
+  'formatToParts',
+  'throwIfAborted',
+  'toSorted',
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -93,6 +109,31 @@ export default defineConfig(
     files: ['apps/{mobile,extension}/**/*.{ts,tsx}', 'dev/**/*.tsx'],
     ignores: TEST_FILES,
     extends: [reactHooks.configs.flat.recommended],
+  },
+  {
+    // The types declare these APIs, and Jest and the browser have them.
+    files: ['apps/mobile/{App.tsx,src/**}', 'packages/contract/src/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...GLOBALS_MISSING_ON_PHONE.map(name => ({
+          name,
+          message: MISSING_ON_PHONE_MESSAGE,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: MISSING_ON_PHONE_MESSAGE,
+        },
+        ...METHODS_MISSING_ON_PHONE.map(property => ({
+          property,
+          message: MISSING_ON_PHONE_MESSAGE,
+        })),
+      ],
+    },
   },
   {
     // Tests and tool configuration are linted, but not type-checked.
