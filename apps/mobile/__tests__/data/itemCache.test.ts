@@ -41,6 +41,18 @@ test('a response to an earlier request does not replace a later one', () => {
   expect(cache.summaries['day-1'].liked).toBe(true);
 });
 
+test('a response to an earlier request is kept when its item is newer', () => {
+  const older = { status: 'processing', updatedAt: '2026-03-01T00:00:00.000Z' };
+  const newer = { status: 'ready', updatedAt: '2026-03-01T00:00:01.000Z' };
+
+  const cache = reduceActions(
+    cacheItems([createItem(1, older)], 20),
+    cacheItems([createItem(1, newer)], 10),
+  );
+
+  expect(cache.summaries['day-1'].status).toBe('ready');
+});
+
 test('a response to a request from before a deletion does not restore the item', () => {
   const cache = reduceActions(
     removeCachedItem('day-1'),

@@ -1,7 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { once } from 'node:events';
+import { screen } from '@testing-library/react-native';
+import { saveItem } from '../../src/offline/saveItem';
 import { signOut } from '../../src/session/sessionActions';
+import { addTextFile } from '../capture/support';
 import {
   createUser,
+  isSaveRequest,
   listServerTitles,
   renderApp,
   saveNote,
@@ -80,11 +84,27 @@ test("the cache is discarded when the keychain holds another account's token", a
 test('sign-out removes the cached data from disk', async () => {
   await app.dispatch(signOut());
 
-  await waitFor(() =>
-    expect(app.storage.getAllValues().join('')).not.toMatch(
-      new RegExp(`Private note|${user.email}`),
-    ),
+  expect(app.storage.getAllValues().join('')).not.toMatch(
+    new RegExp(`Private note|${user.email}`),
   );
+});
+
+test('sign-out stops an upload, which starts again after the next sign-in', async () => {
+  const stalledUpload = new Promise(resolve => {
+    const stallRequest = (_request, response) => resolve(response);
+    app.network.intercept(request => isSaveRequest(request) && stallRequest);
+  });
+  const file = addTextFile(app, 'packing.txt');
+  await app.dispatch(saveItem({ kind: 'document', savedVia: 'manual', file }));
+  const uploadClosed = once(await stalledUpload, 'close');
+  app.network.intercept(null);
+
+  await app.dispatch(signOut());
+  await uploadClosed;
+  await signInByEmail(user.email);
+
+  const signedInUser = await createUser({ email: user.email });
+  await waitForServerTitles(signedInUser, ['packing.txt', 'Private note']);
 });
 
 test('sign-out ends the session on the server', async () => {

@@ -1,6 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { selectQueuedSaveCount } from '../../src/offline/outbox';
 import { saveItem } from '../../src/offline/saveItem';
 import {
   createUser,
@@ -8,6 +6,7 @@ import {
   isSaveRequest,
   listServerTitles,
   renderApp,
+  waitUntilOutboxEmpty,
 } from '../support';
 
 const stepArbitrary = fc.record({
@@ -58,9 +57,7 @@ test('each save arrives exactly once despite dropped replies and restarts', asyn
         await runStep(app, titles[index], step);
       await app.restart();
 
-      await waitFor(() =>
-        expect(selectQueuedSaveCount(app.getState())).toBe(0),
-      );
+      await waitUntilOutboxEmpty(app);
       expect((await listServerTitles(user)).sort()).toEqual(titles);
       expect((await user.getAccount()).usage.saveCount).toBe(titles.length);
     },

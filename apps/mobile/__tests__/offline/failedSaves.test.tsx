@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { PLAN_LIMITS } from '@tuckaway/contract';
 import { saveItem } from '../../src/offline/saveItem';
+import { exhaustQuota } from '../capture/support';
 import {
   createUser,
   faults,
@@ -33,12 +33,7 @@ function interceptSave(title, fault) {
 
 async function queueSaveOverQuota() {
   app.network.disconnect();
-  for (let index = 0; index < PLAN_LIMITS.free.savesPerMonth; index++) {
-    await user.saveItem({
-      body: `Note ${index}`,
-      savedAt: '2020-01-01T00:00:00Z',
-    });
-  }
+  await exhaustQuota(user);
   const itemId = await saveNote(app, 'One too many');
   app.network.connect();
   await screen.findByText(/^Monthly limit reached/);
@@ -163,6 +158,21 @@ test('a save refused for the quota is sent by itself after an upgrade', async ()
 
   await waitUntilGone(/Not saved|Queued/);
   expect(await user.getItem(itemId)).toMatchObject({ title: 'One too many' });
+});
+
+test('a save refused for the quota while the usage showed room is sent again in the foreground', async () => {
+  interceptSave(
+    'Note A',
+    faults.respondWithError('save_limit_reached', 'No saves left.'),
+  );
+  await saveNote(app, 'Note A');
+  await screen.findByText('No saves left.');
+  app.network.intercept(null);
+
+  app.setAppState('background');
+  app.setAppState('active');
+
+  await waitForServerTitles(user, ['Note A']);
 });
 
 test('a save is rejected at once when the quota is known to be used up', async () => {

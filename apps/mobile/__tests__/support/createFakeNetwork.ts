@@ -17,10 +17,12 @@ function forwardRequest(request, response, handleReply) {
   upstream.end(body);
 }
 
+function passReply(reply, response) {
+  reply.pipe(response.writeHead(reply.statusCode, reply.headers));
+}
+
 function passRequest(request, response) {
-  forwardRequest(request, response, reply =>
-    reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
-  );
+  forwardRequest(request, response, reply => passReply(reply, response));
 }
 
 /** What `network.intercept` can do to a request. */
@@ -30,6 +32,10 @@ export const faults = {
   dropReply: (request, response) =>
     forwardRequest(request, response, () => response.destroy()),
   withholdReply: () => {},
+  respondWithWebPage: (_request, response) =>
+    response
+      .writeHead(200, { 'Content-Type': 'text/html' })
+      .end('<h1>Down for maintenance</h1>'),
   respondWithError: (code, message) => (_request, response) =>
     response
       .writeHead(ERROR_STATUS_BY_CODE[code], {
@@ -65,18 +71,20 @@ export async function createFakeNetwork() {
     return () => netInfoListeners.delete(listener);
   });
 
+  function emitNetInfoState(state) {
+    act(() => netInfoListeners.forEach(listener => listener(state)));
+  }
+
   function setConnected(value) {
     isConnected = value;
     if (!isConnected) proxy.closeAllConnections();
-    act(() => {
-      for (const listener of netInfoListeners)
-        listener({ isConnected, isInternetReachable: isConnected });
-    });
+    emitNetInfoState({ isConnected });
   }
 
   return {
     url: `http://127.0.0.1:${proxy.address().port}`,
     requests,
+    emitNetInfoState,
     /** Turns airplane mode on. */
     disconnect: () => setConnected(false),
     connect: () => setConnected(true),
@@ -96,6 +104,18 @@ export async function createFakeNetwork() {
           resolve(() => passRequest(request, response));
         }
         selectFault = request => isMatch(request) && suspendRequest;
+      });
+    },
+    /** Like `delayRequest`, but the server handles the request before the delay. */
+    delayReply(isMatch) {
+      return new Promise(resolve => {
+        function suspendReply(request, response) {
+          selectFault = null;
+          forwardRequest(request, response, reply =>
+            resolve(() => passReply(reply, response)),
+          );
+        }
+        selectFault = request => isMatch(request) && suspendReply;
       });
     },
     close() {

@@ -7,6 +7,7 @@ export {
   pressButton,
   waitForServerTitles,
   waitUntilGone,
+  waitUntilOutboxEmpty,
   waitUntilStored,
 } from './queries';
 export { isSaveRequest, saveNote } from './saveNote';

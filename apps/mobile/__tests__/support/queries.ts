@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { selectOperations } from '../../src/offline/outbox';
 
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -28,4 +29,8 @@ export function waitForServerTitles(user, titles) {
   return waitFor(async () =>
     expect(await listServerTitles(user)).toEqual(titles),
   );
+}
+
+export function waitUntilOutboxEmpty(app) {
+  return waitFor(() => expect(selectOperations(app.getState())).toEqual([]));
 }

@@ -24,7 +24,13 @@ export function createHttpClient({
   onUnauthenticated,
   onReachability,
 }: HttpClientOptions): AxiosInstance {
-  const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  const client = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // A proxy's web page with status 200 must not confirm a save or enter the cache.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+  });
 
   function getAuthorization() {
     const token = getToken();

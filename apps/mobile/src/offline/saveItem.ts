@@ -77,6 +77,7 @@ export function saveItem({
       if (file) await services.files.copyToQueue(request.id, file);
       await outboxStorage.writeOperation(operation);
     } catch {
+      await services.files.deleteQueuedFile(request.id);
       throw new SaveError(
         null,
         "Couldn't store this on your phone. Free up some space and try again.",

@@ -18,6 +18,10 @@ export interface OperationResult {
   learnedRule?: RoutingRule;
 }
 
+interface SendConfig extends AxiosRequestConfig {
+  signal: AbortSignal;
+}
+
 function toFormFields(request: SaveOperation['request']) {
   const fields: Record<string, string> = {};
   for (const [name, value] of Object.entries(request)) {
@@ -26,16 +30,26 @@ function toFormFields(request: SaveOperation['request']) {
   return fields;
 }
 
-function sendSave(
-  { itemId, request, file }: SaveOperation,
+function postItem(
+  request: SaveOperation['request'] | undefined,
   config: AxiosRequestConfig,
 ): AppThunk<Promise<CreateItemResponse>> {
-  return async (dispatch, _getState, { httpClient, services: { files } }) => {
-    if (!file) {
-      return (
-        await httpClient.post<CreateItemResponse>('/v1/items', request, config)
-      ).data;
-    }
+  return async (_dispatch, _getState, { httpClient }) => {
+    const { data } = await httpClient.post<CreateItemResponse>(
+      '/v1/items',
+      request,
+      config,
+    );
+    return data;
+  };
+}
+
+function sendSave(
+  { itemId, request, file }: SaveOperation,
+  config: SendConfig,
+): AppThunk<Promise<CreateItemResponse>> {
+  return async (dispatch, _getState, { services: { files } }) => {
+    if (!file) return dispatch(postItem(request, config));
 
     const uri = files.getQueuedFileUri(itemId);
     if (!uri)
@@ -44,16 +58,12 @@ function sendSave(
     const adapter = createUploadAdapter(files, {
       fields: toFormFields(request),
       file: { ...file, uri },
+      signal: config.signal,
       onProgress: fraction => dispatch(setUpload({ itemId, fraction })),
     });
     dispatch(setUpload({ itemId, fraction: 0 }));
     try {
-      return (
-        await httpClient.post<CreateItemResponse>('/v1/items', undefined, {
-          ...config,
-          adapter,
-        })
-      ).data;
+      return await dispatch(postItem(undefined, { ...config, adapter }));
     } finally {
       dispatch(setUpload(null));
     }
@@ -63,7 +73,7 @@ function sendSave(
 /** Every operation is idempotent, so one whose reply was lost can be sent again. */
 export function sendOperation(
   operation: Operation,
-  config: AxiosRequestConfig,
+  config: SendConfig,
 ): AppThunk<Promise<OperationResult>> {
   return async (dispatch, _getState, { httpClient }) => {
     if (operation.type === 'save') return dispatch(sendSave(operation, config));

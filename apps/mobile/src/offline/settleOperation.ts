@@ -1,4 +1,4 @@
-import { describeRoutingRule } from '@tuckaway/contract';
+import { describeRoutingRule, type Item } from '@tuckaway/contract';
 import { api } from '../api/baseApi';
 import type { RequestError } from '../api/requestError';
 import { cacheCategoryChange } from '../store/accountCache';
@@ -44,15 +44,13 @@ function adoptExistingItem(saveId: string, itemId: string): AppThunk {
   };
 }
 
-/** Moves an operation that the server accepted from the outbox into the cache. */
-export function confirmOperation(
-  operation: Operation,
-  { item, isDuplicate, learnedRule }: OperationResult,
-): AppThunk {
+/** `item` is `null` after a deletion. */
+function cacheConfirmedItem(itemId: string, item: Item | null): AppThunk {
   return (dispatch, getState) => {
-    const { itemId } = operation;
     const cachedItem = getState().itemCache.summaries[itemId];
     if (cachedItem) {
+      // A refetch overtook the reply, and no later one would correct it.
+      if (item && item.updatedAt < cachedItem.updatedAt) return;
       dispatch(
         cacheCategoryChange({
           fromCategoryId: cachedItem.categoryId,
@@ -60,14 +58,27 @@ export function confirmOperation(
         }),
       );
     }
+    dispatch(
+      item
+        ? cacheItemDetail({ item, requestedAt: performance.now() })
+        : removeCachedItem(itemId),
+    );
+  };
+}
 
+/** Moves an operation that the server accepted from the outbox into the cache. */
+export function confirmOperation(
+  operation: Operation,
+  { item, isDuplicate, learnedRule }: OperationResult,
+): AppThunk {
+  return (dispatch, getState) => {
+    const { itemId } = operation;
+    dispatch(cacheConfirmedItem(itemId, item));
     if (!item) {
-      dispatch(removeCachedItem(itemId));
       dispatch(removeOperations(selectItemOperations(getState(), itemId)));
       return;
     }
 
-    dispatch(cacheItemDetail({ item, requestedAt: performance.now() }));
     if (item.id !== itemId) dispatch(adoptExistingItem(itemId, item.id));
     if (isInOutbox(getState(), operation))
       dispatch(removeOperations([operation]));

@@ -15,7 +15,7 @@ interface ItemCacheState {
   summaries: Record<string, ItemSummary>;
   /** Items with their long text, most recently fetched first. */
   details: Item[];
-  /** By item id, `performance.now()` at the request that last returned it. */
+  /** By item id, `performance.now()` at the latest request that returned it. */
   requestTimes: Record<string, number>;
   removedIds: Record<string, boolean>;
   /** By the id of a save that was a duplicate, the id of the existing item. */
@@ -49,13 +49,15 @@ function writeSummaries(
 ) {
   const previousSummaries = original(state).summaries;
   for (const item of items) {
-    if (isOutdated(state, item.id, requestedAt)) continue;
+    const previous = previousSummaries[item.id];
+    const isNewer = previous && item.updatedAt > previous.updatedAt;
+    if (!isNewer && isOutdated(state, item.id, requestedAt)) continue;
     // An unchanged item keeps its identity, so that its row does not render.
-    state.summaries[item.id] = copyWithStructuralSharing(
-      previousSummaries[item.id],
-      item,
+    state.summaries[item.id] = copyWithStructuralSharing(previous, item);
+    state.requestTimes[item.id] = Math.max(
+      requestedAt,
+      state.requestTimes[item.id] ?? 0,
     );
-    state.requestTimes[item.id] = requestedAt;
     if (state.removedIds[item.id]) state.removedIds[item.id] = false;
   }
 }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import type { RequestError } from '../api/requestError';
 import { hasSaveQuota } from '../offline/hasSaveQuota';
 import { isRefusal } from '../offline/isRefusal';
 import { retryFailedOperations } from '../offline/outboxActions';
@@ -29,17 +30,12 @@ export function useOutbox(): void {
 
   useEffect(() => {
     if (!isForeground) return;
+    const shouldRetry = (failure: RequestError) =>
+      failure.code === 'save_limit_reached' ? canSave : !isRefusal(failure);
     const retryOperations = () =>
-      store.dispatch(retryFailedOperations(failure => !isRefusal(failure)));
+      store.dispatch(retryFailedOperations(shouldRetry));
     retryOperations();
     const timer = setInterval(retryOperations, RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [store, isForeground]);
-
-  useEffect(() => {
-    if (!canSave) return;
-    store.dispatch(
-      retryFailedOperations(({ code }) => code === 'save_limit_reached'),
-    );
-  }, [store, canSave]);
+  }, [store, isForeground, canSave]);
 }

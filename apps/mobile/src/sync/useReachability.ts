@@ -1,25 +1,25 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
-import { useDeviceServices } from '../device/deviceServices';
 import { setReachable } from '../store/connection';
 import { useAppDispatch } from '../store/hooks';
 
-/** Reports NetInfo's view of the API to the store, in addition to each request's. */
+/**
+ * Reports the loss and the return of the network at once. While there is one,
+ * each request reports whether the API responds.
+ */
 export function useReachability(): void {
   const dispatch = useAppDispatch();
-  const { apiUrl } = useDeviceServices().appInfo;
 
   useEffect(() => {
-    NetInfo.configure({
-      reachabilityUrl: `${apiUrl}/health`,
-      reachabilityTest: response => Promise.resolve(response.ok),
-      // Android's own check says nothing about the API.
-      useNativeReachability: false,
+    // NetInfo's own check, behind `isInternetReachable`, contacts Google.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+
+    let wasConnected = true;
+    // Android also calls the listener when only the signal strength changes.
+    return NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === null || isConnected === wasConnected) return;
+      wasConnected = isConnected;
+      dispatch(setReachable(isConnected));
     });
-    return NetInfo.addEventListener(({ isInternetReachable }) => {
-      // The value is unset while a check is running.
-      if (typeof isInternetReachable === 'boolean')
-        dispatch(setReachable(isInternetReachable));
-    });
-  }, [apiUrl, dispatch]);
+  }, [dispatch]);
 }
