@@ -92,6 +92,16 @@ describe('a snippet', async () => {
     expect(getHighlightedTexts(snippet)).toEqual(['red wine']);
   });
 
+  it.each([
+    ['a part of a run-together word', 'See TaxReturn2024', 'return', 'Return'],
+    ['a hyphenated word', 'The Wi-Fi password', 'wifi', 'Wi-Fi'],
+    ['a word whose stem differs from its start', 'Tying knots', 'tie', 'Tying'],
+  ])('highlights %s', async (_description, body, query, expectedText) => {
+    const snippet = await searchForSnippet({ body }, query);
+
+    expect(getHighlightedTexts(snippet)).toEqual([expectedText]);
+  });
+
   it('has no Markdown markers, and keeps HTML as text', async () => {
     const snippet = await searchForSnippet(
       { body: '# Buy\n- [ ] **lantern** <b>' },

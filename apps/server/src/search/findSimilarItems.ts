@@ -3,10 +3,14 @@ import type { Queryable } from '../db/database';
 import { listItemsById } from '../items/readQueries';
 import { requireItem } from '../items/requireItem';
 import type { Embedder } from '../nlp/embedder';
-import { findMainEmbedding, listMemberSpaceIds } from './ranking/queries';
-import { findSemanticMatches } from './ranking/semanticMatches';
+import { MAX_EMBEDDED_CHUNK_COUNT } from './indexing/selectEmbeddedChunks';
+import { findMainEmbedding, listNearestChunkItemIds } from './ranking/queries';
+import { loadSearchScope } from './searchScope';
 
 const MAX_SIMILAR_ITEM_COUNT = 6;
+/** Every chunk of the item itself and of its similar items. */
+const MAX_NEAREST_CHUNK_COUNT =
+  (1 + MAX_SIMILAR_ITEM_COUNT) * MAX_EMBEDDED_CHUNK_COUNT;
 /** Items with a lower cosine mostly share a style of writing, not a topic. */
 const MIN_ITEM_COSINE = 0.6;
 
@@ -22,16 +26,19 @@ export async function findSimilarItems(
   const vector = await findMainEmbedding(database, { itemId, modelId });
   if (!vector) return [];
 
-  const matches = await findSemanticMatches(database, {
-    filters: { userId, spaceIds: await listMemberSpaceIds(database, userId) },
-    modelId,
-    vector,
-    minCosine: MIN_ITEM_COSINE,
-  });
-  matches.delete(itemId);
-  const nearestItemIds = [...matches]
-    .sort(([, a], [, b]) => b.similarity - a.similarity)
-    .slice(0, MAX_SIMILAR_ITEM_COUNT)
-    .map(([id]) => id);
-  return listItemsById(database, userId, nearestItemIds);
+  const { spaceIds } = await loadSearchScope(database, userId);
+  const chunkItemIds = await listNearestChunkItemIds(
+    database,
+    {
+      filters: { userId, spaceIds },
+      modelId,
+      vector,
+      minCosine: MIN_ITEM_COSINE,
+    },
+    MAX_NEAREST_CHUNK_COUNT,
+  );
+  const similarItemIds = [...new Set(chunkItemIds)]
+    .filter(id => id !== itemId)
+    .slice(0, MAX_SIMILAR_ITEM_COUNT);
+  return listItemsById(database, userId, similarItemIds);
 }

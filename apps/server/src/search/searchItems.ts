@@ -1,20 +1,20 @@
 import type { SearchQuery, SearchResponse } from '@tuckaway/contract';
+import type { Queryable } from '../db/database';
 import { encodeCursor } from '../http/cursor';
 import { requireSpace } from '../spaces/access';
 import type { Clock } from '../time/clock';
 import { combineFilters, hasItemFilter, type SearchFilters } from './filters';
 import { loadResults } from './loadResults';
 import { parseQuery } from './query/parseQuery';
+import type { QueryEmbeddingDependencies } from './queryEmbedding';
 import { loadItemGroups } from './ranking/loadItemGroups';
-import { listMemberSpaceIds } from './ranking/queries';
 import { rankItems } from './ranking/rankItems';
 import { decodeSearchCursor, type SearchCursor } from './searchCursor';
-import {
-  startTextSearch,
-  type TextSearchDependencies,
-} from './startTextSearch';
+import { loadSearchScope } from './searchScope';
+import { startTextSearch } from './startTextSearch';
 
-export interface SearchDependencies extends TextSearchDependencies {
+export interface SearchDependencies extends QueryEmbeddingDependencies {
+  database: Queryable;
   clock: Clock;
 }
 
@@ -39,11 +39,12 @@ export async function searchItems(
   const { text, dateRange, queryFilters } = parsedQuery;
   if (query.spaceId) await requireSpace(database, userId, query.spaceId);
 
-  const spaceIds = await listMemberSpaceIds(database, userId);
+  const scope = await loadSearchScope(database, userId);
+  const { spaceIds } = scope;
   const matchText =
     text.trim() === ''
       ? undefined
-      : startTextSearch(dependencies, { text, spaceIds, firstPageStatistics });
+      : startTextSearch(dependencies, { text, scope, firstPageStatistics });
 
   async function findMatches(filters: SearchFilters) {
     const [itemGroups, textMatches] = await Promise.all([

@@ -1,5 +1,4 @@
 import type { SearchNotice } from '@tuckaway/contract';
-import type { Queryable } from '../db/database';
 import { isEnglishCompound, isEnglishWord } from './analysis/englishWords';
 import type { SearchFilters } from './filters';
 import { extractKeywords } from './keywords/extractKeywords';
@@ -17,27 +16,21 @@ import {
 import {
   createScorer,
   type CollectionStatistics,
+  type ItemScores,
 } from './ranking/createScorer';
 import {
   findSemanticMatches,
-  type SemanticMatches,
+  type SemanticMatch,
 } from './ranking/semanticMatches';
-
-export interface TextSearchDependencies extends QueryEmbeddingDependencies {
-  database: Queryable;
-}
+import type { SearchScope } from './searchScope';
 
 interface TextSearchOptions {
   text: string;
-  /** All of the caller's Spaces, so that a score does not depend on the filters. */
-  spaceIds: string[];
+  scope: SearchScope;
   firstPageStatistics?: CollectionStatistics;
 }
 
-export interface TextMatches {
-  /** Returns 0 for an item that is not a match. */
-  getScore: (itemId: string) => number;
-  getSnippetChunkIndex: (itemId: string) => number;
+export interface TextMatches extends ItemScores {
   /** The sequences of terms that snippets highlight. */
   phrases: string[][];
   statistics: CollectionStatistics;
@@ -50,7 +43,7 @@ const MIN_QUERY_COSINE = 0.17;
 /** The encoder reads only English; codes, other scripts and gibberish would match at random. */
 function isEmbeddable({ keyword, replacement }: KeywordMatch): boolean {
   const { word } = replacement ?? keyword;
-  return keyword.isEnglish || isEnglishWord(word) || isEnglishCompound(word);
+  return isEnglishWord(word) || isEnglishCompound(word);
 }
 
 function listCorrectionNotices(
@@ -67,10 +60,7 @@ function listMatchedPhrases({
   keyword,
   alternatives,
 }: KeywordMatch): string[][] {
-  return [
-    keyword.terms,
-    ...alternatives.map(alternative => [alternative.term]),
-  ];
+  return [keyword, ...alternatives].map(({ terms }) => terms);
 }
 
 /**
@@ -78,38 +68,45 @@ function listMatchedPhrases({
  * Call the returned function at once: it also reports their failures.
  */
 export function startTextSearch(
-  dependencies: TextSearchDependencies,
-  { text, spaceIds, firstPageStatistics }: TextSearchOptions,
+  dependencies: QueryEmbeddingDependencies,
+  { text, scope, firstPageStatistics }: TextSearchOptions,
 ): (filters: SearchFilters) => Promise<TextMatches> {
-  const { database, embedder } = dependencies;
   const keywords = extractKeywords(text);
-  const keywordLookup = matchKeywords({ database, spaceIds }, keywords).then(
-    matches => (isGibberish(matches) ? [] : matches),
+  const englishKeywords = keywords.filter(keyword => keyword.isEnglish);
+  // Only these can be replaced, so the embedding waits for no other lookup.
+  const nonEnglishLookup = matchKeywords(
+    scope,
+    keywords.filter(keyword => !keyword.isEnglish),
   );
+  const keywordLookup = Promise.all([
+    nonEnglishLookup,
+    matchKeywords(scope, englishKeywords),
+  ]).then(matchLists => {
+    const matches = matchLists
+      .flat()
+      .sort((a, b) => a.keyword.start - b.keyword.start);
+    return isGibberish(matches) ? [] : matches;
+  });
   const scorerCreation = keywordLookup.then(matches =>
     createScorer(matches, firstPageStatistics),
   );
   const queryEmbedding = embedCorrectedText();
 
   async function embedCorrectedText(): Promise<QueryEmbedding> {
-    // English words are never replaced, so their embedding need not wait for the lookup.
-    if (keywords.length > 0 && keywords.every(keyword => keyword.isEnglish))
-      return tryEmbedQuery(dependencies, text);
-    const matches = await keywordLookup;
-    return matches.some(isEmbeddable)
+    const matches = await nonEnglishLookup;
+    return englishKeywords.length > 0 || matches.some(isEmbeddable)
       ? tryEmbedQuery(dependencies, applyReplacements(text, matches))
       : { notices: [] };
   }
 
   async function scanEmbeddings(
     filters: SearchFilters,
-  ): Promise<SemanticMatches> {
+  ): Promise<SemanticMatch[]> {
     const { vector } = await queryEmbedding;
-    if (!vector) return new Map();
-    const { modelId } = embedder;
-    return findSemanticMatches(database, {
+    if (!vector) return [];
+    return findSemanticMatches(scope.database, {
       filters,
-      modelId,
+      modelId: dependencies.embedder.modelId,
       vector,
       minCosine: MIN_QUERY_COSINE,
     });
@@ -123,10 +120,8 @@ export function startTextSearch(
       scanEmbeddings(filters),
     ]);
     return {
-      getScore: itemId =>
-        matches.length > 0 ? scorer.scoreItem(itemId, semanticMatches) : 0,
-      getSnippetChunkIndex: itemId =>
-        scorer.findSnippetChunkIndex(itemId, semanticMatches),
+      // Gibberish has no keyword matches, and no meaning either.
+      ...scorer.scoreItems(matches.length > 0 ? semanticMatches : []),
       phrases: matches.flatMap(listMatchedPhrases),
       statistics: scorer.statistics,
       notices: [...listCorrectionNotices(text, matches), ...notices],

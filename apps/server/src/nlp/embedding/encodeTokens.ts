@@ -92,7 +92,8 @@ export function encodeTokens(
   tokenIds: number[],
   model: ModelParameters,
 ): Float32Array {
-  return tf.tidy(() => {
+  // Returns a tensor, because `tidy` would inspect each element of an array.
+  const output = tf.tidy(() => {
     const tokenStates = applyLayer(
       embedTokens(tokenIds, model),
       model.firstLayer,
@@ -100,7 +101,9 @@ export function encodeTokens(
     const meanState = applyLayer(tokenStates, model.secondLayer, states =>
       tf.mean(states, 0, true),
     );
-    const output = tf.tanh(applyDense(meanState, model.output));
-    return normalizeVector(output.dataSync<'float32'>());
+    return tf.tanh(applyDense(meanState, model.output));
   });
+  const embedding = normalizeVector(output.dataSync<'float32'>());
+  output.dispose();
+  return embedding;
 }

@@ -1,14 +1,21 @@
-import { tokenizeText, type Token } from './tokenizeText';
+import { tokenizeText, type Token, type UnstemmedToken } from './tokenizeText';
 
 const PART_BOUNDARY_PATTERN =
   /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L}{3})(?=\p{N})|(?<=\p{N})(?=\p{L}{3})/u;
 /** Longer words before a hyphen are rarely written without it. */
 const MAX_JOINED_PREFIX_LENGTH = 4;
 
-function splitToken(text: string, token: Token): Token[] {
+/** Whether `token` is several words without spaces, such as "TaxReturn2024". */
+export function hasParts(text: string, token: UnstemmedToken): boolean {
   const tokenText = text.slice(token.start, token.end);
-  if (!PART_BOUNDARY_PATTERN.test(tokenText)) return [];
+  // The first test is several times faster, and rules out most words.
+  return /.[^a-z]/.test(tokenText) && PART_BOUNDARY_PATTERN.test(tokenText);
+}
 
+function splitToken(text: string, token: Token): Token[] {
+  if (!hasParts(text, token)) return [];
+
+  const tokenText = text.slice(token.start, token.end);
   let end = token.start;
   return tokenText.split(PART_BOUNDARY_PATTERN).flatMap(partText => {
     const start = end;
@@ -20,7 +27,7 @@ function splitToken(text: string, token: Token): Token[] {
 function joinTokens(
   text: string,
   token: Token,
-  nextToken: Token | undefined,
+  nextToken: UnstemmedToken | undefined,
 ): Token[] {
   const isHyphenated =
     text[token.end] === '-' && nextToken?.start === token.end + 1;
@@ -41,7 +48,7 @@ function joinTokens(
 export function listTokenForms(
   text: string,
   token: Token,
-  nextToken: Token | undefined,
+  nextToken: UnstemmedToken | undefined,
 ): Token[] {
   return [
     token,

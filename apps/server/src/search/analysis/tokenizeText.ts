@@ -1,13 +1,16 @@
 import { stem } from 'porter2';
 
-export interface Token {
+export interface UnstemmedToken {
   /** The token's text without case and accents. */
   word: string;
-  /** What the index stores: `word`, stemmed. */
-  term: string;
   /** UTF-16 offsets into the text; `end` is exclusive. */
   start: number;
   end: number;
+}
+
+export interface Token extends UnstemmedToken {
+  /** What the index stores: `word`, stemmed. It starts with the same character. */
+  term: string;
 }
 
 /** Scripts without spaces between words; each of their characters is a token. */
@@ -56,11 +59,21 @@ export function isUnspacedScript(word: string): boolean {
   return UNSPACED_SCRIPT_PATTERN.test(word);
 }
 
+export function splitIntoTokens(text: string): UnstemmedToken[] {
+  const tokens: UnstemmedToken[] = [];
+  for (const { 0: tokenText, index: start } of text.matchAll(TOKEN_PATTERN)) {
+    const word = foldWord(tokenText);
+    if (word !== '')
+      tokens.push({ word, start, end: start + tokenText.length });
+  }
+  return tokens;
+}
+
+export function stemToken({ word, start, end }: UnstemmedToken): Token {
+  return { word, term: stem(word), start, end };
+}
+
 /** The one analyzer for items, queries and snippets. A term holds no punctuation. */
 export function tokenizeText(text: string): Token[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), match => {
-    const word = foldWord(match[0]);
-    const end = match.index + match[0].length;
-    return { word, term: stem(word), start: match.index, end };
-  }).filter(token => token.word !== '');
+  return splitIntoTokens(text).map(stemToken);
 }

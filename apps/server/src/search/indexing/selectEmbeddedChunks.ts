@@ -4,7 +4,7 @@ import {
   type IndexableItem,
 } from './listItemChunks';
 
-const MAX_EMBEDDED_CHUNK_COUNT = 8;
+export const MAX_EMBEDDED_CHUNK_COUNT = 8;
 /** Short leading chunks, such as a caption and a page description, share the main vector. */
 const MIN_OPENING_LENGTH = 300;
 

@@ -1,16 +1,14 @@
-import { tokenizeText } from '../analysis/tokenizeText';
+import type { SearchScope } from '../searchScope';
 import type { Keyword } from './extractKeywords';
-import { findAlternatives, type Alternative } from './findAlternatives';
-import {
-  listCategoryItemIds,
-  listCategoryNames,
-  listPostings,
-  type PostingList,
-  type SearchScope,
-} from './queries';
+import { findSpellings, type Spelling } from './findSpellings';
+import { listCategoryItemIds, listPostings, type PostingList } from './queries';
+
+interface SpellingMatch extends Spelling {
+  postingLists: PostingList[];
+}
 
 /** Items that match a keyword in the same way. */
-export interface HitGroup {
+interface HitGroup {
   itemIds: string[];
   /** `null` when the items imply the keyword without containing it. */
   chunkIndex: number | null;
@@ -20,9 +18,9 @@ export interface HitGroup {
 
 export interface KeywordMatch {
   keyword: Keyword;
-  alternatives: Alternative[];
+  alternatives: Spelling[];
   /** What was searched in place of an unknown word. */
-  replacement?: Alternative;
+  replacement?: Spelling;
   /** Whether an item contains or implies the keyword itself, and not only an alternative. */
   hasExactHits: boolean;
   hitGroups: HitGroup[];
@@ -43,79 +41,70 @@ function createHitGroups(
   }));
 }
 
-function countLiteralPostings(postingLists: PostingList[]): number {
+function countLiteralPostings({ postingLists }: SpellingMatch): number {
   return postingLists
     .filter(list => list.chunkIndex !== null)
     .reduce((count, list) => count + list.itemIds.length, 0);
 }
 
-async function matchKeywordInIndex(
+/** Returns the spellings of `keywords` that an item contains or implies. */
+async function matchSpellings(
+  scope: SearchScope,
+  keywords: Keyword[],
+): Promise<SpellingMatch[]> {
+  const spellings = await findSpellings(scope, keywords);
+  const postings = await listPostings(
+    scope,
+    spellings.map(spelling => spelling.terms),
+  );
+  return spellings
+    .map((spelling, index) => ({
+      ...spelling,
+      postingLists: postings[index] ?? [],
+    }))
+    .filter(({ postingLists }) => postingLists.length > 0);
+}
+
+/** The items in the categories that `keyword` names: "recipes" matches all of Recipes. */
+async function matchCategoryNames(
   scope: SearchScope,
   keyword: Keyword,
-): Promise<KeywordMatch> {
-  const candidates = await findAlternatives(scope, keyword);
-  const postingLists = await listPostings(scope, [
-    keyword.terms,
-    ...candidates.map(candidate => [candidate.term]),
-  ]);
-  const getPostings = (phraseIndex: number) =>
-    postingLists.filter(list => list.phraseIndex === phraseIndex);
+): Promise<HitGroup[]> {
+  const categoryIds = scope.categories
+    .filter(({ terms }) => keyword.terms.every(term => terms.includes(term)))
+    .map(category => category.id);
+  if (categoryIds.length === 0) return [];
 
-  const exactPostings = getPostings(0);
-  const hasExactHits = exactPostings.length > 0;
-  const isKnownWord = keyword.isEnglish || hasExactHits;
-  // A word can outlive its items in the vocabulary, and then has no postings.
-  const alternatives = candidates
-    .map((candidate, index) => ({
-      ...candidate,
-      postings: getPostings(index + 1),
-    }))
-    .filter(({ postings }) => postings.length > 0)
-    .sort(
-      (a, b) =>
-        countLiteralPostings(b.postings) - countLiteralPostings(a.postings),
-    );
+  const itemIds = await listCategoryItemIds(scope, categoryIds);
+  if (itemIds.length === 0) return [];
+  return [{ itemIds, chunkIndex: null, confidence: CATEGORY_CONFIDENCE }];
+}
+
+function createKeywordMatch(
+  keyword: Keyword,
+  spellings: SpellingMatch[],
+  categoryHitGroups: HitGroup[],
+): KeywordMatch {
+  const exactSpelling = spellings.find(({ kind }) => kind === 'exact');
+  const alternatives = spellings
+    .filter(({ kind }) => kind !== 'exact')
+    .sort((a, b) => countLiteralPostings(b) - countLiteralPostings(a));
+  const isKnownWord = keyword.isEnglish || exactSpelling !== undefined;
 
   return {
     keyword,
     alternatives,
     replacement: isKnownWord ? undefined : alternatives[0],
-    hasExactHits,
+    hasExactHits: exactSpelling !== undefined || categoryHitGroups.length > 0,
     hitGroups: [
-      ...createHitGroups(exactPostings, 1),
+      ...createHitGroups(exactSpelling?.postingLists ?? [], 1),
       ...createHitGroups(
-        alternatives.flatMap(({ postings }) => postings),
+        alternatives.flatMap(alternative => alternative.postingLists),
         isKnownWord ? KNOWN_WORD_ALTERNATIVE_CONFIDENCE : 1,
       ),
+      ...categoryHitGroups,
     ],
   };
-}
-
-/** For each keyword, the items in the categories that it names: "recipes" matches all of Recipes. */
-async function matchCategoryNames(
-  scope: SearchScope,
-  keywords: Keyword[],
-): Promise<HitGroup[][]> {
-  const categories = (await listCategoryNames(scope)).map(({ id, name }) => ({
-    id,
-    terms: tokenizeText(name).map(token => token.term),
-  }));
-  return Promise.all(
-    keywords.map(async keyword => {
-      const categoryIds = categories
-        .filter(({ terms }) =>
-          keyword.terms.every(term => terms.includes(term)),
-        )
-        .map(category => category.id);
-      const itemIds =
-        categoryIds.length > 0
-          ? await listCategoryItemIds(scope, categoryIds)
-          : [];
-      return itemIds.length > 0
-        ? [{ itemIds, chunkIndex: null, confidence: CATEGORY_CONFIDENCE }]
-        : [];
-    }),
-  );
 }
 
 /** Returns one match per keyword. */
@@ -123,14 +112,17 @@ export async function matchKeywords(
   scope: SearchScope,
   keywords: Keyword[],
 ): Promise<KeywordMatch[]> {
-  const [indexMatches, categoryHitGroups] = await Promise.all([
-    Promise.all(keywords.map(keyword => matchKeywordInIndex(scope, keyword))),
-    matchCategoryNames(scope, keywords),
-  ]);
-  return indexMatches.map((match, index) => ({
-    ...match,
-    hitGroups: [...match.hitGroups, ...(categoryHitGroups[index] ?? [])],
-  }));
+  if (keywords.length === 0) return [];
+  const spellings = await matchSpellings(scope, keywords);
+  return Promise.all(
+    keywords.map(async keyword =>
+      createKeywordMatch(
+        keyword,
+        spellings.filter(spelling => spelling.keyword === keyword),
+        await matchCategoryNames(scope, keyword),
+      ),
+    ),
+  );
 }
 
 /** Returns `text` with each unknown word completed or corrected. */

@@ -1,14 +1,8 @@
 import sql, { type Sql } from 'sql-template-tag';
-import type { Queryable } from '../../db/database';
 import { UNPREPARED } from '../queryOptions';
 import { matchCategories } from '../ranking/filterConditions';
+import type { SearchScope } from '../searchScope';
 import { aggregateList, splitList } from '../sqlLists';
-
-/** The Spaces of the caller. No lookup reads words or counts from any other. */
-export interface SearchScope {
-  database: Queryable;
-  spaceIds: string[];
-}
 
 /** A term that more items imply, such as "person", tells nothing about any of them. */
 const MAX_RELATED_ITEM_COUNT = 500;
@@ -18,16 +12,22 @@ function matchPrefix(column: Sql, prefix: Sql): Sql {
   return sql`${column} BETWEEN ${prefix} AND ${prefix} || U&'\\+10FFFF'`;
 }
 
-/** Returns the shortest words that start with `prefix`, which may be one of them. */
+/** Returns the `limit` shortest words that start with each prefix, which may be one of them. */
 export async function listWordsByPrefix(
   { database, spaceIds }: SearchScope,
-  { prefix, limit }: { prefix: string; limit: number },
-): Promise<string[]> {
-  const rows = await database.queryRows<{ word: string }>(sql`
-    SELECT word FROM space_words
-    WHERE space_id = ANY (${spaceIds}) AND ${matchPrefix(sql`word`, sql`${prefix}`)}
-    GROUP BY word ORDER BY length(word), word LIMIT ${limit}`);
-  return rows.map(row => row.word);
+  { prefixes, limit }: { prefixes: string[]; limit: number },
+): Promise<Map<string, string[]>> {
+  const rows = await database.queryRows<{ prefix: string; words: string[] }>(
+    sql`
+    SELECT prefix, ARRAY(
+      SELECT word FROM space_words
+      WHERE space_id = ANY (${spaceIds}) AND ${matchPrefix(sql`word`, sql`prefix`)}
+      GROUP BY word ORDER BY length(word), word LIMIT ${limit}
+    ) AS words
+    FROM unnest(${prefixes}::text[]) AS prefix`,
+    UNPREPARED,
+  );
+  return new Map(rows.map(({ prefix, words }) => [prefix, words]));
 }
 
 /**
@@ -57,7 +57,6 @@ export async function listSimilarWords(
 
 /** Items that contain a phrase in the same chunk, or that imply it with the same weight. */
 export interface PostingList {
-  phraseIndex: number;
   /** `null` when the items imply the phrase without containing it. */
   chunkIndex: number | null;
   /** 1 when the items contain the phrase. */
@@ -65,17 +64,17 @@ export interface PostingList {
   itemIds: string[];
 }
 
-/** Looks up each phrase, a sequence of terms, in both indexes. */
+/** Returns the posting lists of each phrase, a sequence of terms, from both indexes. */
 export async function listPostings(
   { database, spaceIds }: SearchScope,
   phrases: string[][],
-): Promise<PostingList[]> {
+): Promise<PostingList[][]> {
   const textQueries = phrases.map(terms =>
     terms.map(term => `'${term}'`).join(' <-> '),
   );
   const isMatch = sql`space_id = ANY (${spaceIds}) AND terms @@ phrase.query`;
   const rows = await database.queryRows<
-    Omit<PostingList, 'itemIds'> & { itemIdList: string }
+    Omit<PostingList, 'itemIds'> & { phraseIndex: number; itemIdList: string }
   >(
     sql`
       SELECT phrase.position - 1 AS phrase_index, postings.*
@@ -95,18 +94,14 @@ export async function listPostings(
       ) AS postings`,
     UNPREPARED,
   );
-  return rows.map(({ itemIdList, ...row }) => ({
-    ...row,
-    itemIds: splitList(itemIdList),
-  }));
-}
-
-export function listCategoryNames({
-  database,
-  spaceIds,
-}: SearchScope): Promise<{ id: string; name: string }[]> {
-  return database.queryRows(
-    sql`SELECT id, name FROM categories WHERE space_id = ANY (${spaceIds})`,
+  return phrases.map((_, phraseIndex) =>
+    rows
+      .filter(row => row.phraseIndex === phraseIndex)
+      .map(({ chunkIndex, weight, itemIdList }) => ({
+        chunkIndex,
+        weight,
+        itemIds: splitList(itemIdList),
+      })),
   );
 }
 

@@ -4,16 +4,16 @@ import {
   containsKeywords,
   findMaxWeight,
   getConfidence,
-  groupHitsByItem,
+  groupItemsByHits,
   isTitleOrTextHit,
-  type HitsByItem,
+  type HitPattern,
 } from './itemHits';
 import {
   computeKeywordRelevance,
   computeKeywordWeights,
   findBestChunkIndex,
 } from './keywordRelevance';
-import type { SemanticMatches } from './semanticMatches';
+import type { SemanticMatch } from './semanticMatches';
 
 const SEMANTIC_WEIGHT = 0.6;
 const KEYWORD_WEIGHT = 0.4;
@@ -31,14 +31,15 @@ export interface CollectionStatistics {
   exactMatchCount: number;
 }
 
+export interface ItemScores {
+  /** Returns 0 for an item that is not a match. */
+  getScore: (itemId: string) => number;
+  getSnippetChunkIndex: (itemId: string) => number;
+}
+
 interface Scorer {
   statistics: CollectionStatistics;
-  /** Returns 0 for an item that is not a match. */
-  scoreItem(itemId: string, semanticMatches: SemanticMatches): number;
-  findSnippetChunkIndex(
-    itemId: string,
-    semanticMatches: SemanticMatches,
-  ): number;
+  scoreItems(semanticMatches: SemanticMatch[]): ItemScores;
 }
 
 export function getMatchType(score: number): SearchResult['matchType'] {
@@ -47,14 +48,14 @@ export function getMatchType(score: number): SearchResult['matchType'] {
 
 /** An item that matches with less confidence counts in part. */
 function countMatchingItems(
-  hitsByItem: HitsByItem,
+  patterns: HitPattern[],
   keywordIndex: number,
 ): number {
-  let itemCount = 0;
-  for (const hits of hitsByItem.values()) {
-    itemCount += findMaxWeight(hits, keywordIndex, getConfidence) ** 2;
+  let count = 0;
+  for (const { hits, itemCount } of patterns) {
+    count += itemCount * findMaxWeight(hits, keywordIndex, getConfidence) ** 2;
   }
-  return Math.round(itemCount);
+  return Math.round(count);
 }
 
 function countCertainHits({ hitGroups }: KeywordMatch): number {
@@ -76,28 +77,26 @@ function findIdentifyingKeywords(matches: KeywordMatch[]): number[] {
 }
 
 function countExactMatches(
-  hitsByItem: HitsByItem,
+  patterns: HitPattern[],
   identifyingKeywords: number[],
 ): number {
-  return [...hitsByItem.values()].filter(hits =>
-    containsKeywords(hits, identifyingKeywords),
-  ).length;
+  return patterns
+    .filter(({ hits }) => containsKeywords(hits, identifyingKeywords))
+    .reduce((count, pattern) => count + pattern.itemCount, 0);
 }
 
 export function createScorer(
   matches: KeywordMatch[],
   firstPageStatistics?: CollectionStatistics,
 ): Scorer {
-  const hitsByItem = groupHitsByItem(matches);
+  const { patterns, patternsByItemId } = groupItemsByHits(matches);
   const quotedKeywords = matches.flatMap(({ keyword }, index) =>
     keyword.isQuoted ? index : [],
   );
   const identifyingKeywords = findIdentifyingKeywords(matches);
   const statistics = firstPageStatistics ?? {
-    itemCounts: matches.map((_, index) =>
-      countMatchingItems(hitsByItem, index),
-    ),
-    exactMatchCount: countExactMatches(hitsByItem, identifyingKeywords),
+    itemCounts: matches.map((_, index) => countMatchingItems(patterns, index)),
+    exactMatchCount: countExactMatches(patterns, identifyingKeywords),
   };
   const keywordWeights = computeKeywordWeights(statistics.itemCounts);
   const exactness = Math.max(
@@ -105,40 +104,68 @@ export function createScorer(
     1 / Math.max(statistics.exactMatchCount, 1),
   );
 
-  function computeScore(itemId: string, similarity: number): number {
-    const hits = hitsByItem.get(itemId);
-    if (!hits)
+  const keywordScores = new Map(
+    patterns.map(pattern => [
+      pattern,
+      {
+        relevance: computeKeywordRelevance(pattern.hits, keywordWeights),
+        hasQuotedKeywords: containsKeywords(pattern.hits, quotedKeywords),
+        isExactMatch: containsKeywords(pattern.hits, identifyingKeywords),
+      },
+    ]),
+  );
+
+  function computeScore(
+    pattern: HitPattern | undefined,
+    similarity: number,
+  ): number {
+    const keywordScore = pattern && keywordScores.get(pattern);
+    if (!keywordScore)
       return quotedKeywords.length > 0 ? 0 : SEMANTIC_WEIGHT * similarity;
-    if (!containsKeywords(hits, quotedKeywords)) return 0;
+    if (!keywordScore.hasQuotedKeywords) return 0;
 
     // The encoder knows no names or codes, but one of few exact matches is what was meant.
-    const semanticScore = containsKeywords(hits, identifyingKeywords)
+    const semanticScore = keywordScore.isExactMatch
       ? similarity + (1 - similarity) * exactness
       : similarity;
     return (
-      SEMANTIC_WEIGHT * semanticScore +
-      KEYWORD_WEIGHT * computeKeywordRelevance(hits, keywordWeights)
+      SEMANTIC_WEIGHT * semanticScore + KEYWORD_WEIGHT * keywordScore.relevance
     );
   }
 
-  return {
-    statistics,
-    scoreItem(itemId, semanticMatches) {
-      const score = computeScore(
-        itemId,
-        semanticMatches.get(itemId)?.similarity ?? 0,
-      );
-      return score < MIN_RELATED_SCORE ? 0 : Math.round(score * 1e4) / 1e4;
-    },
-    findSnippetChunkIndex(itemId, semanticMatches) {
-      const hits = hitsByItem.get(itemId) ?? [];
-      // Tags, file names and URLs often repeat words that the text shows in context.
-      return (
-        findBestChunkIndex(hits.filter(isTitleOrTextHit), keywordWeights) ??
-        findBestChunkIndex(hits, keywordWeights) ??
-        semanticMatches.get(itemId)?.chunkIndex ??
-        0
-      );
-    },
-  };
+  function findKeywordChunkIndex(itemId: string): number | undefined {
+    const hits = patternsByItemId.get(itemId)?.hits ?? [];
+    // Tags, file names and URLs often repeat words that the text shows in context.
+    return (
+      findBestChunkIndex(hits.filter(isTitleOrTextHit), keywordWeights) ??
+      findBestChunkIndex(hits, keywordWeights)
+    );
+  }
+
+  function scoreItems(semanticMatches: SemanticMatch[]): ItemScores {
+    const results = new Map<string, { score: number; chunkIndex: number }>();
+
+    /** The first result of an item stays, because it is that of its best chunk. */
+    function addResult(itemId: string, score: number, chunkIndex = 0) {
+      if (score < MIN_RELATED_SCORE || results.has(itemId)) return;
+      results.set(itemId, { score: Math.round(score * 1e4) / 1e4, chunkIndex });
+    }
+
+    for (const { itemIds, similarity, chunkIndex } of semanticMatches) {
+      for (const itemId of itemIds) {
+        const score = computeScore(patternsByItemId.get(itemId), similarity);
+        addResult(itemId, score, chunkIndex);
+      }
+    }
+    patternsByItemId.forEach((pattern, itemId) =>
+      addResult(itemId, computeScore(pattern, 0)),
+    );
+    return {
+      getScore: itemId => results.get(itemId)?.score ?? 0,
+      getSnippetChunkIndex: itemId =>
+        findKeywordChunkIndex(itemId) ?? results.get(itemId)?.chunkIndex ?? 0,
+    };
+  }
+
+  return { statistics, scoreItems };
 }

@@ -8,7 +8,12 @@ export interface Hit {
   confidence: number;
 }
 
-export type HitsByItem = Map<string, Hit[]>;
+/** All the hits of an item. Thousands of items share a few patterns, which are scored once each. */
+export interface HitPattern {
+  hits: Hit[];
+  /** The number of items with exactly these hits. */
+  itemCount: number;
+}
 
 export function isTextHit(hit: Hit): boolean {
   return hit.chunkIndex !== null && hit.chunkIndex >= 0;
@@ -36,19 +41,38 @@ export function findMaxWeight(
   return maxWeight;
 }
 
-export function groupHitsByItem(matches: KeywordMatch[]): HitsByItem {
-  const hitsByItem: HitsByItem = new Map();
-  matches.forEach((match, keywordIndex) => {
-    for (const { itemIds, chunkIndex, confidence } of match.hitGroups) {
-      const hit = { keywordIndex, chunkIndex, confidence };
-      for (const itemId of itemIds) {
-        const hits = hitsByItem.get(itemId);
-        if (hits) hits.push(hit);
-        else hitsByItem.set(itemId, [hit]);
+export function groupItemsByHits(matches: KeywordMatch[]): {
+  patterns: HitPattern[];
+  patternsByItemId: Map<string, HitPattern>;
+} {
+  const patterns: HitPattern[] = [];
+  const patternsByItemId = new Map<string, HitPattern>();
+
+  /** Moves each item from its pattern to the one that also has `hit`. */
+  function addHit(itemIds: string[], hit: Hit) {
+    const nextPatterns = new Map<HitPattern | undefined, HitPattern>();
+    for (const itemId of itemIds) {
+      const pattern = patternsByItemId.get(itemId);
+      let nextPattern = nextPatterns.get(pattern);
+      if (!nextPattern) {
+        nextPattern = { hits: [...(pattern?.hits ?? []), hit], itemCount: 0 };
+        nextPatterns.set(pattern, nextPattern);
+        patterns.push(nextPattern);
       }
+      if (pattern) pattern.itemCount--;
+      nextPattern.itemCount++;
+      patternsByItemId.set(itemId, nextPattern);
     }
+  }
+
+  matches.forEach(({ hitGroups }, keywordIndex) => {
+    for (const { itemIds, chunkIndex, confidence } of hitGroups)
+      addHit(itemIds, { keywordIndex, chunkIndex, confidence });
   });
-  return hitsByItem;
+  return {
+    patterns: patterns.filter(pattern => pattern.itemCount > 0),
+    patternsByItemId,
+  };
 }
 
 /** Whether the item contains each of the keywords itself, not just a related or longer word. */

@@ -6,16 +6,6 @@ import { UNPREPARED } from '../queryOptions';
 import { aggregateList } from '../sqlLists';
 import { selectFilteredItemIds, selectLikedItemIds } from './filterConditions';
 
-export async function listMemberSpaceIds(
-  queryable: Queryable,
-  userId: string,
-): Promise<string[]> {
-  const rows = await queryable.queryRows<{ spaceId: string }>(
-    sql`SELECT space_id FROM space_members WHERE user_id = ${userId}`,
-  );
-  return rows.map(row => row.spaceId);
-}
-
 export interface SimilarityQuery {
   filters: SearchFilters;
   modelId: string;
@@ -43,24 +33,50 @@ function matchScannedItems(filters: SearchFilters): Sql {
 }
 
 /** An exact scan, with no approximate index. `OFFSET 0` makes PostgreSQL compute each cosine once. */
+function selectSimilarChunks({
+  filters,
+  modelId,
+  vector,
+  minCosine,
+}: SimilarityQuery): Sql {
+  return sql`
+    SELECT * FROM (
+      SELECT item_id, chunk_index, model_id,
+        inner_product(search_embedding, ${formatVector(vector)}::halfvec) AS cosine
+      FROM item_embeddings WHERE ${matchScannedItems(filters)}
+      OFFSET 0
+    ) AS scanned_chunks
+    WHERE cosine >= ${minCosine} AND model_id = ${modelId}`;
+}
+
+/** Groups the chunks by their rounded cosine, which bounds the number of rows. */
 export function listSimilarChunks(
   queryable: Queryable,
-  { filters, modelId, vector, minCosine }: SimilarityQuery,
+  query: SimilarityQuery,
 ): Promise<SimilarChunks[]> {
-  const cosine = sql`inner_product(search_embedding, ${formatVector(vector)}::halfvec)`;
   return queryable.queryRows(
     sql`
-      SELECT chunk_index, cosine, ${aggregateList(sql`item_id`)} AS item_id_list
-      FROM (
-        SELECT item_id, chunk_index, round(${cosine} * 1000) / 1000 AS cosine
-        FROM item_embeddings
-        WHERE ${matchScannedItems(filters)} AND model_id = ${modelId}
-        OFFSET 0
-      ) AS chunks
-      WHERE cosine >= ${minCosine}
-      GROUP BY chunk_index, cosine`,
+      SELECT chunk_index, round(cosine * 1000) / 1000 AS cosine,
+        ${aggregateList(sql`item_id`)} AS item_id_list
+      FROM (${selectSimilarChunks(query)}) AS chunks
+      GROUP BY 1, 2`,
     UNPREPARED,
   );
+}
+
+/** Returns the item id of each of the `limit` nearest chunks, the nearest first. */
+export async function listNearestChunkItemIds(
+  queryable: Queryable,
+  query: SimilarityQuery,
+  limit: number,
+): Promise<string[]> {
+  const rows = await queryable.queryRows<{ itemId: string }>(
+    sql`
+      SELECT item_id FROM (${selectSimilarChunks(query)}) AS chunks
+      ORDER BY cosine DESC, item_id LIMIT ${limit}`,
+    UNPREPARED,
+  );
+  return rows.map(row => row.itemId);
 }
 
 export async function findMainEmbedding(

@@ -1,6 +1,10 @@
 import type { Snippet } from '@tuckaway/contract';
-import { listTokenForms } from '../analysis/listTokenForms';
-import { tokenizeText, type Token } from '../analysis/tokenizeText';
+import { hasParts, listTokenForms } from '../analysis/listTokenForms';
+import {
+  splitIntoTokens,
+  stemToken,
+  type UnstemmedToken,
+} from '../analysis/tokenizeText';
 import type { Chunk } from '../indexing/listItemChunks';
 
 type Range = Snippet['highlights'][number];
@@ -12,7 +16,7 @@ const ELLIPSIS = '…';
 
 function findHighlights(
   text: string,
-  tokens: Token[],
+  tokens: UnstemmedToken[],
   phrases: string[][],
 ): Range[] {
   const highlights: Range[] = [];
@@ -24,13 +28,17 @@ function findHighlights(
     else highlights.push({ start, end });
   }
 
+  const initials = new Set(phrases.map(([firstTerm]) => firstTerm?.[0]));
   tokens.forEach((token, index) => {
-    for (const form of listTokenForms(text, token, tokens[index + 1])) {
+    // Stemming every token would take most of a snippet's time.
+    if (!initials.has(token.word[0]) && !hasParts(text, token)) return;
+    const forms = listTokenForms(text, stemToken(token), tokens[index + 1]);
+    for (const form of forms) {
       for (const terms of phrases) {
         if (terms[0] !== form.term) continue;
         const phraseTokens = [
           form,
-          ...tokens.slice(index + 1, index + terms.length),
+          ...tokens.slice(index + 1, index + terms.length).map(stemToken),
         ];
         const isMatch = terms.every(
           (term, offset) => phraseTokens[offset]?.term === term,
@@ -60,7 +68,7 @@ function findAnchorOffset(text: string, highlights: Range[]): number {
 /** Cuts only between words. */
 function selectWindow(
   text: string,
-  tokens: Token[],
+  tokens: UnstemmedToken[],
   anchorOffset: number,
 ): Range {
   const minStart = anchorOffset - MAX_LEADING_LENGTH;
@@ -84,7 +92,7 @@ export function buildSnippet(
   { field, text }: Pick<Chunk, 'field' | 'text'>,
   phrases: string[][],
 ): Snippet {
-  const tokens = tokenizeText(text);
+  const tokens = splitIntoTokens(text);
   const highlights = findHighlights(text, tokens, phrases);
   if (field === 'title') return { field, text, highlights };
 

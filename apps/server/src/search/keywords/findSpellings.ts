@@ -1,17 +1,15 @@
 import getEditDistance from 'damerau-levenshtein';
 import { stem } from 'porter2';
+import type { SearchScope } from '../searchScope';
 import type { Keyword } from './extractKeywords';
-import {
-  listSimilarWords,
-  listWordsByPrefix,
-  type SearchScope,
-} from './queries';
+import { listSimilarWords, listWordsByPrefix } from './queries';
 
-/** A word of the caller's collection that a keyword may stand for. */
-export interface Alternative {
-  kind: 'completion' | 'correction';
+/** A keyword as it was typed, or a word of the caller's collection that it may stand for. */
+export interface Spelling {
+  keyword: Keyword;
+  kind: 'exact' | 'completion' | 'correction';
   word: string;
-  term: string;
+  terms: string[];
 }
 
 const MIN_PREFIX_LENGTH = 2;
@@ -52,15 +50,15 @@ async function findNearestWords(
 /** Keeps the first word of each stem other than the keyword's own. */
 function createAlternatives(
   keyword: Keyword,
-  kind: Alternative['kind'],
+  kind: Spelling['kind'],
   words: string[],
-): Alternative[] {
+): Spelling[] {
   const seenTerms = new Set(keyword.terms);
   return words.flatMap(word => {
     const term = stem(word);
     if (seenTerms.has(term)) return [];
     seenTerms.add(term);
-    return { kind, word, term };
+    return { keyword, kind, word, terms: [term] };
   });
 }
 
@@ -68,24 +66,40 @@ function createAlternatives(
  * Completes the last word, and any word that the collection lacks. Corrects a
  * word that is neither English nor the start of a word in the collection.
  */
-export async function findAlternatives(
+async function findAlternatives(
   scope: SearchScope,
   keyword: Keyword,
-): Promise<Alternative[]> {
-  const { word } = keyword;
-  const isPhrase = keyword.isQuoted || keyword.terms.length > 1;
-  if (isPhrase || word.length < MIN_PREFIX_LENGTH) return [];
+  completions: string[],
+): Promise<Spelling[]> {
+  if (completions.includes(keyword.word) && !keyword.isUnfinished) return [];
+  if (completions.length > 0 || keyword.isEnglish)
+    return createAlternatives(keyword, 'completion', completions);
+  const corrections = await findNearestWords(scope, keyword.word);
+  return createAlternatives(keyword, 'correction', corrections);
+}
 
-  const completions = await listWordsByPrefix(scope, {
-    prefix: word,
+function canHaveAlternatives({ word, terms, isQuoted }: Keyword): boolean {
+  return !isQuoted && terms.length === 1 && word.length >= MIN_PREFIX_LENGTH;
+}
+
+function createExactSpelling(keyword: Keyword): Spelling {
+  return { keyword, kind: 'exact', word: keyword.word, terms: keyword.terms };
+}
+
+/** Returns everything to look up for `keywords`: each one itself, and its alternatives. */
+export async function findSpellings(
+  scope: SearchScope,
+  keywords: Keyword[],
+): Promise<Spelling[]> {
+  const expandableKeywords = keywords.filter(canHaveAlternatives);
+  const wordsByPrefix = await listWordsByPrefix(scope, {
+    prefixes: expandableKeywords.map(keyword => keyword.word),
     limit: MAX_ALTERNATIVE_COUNT,
   });
-  if (completions.includes(word) && !keyword.isUnfinished) return [];
-  return completions.length > 0 || keyword.isEnglish
-    ? createAlternatives(keyword, 'completion', completions)
-    : createAlternatives(
-        keyword,
-        'correction',
-        await findNearestWords(scope, word),
-      );
+  const alternatives = await Promise.all(
+    expandableKeywords.map(keyword =>
+      findAlternatives(scope, keyword, wordsByPrefix.get(keyword.word) ?? []),
+    ),
+  );
+  return [...keywords.map(createExactSpelling), ...alternatives.flat()];
 }
