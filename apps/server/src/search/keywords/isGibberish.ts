@@ -6,9 +6,19 @@ import type { KeywordMatch } from './matchKeywords';
 const MIN_MATCHED_WORD_LENGTH = 3;
 const MIN_DICTIONARY_WORD_LENGTH = 4;
 const MIN_REPLACED_WORD_LENGTH = 6;
+/** That of a category name or a thesaurus concept, such as "TV". */
+const MIN_IMPLIED_WORD_CONFIDENCE = 0.6;
 
-function hasHits({ hitGroups }: KeywordMatch): boolean {
-  return hitGroups.length > 0;
+/**
+ * Items imply thousands of words that nobody saved, so a completion or
+ * correction counts only if an item contains it.
+ */
+function hasDirectHits({ hitGroups, hasExactHits }: KeywordMatch): boolean {
+  return hitGroups.some(
+    ({ chunkIndex, confidence }) =>
+      chunkIndex !== null ||
+      (hasExactHits && confidence >= MIN_IMPLIED_WORD_CONFIDENCE),
+  );
 }
 
 function isDictionaryWord({ keyword }: KeywordMatch): boolean {
@@ -23,11 +33,11 @@ function isReliableWord(match: KeywordMatch): boolean {
   return isDictionaryWord(match) && word.length >= MIN_DICTIONARY_WORD_LENGTH;
 }
 
-/** A query without a reliable word is gibberish if it has an unknown word, or no hit at all. */
+/** A query without a reliable word is gibberish if it has an unknown word, or no direct hit. */
 export function isGibberish(matches: KeywordMatch[]): boolean {
   if (matches.some(isReliableWord)) return false;
   const hasUnknownWord = matches.some(
-    match => !hasHits(match) && !isDictionaryWord(match),
+    match => !hasDirectHits(match) && !isDictionaryWord(match),
   );
-  return hasUnknownWord || !matches.some(hasHits);
+  return hasUnknownWord || !matches.some(hasDirectHits);
 }
