@@ -6,6 +6,10 @@ import type { Environment } from '../../apps/server/src/config';
 import { findFreePort } from './findFreePort';
 import type { ServerProcess } from './spawnServer';
 
+export type Command = [program: string, ...programArguments: string[]];
+
+const START_COMMAND: Command = [process.execPath, 'apps/server/dist/main.js'];
+
 /** Returns the standard output, and throws if npm fails. */
 export async function runNpm(...npmArguments: string[]): Promise<string> {
   const { stdout } = await promisify(execFile)('npm', npmArguments, {
@@ -20,9 +24,10 @@ export async function runNpm(...npmArguments: string[]): Promise<string> {
 export async function spawnBuiltServer(
   environment: Environment,
   rootDirectory = '.',
+  [program, ...programArguments] = START_COMMAND,
 ): Promise<ServerProcess> {
   const port = await findFreePort();
-  const child = spawn(process.execPath, ['apps/server/dist/main.js'], {
+  const child = spawn(program, programArguments, {
     cwd: rootDirectory,
     env: {
       ...environment,
