@@ -25,11 +25,14 @@ async function startPageFetcher(): Promise<PageFetcher> {
   await sites.start();
   const realFetcher = createPageFetcher({ allowLoopback: true });
   return {
-    fetchUrl(url) {
+    fetchUrl(url, maxBytes) {
       const isSample =
         new URL(url).hostname.endsWith('.example') ||
         findSampleLink(url) !== undefined;
-      return (isSample ? sites.pageFetcher : realFetcher).fetchUrl(url);
+      return (isSample ? sites.pageFetcher : realFetcher).fetchUrl(
+        url,
+        maxBytes,
+      );
     },
   };
 }

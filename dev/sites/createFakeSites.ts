@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createPageFetcher } from '../../apps/server/src/pipeline/extraction/pages/createPageFetcher';
 import type { PageFetcher } from '../../apps/server/src/pipeline/extraction/pages/pageFetcher';
 
-export interface SiteResponse {
+interface SiteResponse {
   body: string | Uint8Array;
   status?: number;
   contentType?: string;
@@ -58,8 +58,11 @@ export function createFakeSites(): FakeSites {
     getLoopbackUrl,
     setHandler,
     pageFetcher: {
-      async fetchUrl(url) {
-        const resource = await loopbackFetcher.fetchUrl(getLoopbackUrl(url));
+      async fetchUrl(url, maxBytes) {
+        const resource = await loopbackFetcher.fetchUrl(
+          getLoopbackUrl(url),
+          maxBytes,
+        );
         return { ...resource, url: getSiteUrl(new URL(resource.url).pathname) };
       },
     },

@@ -32,6 +32,5 @@ export function createFakeOcr(initialText = ''): FakeOcr {
         })),
       );
     },
-    close: () => Promise.resolve(),
   };
 }

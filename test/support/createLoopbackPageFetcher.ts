@@ -5,9 +5,9 @@ import type { PageFetcher } from '../../apps/server/src/pipeline/extraction/page
 export function createLoopbackPageFetcher(): PageFetcher {
   const pageFetcher = createPageFetcher({ allowLoopback: true });
   return {
-    fetchUrl: url =>
+    fetchUrl: (url, maxBytes) =>
       new URL(url).hostname === '127.0.0.1'
-        ? pageFetcher.fetchUrl(url)
+        ? pageFetcher.fetchUrl(url, maxBytes)
         : Promise.reject(new Error('Tests fetch only from 127.0.0.1.')),
   };
 }

@@ -21,6 +21,7 @@ import type { Summarizer } from './pipeline/summaries/summarizer';
 import { createTagger } from './pipeline/tags/createTagger';
 import type { Tagger } from './pipeline/tags/tagger';
 import { createDatabasePushSender } from './push/pushSender';
+import { createProcessPool } from './threads/createProcessPool';
 import { systemClock, type Clock } from './time/clock';
 
 /** The services that an entry point can hand in, in place of the production ones. */
@@ -39,11 +40,12 @@ export function createServices(
   config: Config,
   overrides: ServiceOverrides = {},
 ) {
+  const processPool = createProcessPool();
   const {
     clock = systemClock,
     logger = createLogger(config.logLevel),
     pageFetcher = createPageFetcher({ allowLoopback: false }),
-    ocr = createTesseractOcr(),
+    ocr = createTesseractOcr(processPool),
     embedder = createSentenceEncoder(),
     tagger = createTagger(),
     classifier = createClassifier(embedder),
@@ -66,8 +68,9 @@ export function createServices(
     identityClients: createIdentityClients(config, clock),
     storeClients: createStoreClients(config.billing),
     pageFetcher,
-    contentParser: createContentParser(),
-    importParser: createImportParser(),
+    processPool,
+    contentParser: createContentParser(processPool),
+    importParser: createImportParser(processPool, config),
     ocr,
     embedder,
     tagger,
@@ -80,10 +83,9 @@ export type Services = ReturnType<typeof createServices>;
 
 export async function closeServices(services: Services): Promise<void> {
   services.emailSender.close();
+  services.processPool.close();
   await Promise.all([
     services.contentParser.close(),
-    services.importParser.close(),
-    services.ocr.close(),
     services.embedder.close(),
     services.tagger.close(),
     services.summarizer.close(),

@@ -34,6 +34,7 @@ export interface Import {
 /** `GET /v1/imports`: the running imports, then the newest. */
 export interface ImportListResponse {
   imports: Import[];
+  nextCursor: string | null;
 }
 
 /** `GET /v1/export/summary`: what `GET /v1/export` would contain. */

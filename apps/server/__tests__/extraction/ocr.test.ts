@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import {
   createScreenshot,
   drawText,
@@ -9,10 +9,14 @@ import {
 import { createPdf, createScannedPage } from '../../../../test/fixtures/pdfs';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { createTesseractOcr } from '../../src/pipeline/extraction/images/createTesseractOcr';
+import { createProcessPool } from '../../src/threads/createProcessPool';
 import { useExtractionServer } from './support/useExtractionServer';
 
+const processPool = createProcessPool();
+afterAll(() => processPool.close());
+
 const { server, saveFile, searchItemIds, getThumbnailMetadata } =
-  useExtractionServer({ ocr: createTesseractOcr() });
+  useExtractionServer({ ocr: createTesseractOcr(processPool) });
 
 function saveImage(bytes, name = 'IMG_0001') {
   return saveFile(name, bytes, { kind: 'image' });

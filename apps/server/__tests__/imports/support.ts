@@ -6,7 +6,8 @@ export function readFixture(name) {
 }
 
 export function parseEntries(content, timezone = 'UTC') {
-  return parseBookmarkFile({ bytes: Buffer.from(content), timezone });
+  const entries = parseBookmarkFile({ bytes: Buffer.from(content), timezone });
+  return entries && [...entries];
 }
 
 /** Returns the item of each valid entry. */

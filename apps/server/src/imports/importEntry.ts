@@ -40,7 +40,7 @@ export interface ImportedItem extends Pick<
 
 export type EntryOrigin = Omit<ImportProblem, 'reason'>;
 
-export interface ValidEntry {
+interface ValidEntry {
   origin: EntryOrigin;
   item: ImportedItem;
   /** The hash by which `storeItem` finds a duplicate. A note has none. */

@@ -3,9 +3,9 @@ import {
   type ImportListResponse,
 } from '@tuckaway/contract';
 import { Router } from 'express';
-import pLimit from 'p-limit';
 import { getSession } from '../auth/authenticate';
 import { ApiError } from '../http/ApiError';
+import { paginateList } from '../http/paginateList';
 import { parseId } from '../http/parseId';
 import { receiveUpload } from '../http/receiveUpload';
 import type { ImportDependencies } from './dependencies';
@@ -13,14 +13,11 @@ import { assertSizeWithinLimit } from './limits';
 import { findImport, listRecentImports } from './queries';
 import { startImport } from './staging/startImport';
 
-// Each holds a database connection, and its file's entries in memory.
-const MAX_CONCURRENT_STARTS = 2;
 // The extra megabyte is for the multipart headers.
 const MAX_REQUEST_MEGABYTES = MAX_IMPORT_ZIP_MEGABYTES + 1;
 
 export function createImportRouter(dependencies: ImportDependencies): Router {
   const { database, fileStore } = dependencies;
-  const limitConcurrency = pLimit(MAX_CONCURRENT_STARTS);
   const router = Router();
 
   router.post('/imports', async (request, response) => {
@@ -36,10 +33,7 @@ export function createImportRouter(dependencies: ImportDependencies): Router {
       throw new ApiError('invalid_request', 'Choose a file to import.');
 
     const { user } = getSession(request);
-    const startedImport = await limitConcurrency(() =>
-      startImport(dependencies, user, upload),
-    );
-    response.status(201).json(startedImport);
+    response.status(201).json(await startImport(dependencies, user, upload));
   });
 
   router.get('/imports', async (request, response) => {
@@ -47,7 +41,8 @@ export function createImportRouter(dependencies: ImportDependencies): Router {
       database,
       getSession(request).user.id,
     );
-    response.json({ imports } satisfies ImportListResponse);
+    const { page, nextCursor } = paginateList(imports, request.query);
+    response.json({ imports: page, nextCursor } satisfies ImportListResponse);
   });
 
   router.get('/imports/:id', async (request, response) => {

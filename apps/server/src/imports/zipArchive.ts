@@ -7,6 +7,7 @@ import type {
 } from '../files/fileStore';
 import { ApiError } from '../http/ApiError';
 
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const DEFLATE_METHOD = 8;
 const READ_CHUNK_BYTES = 256 * 1024;
 
@@ -116,6 +117,19 @@ async function* readEntry(
     yield* await openEntryStream(zipFile, entry);
   } catch (error) {
     throwZipError(error);
+  }
+}
+
+export async function isZipFile(
+  fileStore: FileStore,
+  { ref, size }: StoredFile,
+): Promise<boolean> {
+  const file = await fileStore.openFile(ref);
+  try {
+    const start = await file.readRange(0, Math.min(size, ZIP_SIGNATURE.length));
+    return start.equals(ZIP_SIGNATURE);
+  } finally {
+    await file.close();
   }
 }
 

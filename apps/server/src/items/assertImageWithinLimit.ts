@@ -1,10 +1,23 @@
 import { MAX_IMAGE_MEGAPIXELS } from '@tuckaway/contract';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
+import type { FileStore, StoredFile } from '../files/fileStore';
+import { readIntoBuffer } from '../files/readIntoBuffer';
 import { ApiError } from '../http/ApiError';
 
+// Each check holds its whole file in memory.
+const limitConcurrency = pLimit(1);
+
 /** Decodes only the header. A file that is no readable image passes: it is kept as it is. */
-export async function assertImageWithinLimit(content: Buffer): Promise<void> {
-  const megapixelCount = await readMegapixelCount(content);
+export async function assertImageWithinLimit(
+  fileStore: FileStore,
+  { ref, size }: StoredFile,
+): Promise<void> {
+  const megapixelCount = await limitConcurrency(async () =>
+    readMegapixelCount(
+      await readIntoBuffer(fileStore.createReadStream(ref), size),
+    ),
+  );
   if (megapixelCount > MAX_IMAGE_MEGAPIXELS) {
     throw new ApiError(
       'payload_too_large',

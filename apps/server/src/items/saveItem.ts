@@ -2,7 +2,6 @@ import {
   createItemRequestSchema,
   extensionSaveRequestSchema,
 } from '@tuckaway/contract';
-import pLimit from 'p-limit';
 import { ZodError } from 'zod';
 import type { Database } from '../db/database';
 import type { FileStore } from '../files/fileStore';
@@ -11,9 +10,6 @@ import type { UploadedFile } from '../http/receiveUpload';
 import type { Clock } from '../time/clock';
 import { assertImageWithinLimit } from './assertImageWithinLimit';
 import { createItem, type CreateItemResult } from './createItem';
-
-// Each check holds its whole file in memory.
-const limitImageChecks = pLimit(2);
 
 export interface SaveItemDependencies {
   database: Database;
@@ -41,11 +37,8 @@ export async function saveItem(
     : createItemRequestSchema;
   try {
     const newItem = { ...schema.parse(fields), file };
-    if (file?.mimeType.startsWith('image/')) {
-      await limitImageChecks(async () =>
-        assertImageWithinLimit(await fileStore.readFile(file.ref)),
-      );
-    }
+    if (file?.mimeType.startsWith('image/'))
+      await assertImageWithinLimit(fileStore, file);
     const result = await database.runTransaction(transaction =>
       createItem(transaction, { userId, newItem, now: clock.getCurrentTime() }),
     );

@@ -20,6 +20,8 @@ const SETTINGS_BY_POOL: Record<JobPool, PoolSettings> = {
   reminders: { concurrency: 8, maxFetchDelayMs: 50 },
   pipeline: { concurrency: 16, maxFetchDelayMs: 500 },
   backlog: { concurrency: 4, maxFetchDelayMs: 500 },
+  // Each of its jobs can hold a 50 MB file in memory.
+  largeContent: { concurrency: 2, maxFetchDelayMs: 500 },
   background: { concurrency: 4, maxFetchDelayMs: 500 },
 };
 

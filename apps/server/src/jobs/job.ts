@@ -3,7 +3,12 @@ import type { Queryable } from '../db/database';
 
 /** Each pool has its own concurrency, so a backlog in one never delays another. */
 export type JobPool =
-  'messaging' | 'reminders' | 'pipeline' | 'backlog' | 'background';
+  | 'messaging'
+  | 'reminders'
+  | 'pipeline'
+  | 'backlog'
+  | 'largeContent'
+  | 'background';
 
 export interface Job<Payload> {
   name: string;

@@ -16,6 +16,11 @@ import {
   processItemJob,
   refreshItemJob,
 } from './jobs';
+import {
+  completeLargeRestoredItemJob,
+  deferLargeContent,
+  processLargeItemJob,
+} from './largeContentJobs';
 import { processItem } from './processItem';
 import { refreshItem } from './refreshItem';
 import { runRequiredSteps } from './runSteps';
@@ -53,13 +58,25 @@ export function createPipelineJobHandlers(
     embedder: createCachingEmbedder(embedder),
   };
   const backlogDependencies = createBacklogDependencies(services);
+  const largeContentDependencies = { ...dependencies, allowLargeContent: true };
 
   return [
-    createJobHandler(processItemJob, ({ itemId }, { attempt }) =>
-      processItem(dependencies, { itemId, attempt }),
+    deferLargeContent(
+      database,
+      processLargeItemJob,
+      createJobHandler(processItemJob, ({ itemId }, { attempt }) =>
+        processItem(dependencies, { itemId, attempt }),
+      ),
     ),
-    createJobHandler(processBacklogItemJob, ({ itemId }, { attempt }) =>
-      processItem(backlogDependencies, { itemId, attempt }),
+    deferLargeContent(
+      database,
+      processLargeItemJob,
+      createJobHandler(processBacklogItemJob, ({ itemId }, { attempt }) =>
+        processItem(backlogDependencies, { itemId, attempt }),
+      ),
+    ),
+    createJobHandler(processLargeItemJob, ({ itemId }, { attempt }) =>
+      processItem(largeContentDependencies, { itemId, attempt }),
     ),
     createJobHandler(embedItemJob, ({ itemId }) =>
       runRequiredSteps(backlogDependencies, itemId, [embedStep]),
@@ -67,8 +84,15 @@ export function createPipelineJobHandlers(
     createJobHandler(refreshItemJob, ({ itemId }) =>
       refreshItem(backlogDependencies, itemId),
     ),
-    createJobHandler(completeRestoredItemJob, ({ itemId }) =>
-      completeRestoredItem(backlogDependencies, itemId),
+    deferLargeContent(
+      database,
+      completeLargeRestoredItemJob,
+      createJobHandler(completeRestoredItemJob, ({ itemId }) =>
+        completeRestoredItem(backlogDependencies, itemId),
+      ),
+    ),
+    createJobHandler(completeLargeRestoredItemJob, ({ itemId }) =>
+      completeRestoredItem(largeContentDependencies, itemId),
     ),
     createJobHandler(backfillSummariesJob, payload =>
       backfillSummaries(backlogDependencies, payload),

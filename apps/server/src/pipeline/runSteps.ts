@@ -1,6 +1,7 @@
 import pTimeout from 'p-timeout';
 import type { Database } from '../db/database';
 import type { Logger } from '../logging/logger';
+import { LargeContentError } from './extraction/largeContent';
 import { enqueueItemRefresh } from './jobs';
 import { findPipelineItem, type PipelineItem } from './queries';
 
@@ -34,6 +35,7 @@ export async function runSteps<Dependencies extends StepDependencies>(
         milliseconds: step.timeoutMs,
       });
     } catch (error) {
+      if (error instanceof LargeContentError) throw error;
       logger.warn(
         { err: error, itemId, step: step.name },
         'Pipeline step failed',

@@ -1,99 +1,128 @@
-import { fork, type ChildProcess } from 'node:child_process';
-import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
-import type { TaskRequest, TaskResponse } from './serveTasks';
-import {
-  DEFAULT_IDLE_TIMEOUT_MS,
-  DEFAULT_WORKER_COUNT,
-  type TaskPool,
-  type TaskPoolOptions,
-} from './taskPool';
+import type { ChildProcess } from 'node:child_process';
+import { BYTES_PER_MEGABYTE } from '@tuckaway/contract';
+import { Semaphore } from 'async-mutex';
+import type { TaskRequest } from './serveTasks';
+import { DEFAULT_WORKER_COUNT, type WorkerModule } from './taskPool';
+import { MemoryLimitError, sendRequest, startTaskProcess } from './taskProcess';
 
+const MAX_PROCESS_COUNT = DEFAULT_WORKER_COUNT;
 // The allocator keeps most of what a large task has freed, so its process is replaced.
-const MAX_REUSED_GROWTH_SHARE = 1 / 3;
+const MAX_REUSED_GROWTH_SHARE = 2 / 3;
 
-interface ProcessPoolOptions extends TaskPoolOptions {
-  /** A process is killed when its resident memory has grown by this much since it loaded its modules. */
-  maxGrowthBytes: number;
+/** Growth is the resident memory that a process has gained since it loaded its modules. */
+const DEFAULT_OPTIONS = {
+  maxSharedGrowthBytes: 220 * BYTES_PER_MEGABYTE,
+  maxExclusiveGrowthBytes: 660 * BYTES_PER_MEGABYTE,
+  idleTimeoutMs: 60_000,
+};
+
+/** The module must call `serveTasks`. */
+export interface ProcessModule extends WorkerModule {
+  /** Higher starts first; the default is 0. */
+  priority?: number;
 }
 
-function sendRequest(child: ChildProcess, request: TaskRequest) {
-  return new Promise<TaskResponse>((resolve, reject) => {
-    const rejectOnExit = () =>
-      reject(new Error('The process crashed or exceeded its memory limit.'));
-    child.once('close', rejectOnExit);
-    child.once('message', (response: TaskResponse) => {
-      child.off('close', rejectOnExit);
-      resolve(response);
-    });
-    child.send(request);
-  });
+export interface ProcessPool {
+  /** Calls the module's task `name`. Past the time or memory limit, its process is killed and the call rejects. */
+  runTask<Result>(
+    module: ProcessModule,
+    name: string,
+    input: unknown,
+  ): Promise<Result>;
+  close(): void;
 }
 
 /**
- * For tasks whose memory use the input's size does not bound. Unlike a thread, a
- * process can be measured alone, can be stopped inside native code, and returns
- * all its memory when it ends. The worker module must call `serveTasks`.
+ * Runs every task whose memory use the input's size does not bound, so that
+ * they share one budget. Unlike a thread, a process can be measured alone, can
+ * be stopped inside native code, and returns all its memory when it ends.
+ *
+ * A task that exceeds the shared limit runs again in the pool's only process,
+ * under the exclusive limit.
  */
-export function createProcessPool({
-  workerUrl,
-  taskTimeoutMs,
-  maxGrowthBytes,
-  workerCount = DEFAULT_WORKER_COUNT,
-  idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS,
-}: ProcessPoolOptions): TaskPool {
-  const limitConcurrency = pLimit(workerCount);
-  const idleTimerByChild = new Map<ChildProcess, NodeJS.Timeout>();
+export function createProcessPool(
+  options: Partial<typeof DEFAULT_OPTIONS> = {},
+): ProcessPool {
+  const { maxSharedGrowthBytes, maxExclusiveGrowthBytes, idleTimeoutMs } = {
+    ...DEFAULT_OPTIONS,
+    ...options,
+  };
+  const slots = new Semaphore(MAX_PROCESS_COUNT);
+  /** Least recently used first. */
+  const idleChildren = new Map<
+    ChildProcess,
+    { module: ProcessModule; timer: NodeJS.Timeout }
+  >();
   const closeController = new AbortController();
 
   function removeIdleChild(child: ChildProcess): ChildProcess {
-    clearTimeout(idleTimerByChild.get(child));
-    idleTimerByChild.delete(child);
+    clearTimeout(idleChildren.get(child)?.timer);
+    idleChildren.delete(child);
     return child;
   }
 
-  function addIdleChild(child: ChildProcess): void {
-    const killChild = () => removeIdleChild(child).kill('SIGKILL');
-    idleTimerByChild.set(child, setTimeout(killChild, idleTimeoutMs));
+  function killChild(child: ChildProcess): void {
+    removeIdleChild(child).kill('SIGKILL');
   }
 
-  function startChild(): ChildProcess {
-    const child = fork(workerUrl, [String(maxGrowthBytes)], {
-      serialization: 'advanced',
-      // Libraries print warnings, which would corrupt the JSON log.
-      stdio: 'ignore',
-      signal: closeController.signal,
-      killSignal: 'SIGKILL',
-    });
+  /** Takes the most recently used, so that a surplus process reaches its idle timeout. */
+  function takeIdleChild(module: ProcessModule): ChildProcess | undefined {
+    const [child] =
+      [...idleChildren].findLast(([, idle]) => idle.module === module) ?? [];
+    return child && removeIdleChild(child);
+  }
+
+  function startChild({ workerUrl }: ProcessModule, maxGrowthBytes: number) {
+    const { signal } = closeController;
+    signal.throwIfAborted();
+    // An idle process holds memory too, so it stays only while a slot is free.
+    for (const idleChild of idleChildren.keys()) {
+      if (idleChildren.size > slots.getValue()) killChild(idleChild);
+    }
+    const child = startTaskProcess({ workerUrl, maxGrowthBytes, signal });
     const removeChild = () => removeIdleChild(child);
     return child.on('error', removeChild).on('exit', removeChild);
   }
 
-  async function runTask<Result>(name: string, input: unknown) {
-    closeController.signal.throwIfAborted();
-    // The most recently used, so that a surplus process reaches its idle timeout.
-    const idleChild = [...idleTimerByChild.keys()].at(-1);
-    const child = idleChild ? removeIdleChild(idleChild) : startChild();
-    const response = await pTimeout(sendRequest(child, { name, input }), {
-      milliseconds: taskTimeoutMs,
-    }).catch((error: unknown) => {
-      child.kill('SIGKILL');
-      throw error;
-    });
+  async function runSharedTask(module: ProcessModule, request: TaskRequest) {
+    const child =
+      takeIdleChild(module) ?? startChild(module, maxSharedGrowthBytes);
+    const response = await sendRequest(child, request, module.taskTimeoutMs);
+    if (response.growthBytes > maxSharedGrowthBytes * MAX_REUSED_GROWTH_SHARE) {
+      killChild(child);
+    } else {
+      const timer = setTimeout(() => killChild(child), idleTimeoutMs);
+      idleChildren.set(child, { module, timer });
+    }
+    return response;
+  }
 
-    if (response.growthBytes > maxGrowthBytes * MAX_REUSED_GROWTH_SHARE)
-      child.kill('SIGKILL');
-    else addIdleChild(child);
+  function runExclusiveTask(module: ProcessModule, request: TaskRequest) {
+    const child = startChild(module, maxExclusiveGrowthBytes);
+    return sendRequest(child, request, module.taskTimeoutMs).finally(() =>
+      killChild(child),
+    );
+  }
 
-    if ('error' in response) throw response.error;
-    return response.result as Result;
+  async function scheduleTask(module: ProcessModule, request: TaskRequest) {
+    try {
+      return await slots.runExclusive(() => runSharedTask(module, request), {
+        priority: module.priority,
+      });
+    } catch (error) {
+      if (!(error instanceof MemoryLimitError)) throw error;
+      return slots.runExclusive(() => runExclusiveTask(module, request), {
+        weight: MAX_PROCESS_COUNT,
+      });
+    }
   }
 
   return {
-    runTask: (name, input) => limitConcurrency(() => runTask(name, input)),
-    close() {
-      closeController.abort();
-      return Promise.resolve();
+    async runTask<Result>(module: ProcessModule, name: string, input: unknown) {
+      const response = await scheduleTask(module, { name, input });
+      if ('error' in response) throw response.error;
+      return response.result as Result;
     },
+    close: () => closeController.abort(),
   };
 }

@@ -1,4 +1,9 @@
+import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
+import { constants, getPriority, setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
+import type { WatchdogOptions } from './memoryWatchdog.worker';
+import { BACKGROUND_NICE_INCREMENT } from './taskPool';
 
 export interface TaskRequest {
   name: string;
@@ -22,16 +27,37 @@ async function runTask(
   }
 }
 
-/** Answers the requests of `createProcessPool` in its child process. */
-export function serveTasks(tasks: Tasks): void {
-  const initialBytes = process.memoryUsage.rss();
-  const maxGrowthBytes = Number(process.argv[2]);
+async function startWatchdog(options: WatchdogOptions): Promise<void> {
   const watchdog = new Worker(
     new URL('./memoryWatchdog.worker.js', import.meta.url),
-    { workerData: initialBytes + maxGrowthBytes },
+    { workerData: options },
   );
-  // The process then ends by itself when its parent disconnects.
+  await once(watchdog, 'message');
   watchdog.unref();
+}
+
+function lowerPriority(): void {
+  const priority = Math.min(
+    getPriority() + BACKGROUND_NICE_INCREMENT,
+    constants.priority.PRIORITY_LOW,
+  );
+  // On Linux each thread has its own priority, and sharp and Tesseract work in threads.
+  const ids =
+    process.platform === 'linux'
+      ? readdirSync('/proc/self/task')
+      : [process.pid];
+  for (const id of ids) setPriority(Number(id), priority);
+}
+
+/** Answers the requests of `createProcessPool` in its child process. */
+export async function serveTasks(tasks: Tasks): Promise<void> {
+  const initialBytes = process.memoryUsage.rss();
+  const [maxGrowthBytes, parentPid] = process.argv.slice(2);
+  await startWatchdog({
+    maxResidentBytes: initialBytes + Number(maxGrowthBytes),
+    parentPid: Number(parentPid),
+  });
+  lowerPriority();
 
   process.on('message', (request: TaskRequest) => {
     void runTask(tasks, request).then(outcome =>

@@ -33,7 +33,7 @@ async function findRejectionReason(
   if (file.size === 0) return REPLY_TEXTS.emptyFile;
   if (!file.mimeType.startsWith('image/')) return undefined;
   try {
-    await assertImageWithinLimit(await fileStore.readFile(file.ref));
+    await assertImageWithinLimit(fileStore, file);
     return undefined;
   } catch (error) {
     if (error instanceof ApiError) return error.message;

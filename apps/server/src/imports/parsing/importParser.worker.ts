@@ -1,52 +1,74 @@
 import type { ErrorCode } from '@tuckaway/contract';
+import type { ExportedSpace } from '../../exports/exportFormat';
+import { createEncryptedFileStore } from '../../files/createEncryptedFileStore';
+import type { FileStore, StoredFile } from '../../files/fileStore';
 import { ApiError } from '../../http/ApiError';
-import type { ImportEntry } from '../importEntry';
-import { parseBookmarkFile, type BookmarkFile } from './parseBookmarkFile';
-import { parseItemLines, parseManifest, type ItemLines } from './parseExport';
+import { serveTasks } from '../../threads/serveTasks';
+import { withUploadContent } from './withUploadContent';
 
-const ENTRIES_PER_CHUNK = 1000;
+// A chunk ends with the value that takes it past this many characters.
+const CHUNK_LENGTH = 500_000;
 
-/** An error loses its class between threads, so a refusal is returned as data. */
-export type TaskResult<Value> =
-  { value: Value } | { refusal: { code: ErrorCode; message: string } };
+export interface ParseRequest {
+  upload: StoredFile;
+  timezone: string;
+  fileDirectory: string;
+  /** Receives the chunks, encrypted like the upload. */
+  chunkDirectory: string;
+  encryptionKey: Buffer;
+}
 
-function catchRefusal<Value>(task: () => Value): TaskResult<Value> {
+/** An error loses its class between processes, so a refusal is returned as data. */
+export type ParseResult =
+  | {
+      spaces: ExportedSpace[];
+      entryChunkRefs: string[];
+      fileChunkRefs: string[];
+    }
+  | { refusal: { code: ErrorCode; message: string } };
+
+type Values = AsyncIterable<object> | object[];
+
+async function* serializeChunks(values: Values): AsyncGenerator<string> {
+  let elements = '';
+  for await (const value of values) {
+    if (elements) elements += ',';
+    elements += JSON.stringify(value);
+    if (elements.length > CHUNK_LENGTH) {
+      yield `[${elements}]`;
+      elements = '';
+    }
+  }
+  if (elements) yield `[${elements}]`;
+}
+
+async function writeChunks(chunkStore: FileStore, values: Values) {
+  const refs: string[] = [];
+  for await (const chunk of serializeChunks(values)) {
+    const { ref } = await chunkStore.writeFile(Buffer.from(chunk));
+    refs.push(ref);
+  }
+  return refs;
+}
+
+async function parseUpload(request: ParseRequest): Promise<ParseResult> {
+  const { fileDirectory, chunkDirectory, encryptionKey } = request;
+  const fileStore = createEncryptedFileStore(fileDirectory, encryptionKey);
+  const chunkStore = createEncryptedFileStore(chunkDirectory, encryptionKey);
   try {
-    return { value: task() };
+    return await withUploadContent(
+      fileStore,
+      request,
+      async ({ entries, spaces = [], files = [] }) => ({
+        spaces,
+        entryChunkRefs: await writeChunks(chunkStore, entries),
+        fileChunkRefs: await writeChunks(chunkStore, files),
+      }),
+    );
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     return { refusal: { code: error.code, message: error.message } };
   }
 }
 
-/** In shared memory, the chunks are outside the thread's heap, and are returned without a copy. */
-function serializeEntries(entries: ImportEntry[]): Uint8Array[] {
-  const chunks: Uint8Array[] = [];
-  for (let start = 0; start < entries.length; start += ENTRIES_PER_CHUNK) {
-    const json = JSON.stringify(
-      entries.slice(start, start + ENTRIES_PER_CHUNK),
-    );
-    const chunk = Buffer.from(new SharedArrayBuffer(Buffer.byteLength(json)));
-    chunk.write(json);
-    chunks.push(chunk);
-  }
-  return chunks;
-}
-
-export function readBookmarkFile(file: BookmarkFile) {
-  return catchRefusal(() => {
-    const entries = parseBookmarkFile(file);
-    return entries && serializeEntries(entries);
-  });
-}
-
-export function readManifest(bytes: Uint8Array) {
-  return catchRefusal(() => parseManifest(bytes));
-}
-
-export function readItemLines(lines: ItemLines) {
-  return catchRefusal(() => {
-    const { entries, nextLineNumber } = parseItemLines(lines);
-    return { chunks: serializeEntries(entries), nextLineNumber };
-  });
-}
+await serveTasks({ parseUpload });

@@ -41,8 +41,8 @@ function convertRow(
 }
 
 /** Reads the CSV of Pocket, Raindrop and Instapaper. Returns nothing for any other text. */
-export function parseBookmarkCsv(text: string): Bookmark[] | undefined {
-  const table = readCsvTable(text);
+export function parseBookmarkCsv(content: Buffer): Bookmark[] | undefined {
+  const table = readCsvTable(content);
   // A browser's export of passwords also has a URL column, and its notes are secret.
   if (!table || table.columns.includes('password')) return undefined;
 

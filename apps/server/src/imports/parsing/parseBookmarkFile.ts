@@ -7,7 +7,7 @@ import {
   sanitizeText,
 } from '@tuckaway/contract';
 import { hashUrl } from '../../items/normalizeUrl';
-import { decodeText } from '../../pipeline/extraction/decodeText';
+import { convertToUtf8 } from '../../pipeline/extraction/decodeText';
 import type { ImportedItem, ImportEntry } from '../importEntry';
 import type { Bookmark } from './bookmark';
 import { createOrigin, formatLine, normalizeTags } from './entryFields';
@@ -19,8 +19,8 @@ import { parseDate, type DateOptions } from './parseDate';
 const MAX_DESCRIPTION_LENGTH = 5000;
 const ABSENT_DATE = /^0?$/;
 
-export interface BookmarkFile {
-  bytes: Uint8Array;
+interface BookmarkFile {
+  bytes: Buffer;
   timezone: string;
   /** Given for a file inside a ZIP file. */
   fileName?: string;
@@ -95,18 +95,26 @@ function createEntry(
   };
 }
 
+/** One at a time, so that a large file's entries are never all in memory. */
+function* generateEntries(
+  bookmarks: Bookmark[],
+  dateOptions: DateOptions,
+  fileName?: string,
+): Generator<ImportEntry> {
+  for (const bookmark of bookmarks)
+    yield createEntry(bookmark, dateOptions, fileName);
+}
+
 /** Returns nothing if the file is neither bookmark HTML nor a CSV of links. */
 export function parseBookmarkFile({
   bytes,
   timezone,
   fileName,
-}: BookmarkFile): ImportEntry[] | undefined {
-  const text = decodeText(bytes);
-  const bookmarks = parseBookmarkHtml(text) ?? parseBookmarkCsv(text);
+}: BookmarkFile): Iterable<ImportEntry> | undefined {
+  const content = convertToUtf8(bytes);
+  const bookmarks = parseBookmarkHtml(content) ?? parseBookmarkCsv(content);
   if (!bookmarks) return undefined;
 
   const dateOptions = { timezone, isDayFirst: hasDayFirstDates(bookmarks) };
-  return bookmarks.map(bookmark =>
-    createEntry(bookmark, dateOptions, fileName),
-  );
+  return generateEntries(bookmarks, dateOptions, fileName);
 }

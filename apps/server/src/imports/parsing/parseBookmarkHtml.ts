@@ -5,6 +5,7 @@ import { assertEntryCountWithinLimit } from '../limits';
 import type { Bookmark } from './bookmark';
 
 const MAX_FOLDER_DEPTH = 100;
+const FIRST_TAG_SEARCH_BYTES = 10_000;
 
 // Google Bookmarks wrote no doctype, and Pocket wrote plain lists.
 const FORMAT_MARKER =
@@ -144,8 +145,11 @@ class BookmarkCollector implements Partial<Handler> {
 }
 
 /** Returns nothing for any other text, such as an ordinary web page. */
-export function parseBookmarkHtml(text: string): Bookmark[] | undefined {
-  if (!/^\s*</.test(text) || !FORMAT_MARKER.test(text)) return undefined;
+export function parseBookmarkHtml(content: Buffer): Bookmark[] | undefined {
+  if (!/^\s*</.test(content.toString('utf8', 0, FIRST_TAG_SEARCH_BYTES)))
+    return undefined;
+  const text = content.toString();
+  if (!FORMAT_MARKER.test(text)) return undefined;
 
   const getLineNumber = createLineCounter(text);
   const collector = new BookmarkCollector(() =>

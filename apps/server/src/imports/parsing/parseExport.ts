@@ -22,6 +22,13 @@ export interface ItemLines {
   firstLineNumber: number;
 }
 
+export function createExportError(reason: string): ApiError {
+  return new ApiError(
+    'invalid_request',
+    `This export can't be read: ${reason}.`,
+  );
+}
+
 function describeDamage({ issues: [issue] }: ZodError): string {
   const field = issue?.path.join('.');
   return field ? `has an invalid “${field}”` : 'is damaged';
@@ -38,12 +45,8 @@ export function parseManifest(bytes: Uint8Array): Manifest {
   }
 
   const { data: manifest, error } = manifestSchema.safeParse(json);
-  if (error) {
-    throw new ApiError(
-      'invalid_request',
-      `This export can't be read: ${MANIFEST_PATH} ${describeDamage(error)}.`,
-    );
-  }
+  if (error)
+    throw createExportError(`${MANIFEST_PATH} ${describeDamage(error)}`);
   return manifest;
 }
 

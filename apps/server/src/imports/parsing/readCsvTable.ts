@@ -4,7 +4,7 @@ import { assertEntryCountWithinLimit } from '../limits';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 // A title, blank rows or Excel's "sep=;" may precede the header.
-const HEADER_SEARCH_LENGTH = 10_000;
+const HEADER_SEARCH_BYTES = 10_000;
 
 /** Header names are compared in lower case, and by their letters only. */
 const HEADER_NAMES = {
@@ -21,7 +21,7 @@ const HEADER_NAMES = {
   cover: ['cover'],
   password: ['password'],
 };
-export type Column = keyof typeof HEADER_NAMES;
+type Column = keyof typeof HEADER_NAMES;
 
 const COLUMN_BY_HEADER_NAME = new Map(
   Object.entries(HEADER_NAMES).flatMap(([column, names]) =>
@@ -39,7 +39,7 @@ interface Header {
   columns: (Column | undefined)[];
   delimiter: string;
   lineNumber: number;
-  /** The offset of the header line in the text. */
+  /** The byte offset of the header line. */
   offset: number;
 }
 
@@ -54,16 +54,15 @@ function countKnownColumns({ columns }: Header): number {
 }
 
 /** Returns the line and the delimiter that give a URL column and the most other known ones. */
-function findHeader(text: string): Header | undefined {
-  const lines = [
-    ...text.slice(0, HEADER_SEARCH_LENGTH).matchAll(/[^\r\n]*\r?\n?/g),
-  ];
+function findHeader(content: Buffer): Header | undefined {
+  const text = content.toString('utf8', 0, HEADER_SEARCH_BYTES);
+  const lines = [...text.matchAll(/[^\r\n]*\r?\n?/g)];
   const candidates = lines.flatMap((line, index) =>
     DELIMITERS.map(delimiter => ({
       columns: line[0].split(delimiter).map(findColumn),
       delimiter,
       lineNumber: index + 1,
-      offset: line.index,
+      offset: Buffer.byteLength(text.slice(0, line.index)),
     })),
   );
   return candidates
@@ -83,10 +82,11 @@ function selectCells({ columns }: Header, values: string[]): CsvRow['cells'] {
   return cells;
 }
 
-function readRows(text: string, header: Header): CsvRow[] {
+function readRows(content: Buffer, header: Header): CsvRow[] {
   const rows: CsvRow[] = [];
   let lineNumber = header.lineNumber;
   const options: Options = {
+    bom: true,
     delimiter: header.delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     ltrim: true,
@@ -106,7 +106,7 @@ function readRows(text: string, header: Header): CsvRow[] {
   };
 
   try {
-    parse(text.slice(header.offset), options);
+    parse(content.subarray(header.offset), options);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new ApiError(
@@ -117,10 +117,10 @@ function readRows(text: string, header: Header): CsvRow[] {
   return rows;
 }
 
-/** Returns nothing if no line near the start is a header with a URL column. */
+/** `content` is UTF-8. Returns nothing if no line near the start is a header with a URL column. */
 export function readCsvTable(
-  text: string,
+  content: Buffer,
 ): { columns: Header['columns']; rows: CsvRow[] } | undefined {
-  const header = findHeader(text);
-  return header && { columns: header.columns, rows: readRows(text, header) };
+  const header = findHeader(content);
+  return header && { columns: header.columns, rows: readRows(content, header) };
 }

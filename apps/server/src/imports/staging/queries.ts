@@ -5,10 +5,8 @@ import type { Queryable } from '../../db/database';
 import type { ExportedCategory } from '../../exports/exportFormat';
 import type { StoredFile } from '../../files/fileStore';
 import type { CategoryTarget } from '../importEntry';
-import type { EntryChunk } from '../parsing/importParser';
 import { IMPORT_COLUMNS } from '../queries';
 import { SELECT_SAME_NOTE } from '../selectSameNote';
-import type { ZipEntry } from '../zipArchive';
 
 export function insertImport(
   queryable: Queryable,
@@ -46,10 +44,10 @@ export interface EntryTargets {
   personalSpaceId: string;
 }
 
-/** Returns the number of entries in `chunk`. */
+/** Returns the number of entries in `chunk`, a JSON array. */
 export function insertEntries(
   queryable: Queryable,
-  chunk: EntryChunk,
+  chunk: string,
   { importId, spaceIds, personalSpaceId }: EntryTargets,
 ): Promise<number> {
   return queryable.execute(sql`
@@ -59,18 +57,18 @@ export function insertEntries(
       coalesce((${JSON.stringify(spaceIds)}::jsonb ->> (entry #>> '{item,restored,spaceId}'))::uuid, ${personalSpaceId}),
       pg_column_size(entry) + coalesce((entry #>> '{item,file,size}')::bigint, 0),
       entry
-    FROM jsonb_array_elements(${new TextDecoder().decode(chunk)}::jsonb) AS entry`);
+    FROM jsonb_array_elements(${chunk}::jsonb) AS entry`);
 }
 
 export async function insertImportFiles(
   queryable: Queryable,
   importId: string,
-  files: ZipEntry[],
+  chunk: string,
 ): Promise<void> {
   await queryable.execute(sql`
     INSERT INTO import_files (import_id, path, zip_entry)
     SELECT ${importId}, zip_entry ->> 'path', zip_entry
-    FROM jsonb_array_elements(${JSON.stringify(files)}::jsonb) AS zip_entry
+    FROM jsonb_array_elements(${chunk}::jsonb) AS zip_entry
     ON CONFLICT DO NOTHING`);
 }
 

@@ -1,14 +1,18 @@
-import type { Import } from '@tuckaway/contract';
+import { MAX_IMPORT_TEXT_MEGABYTES, type Import } from '@tuckaway/contract';
+import pLimit from 'p-limit';
 import type { UserRecord } from '../../account/user';
 import type { Queryable, Transaction } from '../../db/database';
+import type { FileStore } from '../../files/fileStore';
 import { ApiError } from '../../http/ApiError';
 import type { UploadedFile } from '../../http/receiveUpload';
 import { enqueueJob } from '../../jobs/job';
 import type { ImportDependencies } from '../dependencies';
 import { continueImportJob } from '../jobs';
-import { assertEntryCountWithinLimit } from '../limits';
+import { assertEntryCountWithinLimit, assertSizeWithinLimit } from '../limits';
 import { formatLine } from '../parsing/entryFields';
+import type { ParsedUpload } from '../parsing/importParser';
 import { countRunningImports } from '../queries';
+import { isZipFile } from '../zipArchive';
 import { assertWithinQuota } from './assertWithinQuota';
 import {
   insertEntries,
@@ -19,11 +23,23 @@ import {
 } from './queries';
 import { restoreCategories } from './restoreCategories';
 import { restoreSpaces } from './restoreSpaces';
-import type { UploadContent } from './uploadContent';
-import { withUploadContent } from './withUploadContent';
 
 // Each one keeps its upload in the file store.
 const MAX_RUNNING_IMPORTS = 5;
+
+// Each start holds a database connection, and its parsed entries on disk.
+const limitConcurrency = pLimit(2);
+
+/** These refusals do not wait for the parser. */
+async function assertUploadSize(
+  fileStore: FileStore,
+  upload: UploadedFile,
+): Promise<void> {
+  if (upload.size === 0)
+    throw new ApiError('invalid_request', 'This file is empty.');
+  if (!(await isZipFile(fileStore, upload)))
+    assertSizeWithinLimit(upload.size, MAX_IMPORT_TEXT_MEGABYTES);
+}
 
 async function assertBelowImportLimit(
   queryable: Queryable,
@@ -40,7 +56,7 @@ async function assertBelowImportLimit(
 /** Returns the number of entries. */
 async function stageEntries(
   transaction: Transaction,
-  { chunks }: UploadContent,
+  chunks: AsyncIterable<string>,
   targets: EntryTargets,
 ): Promise<number> {
   let entryCount = 0;
@@ -55,11 +71,10 @@ async function stageEntries(
 
 async function stageImport(
   transaction: Transaction,
-  content: UploadContent,
+  { spaces, entryChunks, fileChunks }: ParsedUpload,
   { user, upload, now }: { user: UserRecord; upload: UploadedFile; now: Date },
 ): Promise<Import> {
   const { id: userId, personalSpaceId } = user;
-  const { spaces = [], files = [] } = content;
   const { id: importId } = await insertImport(transaction, {
     userId,
     upload,
@@ -67,13 +82,14 @@ async function stageImport(
     now,
   });
   const spaceIds = await restoreSpaces(transaction, user, spaces);
-  const totalCount = await stageEntries(transaction, content, {
+  const totalCount = await stageEntries(transaction, entryChunks, {
     importId,
     spaceIds,
     personalSpaceId,
   });
   await assertWithinQuota(transaction, { user, importId, now });
-  await insertImportFiles(transaction, importId, files);
+  for await (const chunk of fileChunks)
+    await insertImportFiles(transaction, importId, chunk);
 
   // Last, because it locks the Spaces, which new saves wait for.
   const categoryTargets = await restoreCategories(transaction, {
@@ -91,25 +107,27 @@ async function stageImport(
 
 /** Stores the upload's entries for a job to save. A refused upload changes nothing, and is deleted. */
 export async function startImport(
-  dependencies: ImportDependencies,
+  { database, fileStore, importParser, clock }: ImportDependencies,
   user: UserRecord,
   upload: UploadedFile,
 ): Promise<Import> {
-  const { database, fileStore, clock } = dependencies;
-  try {
-    await assertBelowImportLimit(database, user.id);
-    return await withUploadContent(
-      dependencies,
-      { upload, timezone: user.timezone },
-      content =>
-        database.runTransaction(transaction =>
-          stageImport(transaction, content, {
-            user,
-            upload,
-            now: clock.getCurrentTime(),
-          }),
-        ),
+  const storeParsedUpload = (parsedUpload: ParsedUpload) =>
+    database.runTransaction(transaction =>
+      stageImport(transaction, parsedUpload, {
+        user,
+        upload,
+        now: clock.getCurrentTime(),
+      }),
     );
+  try {
+    await assertUploadSize(fileStore, upload);
+    return await limitConcurrency(async () => {
+      await assertBelowImportLimit(database, user.id);
+      return importParser.withParsedUpload(
+        { upload, timezone: user.timezone },
+        storeParsedUpload,
+      );
+    });
   } catch (error) {
     // After any other error the commit may have succeeded, so the upload stays.
     if (error instanceof ApiError) await fileStore.deleteFile(upload.ref);

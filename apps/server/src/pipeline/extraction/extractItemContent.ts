@@ -1,6 +1,10 @@
-import { readIntoSharedMemory } from '../../files/readIntoSharedMemory';
+import { readIntoBuffer } from '../../files/readIntoBuffer';
 import type { Extraction, ExtractionServices } from './extractedContent';
 import { extractUpload } from './extractUpload';
+import {
+  assertLargeContentAllowed,
+  MAX_ORDINARY_FILE_BYTES,
+} from './largeContent';
 import { extractLink } from './pages/extractLink';
 import { findExtractionInput, type ExtractionInput } from './queries';
 import {
@@ -21,9 +25,11 @@ async function* extractContent(
   if (!item.fileRef || !item.fileSize) {
     throw new Error(`Item of kind ${item.kind} has no stored file.`);
   }
+  if (item.fileSize > MAX_ORDINARY_FILE_BYTES)
+    assertLargeContentAllowed(dependencies);
   const stream = dependencies.fileStore.createReadStream(item.fileRef);
   const file = {
-    bytes: await readIntoSharedMemory(stream, item.fileSize),
+    bytes: await readIntoBuffer(stream, item.fileSize),
     name: item.fileName ?? '',
     mimeType: item.fileMimeType ?? '',
   };

@@ -10,6 +10,8 @@ export interface ExtractionServices {
   pageFetcher: PageFetcher;
   contentParser: ContentParser;
   ocr: Ocr;
+  /** Without it, a large file, response or image throws a `LargeContentError`. */
+  allowLargeContent?: boolean;
 }
 
 export interface SourceFile {

@@ -1,4 +1,4 @@
 import { serveTasks } from '../../threads/serveTasks';
 import * as fileTasks from './fileTasks';
 
-serveTasks(fileTasks);
+await serveTasks(fileTasks);

@@ -7,6 +7,8 @@ export function createSummarizer(): Summarizer {
   const pool = createThreadPool({
     workerUrl: new URL('./summarizer.worker.js', import.meta.url),
     taskTimeoutMs: TASK_TIMEOUT_MS,
+    // Each thread holds its own copy of the language model.
+    workerCount: 1,
   });
   return {
     summarizeArticle: article => pool.runTask('summarizeArticle', article),

@@ -7,10 +7,11 @@ const MAX_SIDE = 4096;
 
 /** The result has no EXIF data to rotate it again. */
 function encodeJpeg(uprightImage: Sharp): Promise<Uint8Array> {
+  // Optimized coding would hold the whole result in memory before it writes any.
   return uprightImage
     .flatten({ background: 'white' })
     .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 95 })
+    .jpeg({ quality: 95, optimizeCoding: false })
     .toBuffer();
 }
 

@@ -1,17 +1,17 @@
-// On glibc, the main thread must load sharp before a worker thread does.
-import 'sharp';
-import { createThreadPool } from '../../../threads/createThreadPool';
+import type {
+  ProcessModule,
+  ProcessPool,
+} from '../../../threads/createProcessPool';
 import type { Ocr } from './ocr';
 
-const OCR_TIMEOUT_MS = 60_000;
+const OCR_MODULE: ProcessModule = {
+  workerUrl: new URL('./ocr.worker.js', import.meta.url),
+  taskTimeoutMs: 60_000,
+};
 
-export function createTesseractOcr(): Ocr {
-  const pool = createThreadPool({
-    workerUrl: new URL('./ocr.worker.js', import.meta.url),
-    taskTimeoutMs: OCR_TIMEOUT_MS,
-  });
+export function createTesseractOcr(processPool: ProcessPool): Ocr {
   return {
-    recognizeLines: image => pool.runTask('recognizeLines', image),
-    close: () => pool.close(),
+    recognizeLines: image =>
+      processPool.runTask(OCR_MODULE, 'recognizeLines', image),
   };
 }

@@ -1,32 +1,27 @@
 import { deriveTitle } from '@tuckaway/contract';
-import pLimit from 'p-limit';
 import type { Metadata } from 'sharp';
 import type {
   Extraction,
   ExtractionServices,
   SourceFile,
 } from '../extractedContent';
+import { assertLargeContentAllowed } from '../largeContent';
 import { createThumbnail } from './createThumbnail';
 import { isScreenshot } from './isScreenshot';
-import { isMemoryIntensive, readImageMetadata } from './readImageMetadata';
+import { isHeic, isLargeImage, readImageMetadata } from './readImageMetadata';
 import { selectImageTitle } from './selectImageTitle';
-
-const limitMemoryIntensiveTasks = pLimit(1);
 
 /** Returns the image in a form that sharp decodes cheaply. */
 async function normalizeImage(
-  { contentParser }: ExtractionServices,
+  services: ExtractionServices,
   bytes: Buffer,
   metadata: Metadata,
 ) {
-  const isHeic = metadata.compression === 'hevc';
-  const convertToJpeg = () =>
-    isHeic
-      ? contentParser.convertHeicToJpeg(bytes)
-      : contentParser.convertImageToJpeg(bytes);
-  if (isMemoryIntensive(metadata))
-    return limitMemoryIntensiveTasks(convertToJpeg);
-  return isHeic ? convertToJpeg() : bytes;
+  const { contentParser } = services;
+  const isLarge = isLargeImage(metadata);
+  if (isLarge) assertLargeContentAllowed(services);
+  if (isHeic(metadata)) return contentParser.convertHeicToJpeg(bytes);
+  return isLarge ? contentParser.convertImageToJpeg(bytes) : bytes;
 }
 
 /** Returns nothing for an image that is corrupt or past a limit. */

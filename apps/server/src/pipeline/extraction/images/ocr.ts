@@ -12,5 +12,4 @@ export interface Ocr {
    * order. The EXIF orientation, if any, says which way is up.
    */
   recognizeLines(image: Uint8Array): Promise<OcrLine[]>;
-  close(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createWorker, OEM, PSM } from 'tesseract.js';
+import { serveTasks } from '../../../threads/serveTasks';
 import type { OcrLine } from './ocr';
 import {
   decodeForOcr,
@@ -18,11 +19,6 @@ const languageFile = createRequire(import.meta.url).resolve(
   '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
 );
 
-// Tesseract's image library prints warnings, which would corrupt the JSON log.
-// No option disables them, and this affects only this thread.
-process.stderr.write = () => true;
-
-// Tesseract starts a thread of its own, which ends when this one is terminated.
 const tesseract = await createWorker('eng', OEM.LSTM_ONLY, {
   langPath: path.dirname(languageFile),
   cacheMethod: 'none',
@@ -46,7 +42,7 @@ function countCharacters(lines: OcrLine[]): number {
   return lines.reduce((count, line) => count + line.text.length, 0);
 }
 
-export async function recognizeLines(bytes: Uint8Array): Promise<OcrLine[]> {
+async function recognizeLines(bytes: Uint8Array): Promise<OcrLine[]> {
   const image = await decodeForOcr(bytes);
   const lines = await recognizeImage(image);
   if (countCharacters(lines) > MAX_SPARSE_CHARACTER_COUNT) return lines;
@@ -59,3 +55,5 @@ export async function recognizeLines(bytes: Uint8Array): Promise<OcrLine[]> {
     ? largeLines
     : lines;
 }
+
+await serveTasks({ recognizeLines });

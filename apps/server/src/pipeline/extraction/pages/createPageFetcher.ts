@@ -31,17 +31,20 @@ interface PageFetcherOptions extends AddressPolicy {
 
 type ResponseBody = Pick<FetchedResource, 'bytes' | 'isTruncated'>;
 
+function getMaxBytes(mimeType: string): number {
+  // The beginning of a PDF is useless without its end.
+  return mimeType === 'application/pdf' ? MAX_FILE_BYTES : MAX_PAGE_BYTES;
+}
+
 async function readResponseBody(
   stream: Readable,
   mimeType: string,
+  maxBytes = getMaxBytes(mimeType),
 ): Promise<ResponseBody> {
   if (STREAM_MIME_TYPE.test(mimeType)) {
     stream.destroy();
     return { bytes: Buffer.alloc(0), isTruncated: true };
   }
-  // The beginning of a PDF is useless without its end.
-  const maxBytes =
-    mimeType === 'application/pdf' ? MAX_FILE_BYTES : MAX_PAGE_BYTES;
   const chunks: Buffer[] = [];
   let byteCount = 0;
   try {
@@ -92,7 +95,10 @@ export function createFilteredPageFetcher(
     validateStatus: null,
   });
 
-  async function requestUrl(url: string): Promise<FetchedResource> {
+  async function requestUrl(
+    url: string,
+    maxBytes?: number,
+  ): Promise<FetchedResource> {
     let finalUrl = url;
     const { status, headers, data } = await client.get<Readable>(url, {
       signal: AbortSignal.timeout(timeoutMs),
@@ -102,7 +108,7 @@ export function createFilteredPageFetcher(
     });
     const contentType = getHeaderValue(headers['content-type']);
     const { mimeType } = parseContentType(contentType);
-    const body = await readResponseBody(data, mimeType);
+    const body = await readResponseBody(data, mimeType, maxBytes);
     const { parameters } = parseContentDisposition(
       getHeaderValue(headers['content-disposition']),
     );
@@ -116,8 +122,8 @@ export function createFilteredPageFetcher(
   }
 
   return {
-    fetchUrl: url =>
-      requestUrl(url).catch((error: unknown) => {
+    fetchUrl: (url, maxBytes) =>
+      requestUrl(url, maxBytes).catch((error: unknown) => {
         throw createRequestError(error);
       }),
   };

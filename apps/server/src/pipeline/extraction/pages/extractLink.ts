@@ -34,7 +34,6 @@ export async function* extractLink(
   services: ExtractionServices,
   link: SavedLink,
 ): Extraction {
-  const { pageFetcher } = services;
   const target = await fetchLinkTarget(services, link.url);
   if (target.type === 'file') {
     yield* extractLinkedFile(services, target.resource);
@@ -44,7 +43,7 @@ export async function* extractLink(
   // The target of a post's own URL may be a login page, so both URLs count.
   const urls = [target.url, link.url];
   const page = target.type === 'page' ? target.page : undefined;
-  const oembed = await fetchOembed(pageFetcher, urls);
+  const oembed = await fetchOembed(services.pageFetcher, urls);
   const hasContent = Boolean(page ?? oembed) || link.hasPageText;
   if (target.type === 'unreachable' && !hasContent && !link.previewImageUrl) {
     throw target.error;
@@ -58,7 +57,7 @@ export async function* extractLink(
     // Unrelated links share one login page, so only a readable target counts.
     resolvedUrl: page ? target.url : oembed?.url,
   };
-  const thumbnail = await fetchPreviewImage(pageFetcher, [
+  const thumbnail = await fetchPreviewImage(services, [
     link.previewImageUrl,
     ...(page?.imageUrls ?? []),
     oembed?.imageUrl,

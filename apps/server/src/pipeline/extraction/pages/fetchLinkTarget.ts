@@ -1,4 +1,5 @@
 import type { ExtractionServices } from '../extractedContent';
+import { fetchResource, LargeContentError } from '../largeContent';
 import type { FetchedResource } from './pageFetcher';
 import { parseContentType } from './parseContentType';
 import type { ParsedPage } from './parsePage';
@@ -62,7 +63,7 @@ export async function fetchLinkTarget(
 ): Promise<LinkTarget> {
   const url = unwrapUrl(linkUrl);
   try {
-    const resource = await services.pageFetcher.fetchUrl(url);
+    const resource = await fetchResource(services, url);
     const page = await parseIfHtml(services, resource);
     return page?.redirectUrl && remainingRedirects > 0
       ? await fetchLinkTarget(
@@ -72,6 +73,7 @@ export async function fetchLinkTarget(
         )
       : classifyResponse(resource, page);
   } catch (error) {
+    if (error instanceof LargeContentError) throw error;
     return { url, type: 'unreachable', error };
   }
 }

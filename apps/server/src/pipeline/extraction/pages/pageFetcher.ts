@@ -13,6 +13,6 @@ export interface FetchedResource {
 
 /** Makes every request to a URL that a user or a page supplied. */
 export interface PageFetcher {
-  /** Resolves for any HTTP status, and rejects when no response arrives. */
-  fetchUrl(url: string): Promise<FetchedResource>;
+  /** Resolves for any HTTP status, and rejects when no response arrives. `maxBytes` replaces the body's size limit. */
+  fetchUrl(url: string, maxBytes?: number): Promise<FetchedResource>;
 }

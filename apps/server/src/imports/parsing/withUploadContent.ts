@@ -5,16 +5,15 @@ import {
   MAX_IMPORT_ZIP_MEGABYTES,
 } from '@tuckaway/contract';
 import type { FileStore, StoredFile } from '../../files/fileStore';
-import { readIntoSharedMemory } from '../../files/readIntoSharedMemory';
+import { readIntoBuffer } from '../../files/readIntoBuffer';
 import { ApiError } from '../../http/ApiError';
-import type { ImportDependencies } from '../dependencies';
-import { assertSizeWithinLimit } from '../limits';
-import type { EntryChunk, ImportParser } from '../parsing/importParser';
-import { withZipArchive, type ZipArchive } from '../zipArchive';
+import type { ImportEntry } from '../importEntry';
+import { assertEntryCountWithinLimit, assertSizeWithinLimit } from '../limits';
+import { isZipFile, withZipArchive, type ZipArchive } from '../zipArchive';
+import { parseBookmarkFile } from './parseBookmarkFile';
 import { readExport } from './readExport';
 import type { UploadContent } from './uploadContent';
 
-const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 // One file for each item, and as many again for the metadata that macOS adds.
 const MAX_ZIP_ENTRY_COUNT = 2 * MAX_IMPORT_ITEM_COUNT;
 const BOOKMARK_FILE_PATH = /\.(csv|tsv|html?)$/i;
@@ -30,23 +29,21 @@ function sumSizes(files: { size: number }[]): number {
 }
 
 /** Skips the files in an unknown format, and throws if all are. */
-async function* readBookmarkChunks(
-  importParser: ImportParser,
+async function* readBookmarkEntries(
   files: TextFile[],
   timezone: string,
-): AsyncGenerator<EntryChunk> {
-  assertSizeWithinLimit(sumSizes(files), MAX_IMPORT_TEXT_MEGABYTES);
+): AsyncGenerator<ImportEntry> {
   let hasKnownFormat = false;
+  let entryCount = 0;
   for (const { fileName, size, readContent } of files) {
-    const bytes = await readIntoSharedMemory(readContent(), size);
-    const chunks = await importParser.readBookmarkFile({
-      bytes,
-      timezone,
-      fileName,
-    });
-    if (!chunks) continue;
+    const bytes = await readIntoBuffer(readContent(), size);
+    const entries = parseBookmarkFile({ bytes, timezone, fileName });
+    if (!entries) continue;
     hasKnownFormat = true;
-    yield* chunks;
+    for (const entry of entries) {
+      assertEntryCountWithinLimit(++entryCount);
+      yield entry;
+    }
   }
   if (!hasKnownFormat) {
     throw new ApiError(
@@ -58,7 +55,6 @@ async function* readBookmarkChunks(
 
 /** Checks the declared sizes before it inflates anything. */
 async function readArchive(
-  importParser: ImportParser,
   archive: ZipArchive,
   timezone: string,
 ): Promise<UploadContent> {
@@ -71,7 +67,7 @@ async function readArchive(
   const entries = await archive.listEntries();
   assertSizeWithinLimit(sumSizes(entries), MAX_IMPORT_ZIP_MEGABYTES);
 
-  const exportContent = await readExport(importParser, archive, entries);
+  const exportContent = await readExport(archive, entries);
   if (exportContent) return exportContent;
 
   const files = entries
@@ -81,40 +77,24 @@ async function readArchive(
       size: entry.size,
       readContent: () => archive.readEntry(entry),
     }));
-  return { chunks: readBookmarkChunks(importParser, files, timezone) };
-}
-
-async function isZipFile(
-  fileStore: FileStore,
-  { ref, size }: StoredFile,
-): Promise<boolean> {
-  const file = await fileStore.openFile(ref);
-  try {
-    const start = await file.readRange(0, Math.min(size, ZIP_SIGNATURE.length));
-    return start.equals(ZIP_SIGNATURE);
-  } finally {
-    await file.close();
-  }
+  assertSizeWithinLimit(sumSizes(files), MAX_IMPORT_TEXT_MEGABYTES);
+  return { entries: readBookmarkEntries(files, timezone) };
 }
 
 /** Recognizes the upload by its content, not its name, and keeps it open until `callback` settles. */
 export async function withUploadContent<Result>(
-  { fileStore, importParser }: ImportDependencies,
+  fileStore: FileStore,
   { upload, timezone }: { upload: StoredFile; timezone: string },
   callback: (content: UploadContent) => Promise<Result>,
 ): Promise<Result> {
-  if (upload.size === 0)
-    throw new ApiError('invalid_request', 'This file is empty.');
   if (await isZipFile(fileStore, upload)) {
     return withZipArchive(fileStore, upload, async archive =>
-      callback(await readArchive(importParser, archive, timezone)),
+      callback(await readArchive(archive, timezone)),
     );
   }
   const file = {
     size: upload.size,
     readContent: () => fileStore.createReadStream(upload.ref),
   };
-  return callback({
-    chunks: readBookmarkChunks(importParser, [file], timezone),
-  });
+  return callback({ entries: readBookmarkEntries([file], timezone) });
 }

@@ -5,10 +5,14 @@ import {
   MANIFEST_PATH,
   MAX_PATH_LENGTH,
 } from '../../exports/exportFormat';
-import { readIntoSharedMemory } from '../../files/readIntoSharedMemory';
-import { ApiError } from '../../http/ApiError';
-import type { EntryChunk, ImportParser } from '../parsing/importParser';
+import { readIntoBuffer } from '../../files/readIntoBuffer';
+import type { ImportEntry } from '../importEntry';
 import type { ZipArchive, ZipEntry } from '../zipArchive';
+import {
+  createExportError,
+  parseItemLines,
+  parseManifest,
+} from './parseExport';
 import type { UploadContent } from './uploadContent';
 
 const BLOCK_BYTES = 2 * BYTES_PER_MEGABYTE;
@@ -16,12 +20,8 @@ const BLOCK_BYTES = 2 * BYTES_PER_MEGABYTE;
 const MAX_JSON_BYTES = 64 * BYTES_PER_MEGABYTE;
 
 function assertJsonWithinLimit(byteCount: number, fileName: string): void {
-  if (byteCount > MAX_JSON_BYTES) {
-    throw new ApiError(
-      'invalid_request',
-      `This export can't be read: ${fileName} is damaged.`,
-    );
-  }
+  if (byteCount > MAX_JSON_BYTES)
+    throw createExportError(`${fileName} is damaged`);
 }
 
 /** Regroups `content` into blocks of whole lines. */
@@ -45,18 +45,17 @@ async function* readLineBlocks(
   yield Buffer.concat(buffers);
 }
 
-async function* readItemChunks(
-  importParser: ImportParser,
+async function* readItemEntries(
   content: AsyncIterable<Buffer>,
-): AsyncGenerator<EntryChunk> {
+): AsyncGenerator<ImportEntry> {
   let firstLineNumber = 1;
   for await (const bytes of readLineBlocks(content)) {
-    const { chunks, nextLineNumber } = await importParser.readItemLines({
+    const { entries, nextLineNumber } = parseItemLines({
       bytes,
       firstLineNumber,
     });
     firstLineNumber = nextLineNumber;
-    yield* chunks;
+    yield* entries;
   }
 }
 
@@ -77,7 +76,6 @@ function listRelativeEntries(
 
 /** Returns nothing if the archive is not a Tuckaway export. */
 export async function readExport(
-  importParser: ImportParser,
   archive: ZipArchive,
   entries: ZipEntry[],
 ): Promise<UploadContent | undefined> {
@@ -87,23 +85,15 @@ export async function readExport(
   if (!manifestEntry) return undefined;
 
   assertJsonWithinLimit(manifestEntry.size, MANIFEST_PATH);
-  const { spaces } = await importParser.readManifest(
-    await readIntoSharedMemory(
-      archive.readEntry(manifestEntry),
-      manifestEntry.size,
-    ),
+  const { spaces } = parseManifest(
+    await readIntoBuffer(archive.readEntry(manifestEntry), manifestEntry.size),
   );
   const files = listRelativeEntries(entries, manifestEntry);
   const itemsEntry = files.find(entry => entry.path === ITEMS_PATH);
-  if (!itemsEntry) {
-    throw new ApiError(
-      'invalid_request',
-      `This export can't be read: ${ITEMS_PATH} is missing.`,
-    );
-  }
+  if (!itemsEntry) throw createExportError(`${ITEMS_PATH} is missing`);
   return {
     spaces,
     files,
-    chunks: readItemChunks(importParser, archive.readEntry(itemsEntry)),
+    entries: readItemEntries(archive.readEntry(itemsEntry)),
   };
 }

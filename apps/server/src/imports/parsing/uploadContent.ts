@@ -1,10 +1,10 @@
 import type { ExportedSpace } from '../../exports/exportFormat';
-import type { EntryChunk } from '../parsing/importParser';
+import type { ImportEntry } from '../importEntry';
 import type { ZipEntry } from '../zipArchive';
 
 export interface UploadContent {
   /** Parses the upload as it is iterated. */
-  chunks: AsyncIterable<EntryChunk>;
+  entries: AsyncIterable<ImportEntry>;
   /** Only a Tuckaway export has Spaces and files. */
   spaces?: ExportedSpace[];
   files?: ZipEntry[];

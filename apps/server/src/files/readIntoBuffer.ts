@@ -1,9 +1,9 @@
-/** Without shared memory, each thread task would receive its own copy of the file. */
-export async function readIntoSharedMemory(
+/** Unlike joining the chunks at the end, this holds the content only once. */
+export async function readIntoBuffer(
   content: AsyncIterable<Buffer>,
   byteCount: number,
 ): Promise<Buffer> {
-  const bytes = Buffer.from(new SharedArrayBuffer(byteCount));
+  const bytes = Buffer.alloc(byteCount);
   let offset = 0;
   for await (const chunk of content) {
     offset += chunk.copy(bytes, offset);

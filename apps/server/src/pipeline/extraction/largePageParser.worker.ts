@@ -1,0 +1,4 @@
+import { serveTasks } from '../../threads/serveTasks';
+import { parsePage } from './pages/parsePage';
+
+await serveTasks({ parsePage });

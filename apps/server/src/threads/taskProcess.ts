@@ -1,0 +1,61 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import pTimeout from 'p-timeout';
+import type { TaskRequest, TaskResponse } from './serveTasks';
+
+// The watchdog and the kernel send SIGKILL; V8 aborts when its heap is full.
+const MEMORY_LIMIT_SIGNALS = ['SIGKILL', 'SIGABRT'];
+
+export class MemoryLimitError extends Error {
+  constructor() {
+    super('The process exceeded its memory limit.');
+  }
+}
+
+export function startTaskProcess({
+  workerUrl,
+  maxGrowthBytes,
+  signal,
+}: {
+  workerUrl: URL;
+  maxGrowthBytes: number;
+  signal: AbortSignal;
+}): ChildProcess {
+  return fork(workerUrl, [maxGrowthBytes, process.pid].map(String), {
+    serialization: 'advanced',
+    // Libraries print warnings, which would corrupt the JSON log.
+    stdio: 'ignore',
+    signal,
+    killSignal: 'SIGKILL',
+  });
+}
+
+function receiveResponse(child: ChildProcess) {
+  return new Promise<TaskResponse>((resolve, reject) => {
+    const rejectOnExit = (code: number | null, signal: string | null) =>
+      reject(
+        signal && MEMORY_LIMIT_SIGNALS.includes(signal)
+          ? new MemoryLimitError()
+          : new Error(`The process exited with ${String(signal ?? code)}.`),
+      );
+    child.once('close', rejectOnExit);
+    child.once('message', (response: TaskResponse) => {
+      child.off('close', rejectOnExit);
+      resolve(response);
+    });
+  });
+}
+
+/** When this rejects, the process has exited or been killed. */
+export async function sendRequest(
+  child: ChildProcess,
+  request: TaskRequest,
+  timeoutMs: number,
+): Promise<TaskResponse> {
+  try {
+    child.send(request);
+    return await pTimeout(receiveResponse(child), { milliseconds: timeoutMs });
+  } catch (error) {
+    child.kill('SIGKILL');
+    throw error;
+  }
+}
