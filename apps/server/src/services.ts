@@ -3,6 +3,7 @@ import { createStoreClients } from './billing/stores/storeClients';
 import type { Config } from './config';
 import { createDatabase } from './db/database';
 import { createSmtpEmailSender } from './email/emailSender';
+import { recordFileWrite } from './fileCleanup/recordFileWrite';
 import { createEncryptedFileStore } from './files/createEncryptedFileStore';
 import { createIdentityClients } from './identity/providers/identityClients';
 import { createImportParser } from './imports/parsing/importParser';
@@ -61,6 +62,7 @@ export function createServices(
     fileStore: createEncryptedFileStore(
       config.fileDirectory,
       config.encryptionKey,
+      ref => recordFileWrite({ database, logger }, ref),
     ),
     emailSender: createSmtpEmailSender(config.smtp),
     pushSender: createDatabasePushSender(database, clock),

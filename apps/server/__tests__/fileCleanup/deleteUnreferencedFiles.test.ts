@@ -1,17 +1,28 @@
-import { utimes } from 'node:fs/promises';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { beforeEach, expect, it } from 'vitest';
 import { listStoredFiles } from '../../../../test/support/listStoredFiles';
+import { startTestServer } from '../../../../test/support/startTestServer';
 import { useTestServer } from '../../../../test/support/useTestServer';
+import { waitUntil } from '../../../../test/support/waitUntil';
 import { insertImport } from '../../src/imports/staging/queries';
 import { createJobHandlers } from '../../src/jobHandlers';
 
 const server = useTestServer();
 let file;
 
+async function writeFile({ services, database }) {
+  const storedFile = await services.fileStore.writeFile(Buffer.from('Content'));
+  await waitUntil(() =>
+    database.queryFirstRow(
+      sql`SELECT FROM file_writes WHERE file_ref = ${storedFile.ref}`,
+    ),
+  );
+  return storedFile;
+}
+
 beforeEach(async () => {
-  file = await server.services.fileStore.writeFile(Buffer.from('Content'));
+  file = await writeFile(server);
 });
 
 async function findFilePath(ref) {
@@ -38,8 +49,25 @@ it('keeps a recent file, whose row may not be committed yet', async () => {
   expect(await findFilePath(file.ref)).toBeDefined();
 });
 
-it('keeps a file that is older than the database', async () => {
-  await utimes(await findFilePath(file.ref), 0, 0);
+it("keeps a file that another database's server wrote to the same directory", async () => {
+  const otherServer = await startTestServer({
+    environment: {
+      FILE_DIRECTORY: server.services.config.fileDirectory,
+      ROLE: 'api',
+    },
+  });
+  const otherFile = await writeFile(otherServer);
+  await otherServer.stop();
+
+  await runJobAfter({ hours: 25 });
+
+  expect(await findFilePath(otherFile.ref)).toBeDefined();
+});
+
+it('keeps a file whose write was restored from a dump', async () => {
+  await server.database.execute(
+    sql`UPDATE file_writes SET original_table_oid = 1`,
+  );
 
   await runJobAfter({ hours: 25 });
 
@@ -83,6 +111,7 @@ it('has no ref column that listUnreferencedFiles does not account for', async ()
     WHERE table_schema = 'public' AND column_name ~ '_refs?$' ORDER BY name`);
 
   expect(columns.map(({ name }) => name)).toEqual([
+    'file_writes.file_ref',
     'imports.file_ref',
     // A chat channel's media id, not a stored file.
     'items.attachment_ref',

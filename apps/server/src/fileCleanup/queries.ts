@@ -1,23 +1,36 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../db/database';
 
-export async function getDatabaseCreationTime(
+export async function insertFileWrite(
   queryable: Queryable,
-): Promise<Date> {
-  const { createdAt } = await queryable.queryOneRow<{ createdAt: string }>(
-    sql`SELECT min(run_on)::timestamptz AS created_at FROM migrations`,
+  fileRef: string,
+): Promise<void> {
+  await queryable.execute(
+    sql`INSERT INTO file_writes (file_ref) VALUES (${fileRef})`,
   );
-  return new Date(createdAt);
 }
 
-/** Must name every column that refers to a stored file. */
+/**
+ * Must name every column that refers to a stored file. It skips restored writes,
+ * whose rows the original database may have committed after the dump.
+ */
 export function listUnreferencedFiles(
   queryable: Queryable,
-  refs: string[],
-): Promise<{ ref: string }[]> {
+  startedBefore: Date,
+): Promise<{ fileRef: string }[]> {
   return queryable.queryRows(sql`
-    SELECT unnest(${refs}::text[]) AS ref
+    SELECT file_ref FROM file_writes
+    WHERE started_at < ${startedBefore} AND original_table_oid = tableoid
     EXCEPT SELECT file_ref FROM items
     EXCEPT SELECT thumbnail_ref FROM items
     EXCEPT SELECT file_ref FROM imports`);
+}
+
+export async function deleteFileWrites(
+  queryable: Queryable,
+  startedBefore: Date,
+): Promise<void> {
+  await queryable.execute(
+    sql`DELETE FROM file_writes WHERE started_at < ${startedBefore}`,
+  );
 }

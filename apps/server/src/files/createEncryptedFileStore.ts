@@ -5,15 +5,7 @@ import {
   randomBytes,
   randomUUID,
 } from 'node:crypto';
-import {
-  mkdir,
-  open,
-  readdir,
-  rm,
-  stat,
-  writeFile,
-  type FileHandle,
-} from 'node:fs/promises';
+import { mkdir, open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { deriveKey } from '../crypto/secrets';
@@ -27,8 +19,6 @@ const BLOCK_BYTES = 16;
 // GCM encrypts in counter mode, and its first block has this counter (NIST SP 800-38D).
 const FIRST_BLOCK_COUNTER = 2;
 const READ_CHUNK_BYTES = 256 * 1024;
-// The start of a ref. A volume also has other directories, such as lost+found.
-const SUBDIRECTORY_NAME = /^[\da-f]{2}$/;
 
 async function readRange(
   file: FileHandle,
@@ -55,6 +45,7 @@ function createRangeDecipher(key: Buffer, iv: Buffer, position: number) {
 export function createEncryptedFileStore(
   directory: string,
   encryptionKey: Buffer,
+  onWriteStart?: (ref: string) => void,
 ): FileStore {
   const key = deriveKey(encryptionKey, 'files');
   const getFilePath = (ref: string) =>
@@ -84,18 +75,6 @@ export function createEncryptedFileStore(
     }
   }
 
-  async function* listFiles() {
-    await mkdir(directory, { recursive: true });
-    for (const name of await readdir(directory)) {
-      if (!SUBDIRECTORY_NAME.test(name)) continue;
-      for (const ref of await readdir(path.join(directory, name))) {
-        // The file may have been deleted since its directory was read.
-        const stats = await stat(getFilePath(ref)).catch(() => undefined);
-        if (stats) yield { ref, writtenAt: stats.mtime };
-      }
-    }
-  }
-
   const deleteFile = (ref: string) => rm(getFilePath(ref), { force: true });
 
   return {
@@ -118,6 +97,7 @@ export function createEncryptedFileStore(
         yield Buffer.concat([cipher.final(), cipher.getAuthTag()]);
       }
 
+      onWriteStart?.(ref);
       try {
         await mkdir(path.dirname(getFilePath(ref)), { recursive: true });
         await writeFile(getFilePath(ref), encryptContent(), { flush: true });
@@ -145,7 +125,6 @@ export function createEncryptedFileStore(
         close: () => file.close(),
       };
     },
-    listFiles,
     deleteFile,
   };
 }

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-export type FileContent = Buffer | AsyncIterable<Buffer>;
+type FileContent = Buffer | AsyncIterable<Buffer>;
 
 export interface StoredFile {
   ref: string;
@@ -20,7 +20,6 @@ export interface FileStore {
   createReadStream(ref: string): Readable;
   /** Unlike the reads of a whole file, this does not verify the content's integrity. */
   openFile(ref: string): Promise<RandomAccessFile>;
-  listFiles(): AsyncIterable<{ ref: string; writtenAt: Date }>;
   /** Succeeds if the file is already gone. */
   deleteFile(ref: string): Promise<void>;
 }
