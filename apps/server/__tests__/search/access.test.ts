@@ -7,6 +7,7 @@ import { pruneVocabularies } from '../../src/search/indexing/pruneVocabularies';
 import {
   createUserWithProcessedItems,
   insertSharedSpace,
+  listSimilarItems,
   updateItem,
 } from './searchFixtures';
 
@@ -60,11 +61,9 @@ describe("another account's items", () => {
       'Copper kettle',
     ]);
 
-    const { data } = await user.api.get(
-      `/v1/items/${user.items[0].id}/similar`,
-    );
+    const similarItems = await listSimilarItems(user, user.items[0]);
 
-    expect(data.items).toMatchObject([{ id: user.items[1].id }]);
+    expect(similarItems).toMatchObject([{ id: user.items[1].id }]);
   });
 
   it('have no similar saves to request', async () => {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { createFakeEmbedder } from '../../../../test/fakes/createFakeEmbedder';
-import { runSearch, searchTitles } from '../../../../test/support/runSearch';
+import { runSearch } from '../../../../test/support/runSearch';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { createUserWithProcessedItems } from './searchFixtures';
 

@@ -40,6 +40,17 @@ describe('a keyword', () => {
     expect(await searchTitles(user, 'quokka')).toEqual(['Minutes']);
   });
 
+  it('matches when 24 of them are in every chunk of a note of the greatest length', async () => {
+    const query = Array.from({ length: 24 }, (_, index) => `k${index} `).join(
+      '',
+    );
+    const user = await createUserWithItems(server, [
+      { title: 'Codes', body: query.padEnd(MAX_TEXT_LENGTH, query) },
+    ]);
+
+    expect(await searchTitles(user, query)).toEqual(['Codes']);
+  });
+
   it('that is a stop word matches only when the query has no other word', async () => {
     const user = await createUserWithItems(server, ['The Who', 'Lamp']);
 

@@ -6,7 +6,10 @@ import { runSearch, searchTitles } from '../../../../test/support/runSearch';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { computeDotProduct } from '../../src/nlp/vectors';
-import { createUserWithProcessedItems } from './searchFixtures';
+import {
+  createUserWithProcessedItems,
+  listSimilarItems,
+} from './searchFixtures';
 
 const server = useTestServer({ hasRealModels: true });
 
@@ -119,19 +122,15 @@ describe('search by meaning', () => {
 
 describe('similar saves', () => {
   it('are the other items on the same topic', async () => {
-    const { data } = await user.api.get(
-      `/v1/items/${user.items[1].id}/similar`,
-    );
+    const similarItems = await listSimilarItems(user, user.items[1]);
 
-    expect(data.items.map(item => item.title)).toEqual(['Faster 10K']);
+    expect(similarItems.map(item => item.title)).toEqual(['Faster 10K']);
   });
 
   it('are empty for a text that the model cannot read', async () => {
-    const { data } = await user.api.get(
-      `/v1/items/${user.items.at(-1).id}/similar`,
-    );
+    const similarItems = await listSimilarItems(user, user.items.at(-1));
 
-    expect(data.items).toEqual([]);
+    expect(similarItems).toEqual([]);
   });
 });
 

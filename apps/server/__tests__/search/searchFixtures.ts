@@ -59,6 +59,11 @@ export async function listResultIdsOfAllPages(user, params) {
   return [...results.map(result => result.item.id), ...laterIds];
 }
 
+export async function listSimilarItems(user, item) {
+  const response = await user.api.get(`/v1/items/${item.id}/similar`);
+  return getSuccessBody(response).items;
+}
+
 export function getHighlightedTexts({ text, highlights }) {
   return highlights.map(({ start, end }) => text.slice(start, end));
 }

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { indexItemMeaning } from '../../src/search/indexing/indexItemMeaning';
-import { createUserWithItems } from './searchFixtures';
+import { createUserWithItems, listSimilarItems } from './searchFixtures';
 
 const server = useTestServer({ environment: { ROLE: 'api' } });
 
@@ -9,8 +9,8 @@ const server = useTestServer({ environment: { ROLE: 'api' } });
 async function listSimilarTitles(items) {
   const user = await createUserWithItems(server, items);
   for (const item of user.items) await indexItemMeaning(server.services, item);
-  const { data } = await user.api.get(`/v1/items/${user.items[0].id}/similar`);
-  return data.items.map(item => item.title);
+  const similarItems = await listSimilarItems(user, user.items[0]);
+  return similarItems.map(item => item.title);
 }
 
 it('lists the nearest item first', async () => {

@@ -2,7 +2,7 @@ import type { SearchResult, Snippet } from '@tuckaway/contract';
 import type { Queryable } from '../db/database';
 import { listItemsById } from '../items/readQueries';
 import type { RankedItem } from './ranking/rankItems';
-import { getMatchType } from './ranking/createScorer';
+import { getMatchType } from './ranking/scoreItems';
 import type { TextMatches } from './startTextSearch';
 import { buildSnippet } from './snippets/buildSnippet';
 import { listChunks } from './snippets/queries';

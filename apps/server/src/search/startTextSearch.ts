@@ -13,11 +13,11 @@ import {
   type QueryEmbedding,
   type QueryEmbeddingDependencies,
 } from './queryEmbedding';
+import { scoreItems, type ItemScores } from './ranking/scoreItems';
 import {
-  createScorer,
+  scoreKeywords,
   type CollectionStatistics,
-  type ItemScores,
-} from './ranking/createScorer';
+} from './ranking/scoreKeywords';
 import {
   findSemanticMatches,
   type SemanticMatch,
@@ -87,8 +87,8 @@ export function startTextSearch(
       .sort((a, b) => a.keyword.start - b.keyword.start);
     return isGibberish(matches) ? [] : matches;
   });
-  const scorerCreation = keywordLookup.then(matches =>
-    createScorer(matches, firstPageStatistics),
+  const keywordScoring = keywordLookup.then(matches =>
+    scoreKeywords(matches, firstPageStatistics),
   );
   const queryEmbedding = embedCorrectedText();
 
@@ -113,17 +113,18 @@ export function startTextSearch(
   }
 
   return async filters => {
-    const [matches, scorer, { notices }, semanticMatches] = await Promise.all([
-      keywordLookup,
-      scorerCreation,
-      queryEmbedding,
-      scanEmbeddings(filters),
-    ]);
+    const [matches, keywordScores, { notices }, semanticMatches] =
+      await Promise.all([
+        keywordLookup,
+        keywordScoring,
+        queryEmbedding,
+        scanEmbeddings(filters),
+      ]);
     return {
       // Gibberish has no keyword matches, and no meaning either.
-      ...scorer.scoreItems(matches.length > 0 ? semanticMatches : []),
+      ...scoreItems(keywordScores, matches.length > 0 ? semanticMatches : []),
       phrases: matches.flatMap(listMatchedPhrases),
-      statistics: scorer.statistics,
+      statistics: keywordScores.statistics,
       notices: [...listCorrectionNotices(text, matches), ...notices],
     };
   };

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { parseTestQuery } from './parseTestQuery';
 
-function toMidnight(day) {
+function getMidnightTimestamp(day) {
   return day && `${day}T00:00:00.000Z`;
 }
 
@@ -92,7 +92,11 @@ describe('on Friday, 8 January 2027', () => {
   ])('"pasta %s" searches from %s up to %s', (datePhrase, from, to) => {
     expect(parseTestQuery(`pasta ${datePhrase}`)).toEqual({
       text: 'pasta',
-      dateRange: { from: toMidnight(from), to: toMidnight(to), datePhrase },
+      dateRange: {
+        from: getMidnightTimestamp(from),
+        to: getMidnightTimestamp(to),
+        datePhrase,
+      },
       queryFilters: [],
       notices: [],
     });
@@ -103,7 +107,9 @@ describe('on Friday, 8 January 2027', () => {
     ['tuesday', '2027-01-05'],
     ['3 March', '2026-03-03'],
   ])('"%s" is a date when it is the whole query', (query, from) => {
-    expect(parseTestQuery(query).dateRange.from).toBe(toMidnight(from));
+    expect(parseTestQuery(query).dateRange.from).toBe(
+      getMidnightTimestamp(from),
+    );
   });
 
   test.each([

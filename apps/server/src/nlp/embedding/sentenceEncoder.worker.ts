@@ -1,6 +1,6 @@
 import '@tensorflow/tfjs-backend-wasm';
 import * as tf from '@tensorflow/tfjs-core';
-import { normalizeVector } from '../vectors';
+import { normalizeVector, sumVectors } from '../vectors';
 import { encodeTokens } from './encodeTokens';
 import { loadVocabulary, loadWeights } from './loadModelFiles';
 import { selectModelParameters } from './modelParameters';
@@ -35,17 +35,19 @@ function embedAsSentence(text: string): Float32Array {
   return embedDocument(`${text.trim()}.`);
 }
 
-const queryBias = tf.tidy(() =>
-  tf
-    .mean(tf.stack(TOPICLESS_QUERIES.map(embedAsSentence)), 0)
-    .dataSync<'float32'>(),
+const queryBias = sumVectors(
+  TOPICLESS_QUERIES.map(query => ({
+    vector: embedAsSentence(query),
+    weight: 1 / TOPICLESS_QUERIES.length,
+  })),
 );
 
 /** Without the correction, every query is close to every short note. */
 export function embedQuery(text: string): Float32Array {
   return normalizeVector(
-    embedAsSentence(text).map(
-      (value, index) => value - QUERY_BIAS_SHARE * (queryBias[index] ?? 0),
-    ),
+    sumVectors([
+      { vector: embedAsSentence(text), weight: 1 },
+      { vector: queryBias, weight: -QUERY_BIAS_SHARE },
+    ]),
   );
 }
