@@ -5,7 +5,10 @@ import { createQueryable, type Queryable } from './queryable';
 
 export type { Queryable };
 
-/** Names a parameter that must be the argument of a `runTransaction` callback. */
+/**
+ * The argument of a `runTransaction` callback. Statements that are started
+ * together, as with `Promise.all`, share a round trip and run in that order.
+ */
 export type Transaction = Queryable;
 
 export interface Database extends Queryable {
@@ -66,11 +69,18 @@ async function runTransaction<Result>(
   client: pg.PoolClient,
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  await runQuery(client, { text: 'BEGIN' });
+  let hasEnded = false;
+  const transaction = createQueryable(async query => {
+    // When one branch of a `Promise.all` fails, the others keep running.
+    if (hasEnded) throw new Error('The transaction has already ended.');
+    return runQuery(client, query);
+  });
+
   try {
-    const result = await callback(
-      createQueryable(query => runQuery(client, query)),
-    );
+    const [, result] = await Promise.all([
+      runQuery(client, { text: 'BEGIN' }),
+      callback(transaction),
+    ]).finally(() => (hasEnded = true));
     await runQuery(client, { text: 'COMMIT' });
     return result;
   } catch (error) {
@@ -84,6 +94,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     {
       connectionString: databaseUrl,
       types: createTypeParsers(),
+      pipeline: true,
       // JIT compilation adds hundreds of milliseconds to a search of a large account.
       options: '-c jit=off',
     },
