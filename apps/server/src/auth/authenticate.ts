@@ -2,7 +2,6 @@ import type { Request, RequestHandler } from 'express';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
 import { getBearerToken } from '../http/getBearerToken';
-import { enforceRateLimit } from '../http/rateLimit';
 import type { Clock } from '../time/clock';
 import { resumeSession, type Session } from './sessions';
 
@@ -19,10 +18,7 @@ interface AuthenticatorDependencies {
 }
 
 /** Refuses a request without a valid session token, or past the user's rate limit. */
-export function createAuthenticator(
-  dependencies: AuthenticatorDependencies,
-): RequestHandler {
-  const { config, database, clock } = dependencies;
+export function createAuthenticator({ config, database, clock }: AuthenticatorDependencies): RequestHandler {
   const requestLimit = {
     name: 'requests',
     maxCount: config.rateLimitPerMinute,
@@ -31,11 +27,11 @@ export function createAuthenticator(
 
   return async (request, _response, next) => {
     const token = getBearerToken(request);
+    const now = clock.getCurrentTime();
     const session =
-      token && (await resumeSession(database, token, clock.getCurrentTime()));
+      token && (await resumeSession(database, token, { requestLimit, now }));
     if (!session) throw new ApiError('unauthenticated', 'Sign in to continue.');
 
-    await enforceRateLimit(dependencies, requestLimit, session.user.id);
     request.session = session;
     next();
   };

@@ -3,10 +3,11 @@ import { describeUser } from '../account/describeUser';
 import type { UserRecord } from '../account/user';
 import { generateToken, hashText } from '../crypto/secrets';
 import type { Queryable } from '../db/database';
+import { assertWithinRateLimit, type RateLimit } from '../http/rateLimit';
 import { addDuration } from '../time/addDuration';
 import {
   deleteSessionsUnusedSince,
-  findSessionRow,
+  findSessionAndCountRequest,
   insertSession,
   updateLastUsedAt,
 } from './sessionQueries';
@@ -47,17 +48,25 @@ export async function createSession(
   return { token, user: await describeUser(queryable, user, now) };
 }
 
-/** Finds the session of `token` and extends it, with at most one write an hour. */
+/**
+ * Finds the session of `token` and extends it, with at most one write an hour.
+ * Throws `rate_limited` if its user is past `requestLimit`.
+ */
 export async function resumeSession(
   queryable: Queryable,
   token: string,
-  now: Date,
+  { requestLimit, now }: { requestLimit: RateLimit; now: Date },
 ): Promise<Session | undefined> {
-  const row = await findSessionRow(queryable, hashText(token));
-  if (!row || new Date(row.lastUsedAt) < getExpiryThreshold(now))
-    return undefined;
+  const row = await findSessionAndCountRequest(queryable, {
+    tokenHash: hashText(token),
+    usedSince: getExpiryThreshold(now),
+    requestLimit,
+    now,
+  });
+  if (!row) return undefined;
 
-  const { sessionId, lastUsedAt, isExtension, ...user } = row;
+  const { sessionId, lastUsedAt, isExtension, isExceeded, remainingSeconds, ...user } = row;
+  assertWithinRateLimit({ isExceeded, remainingSeconds });
   if (new Date(lastUsedAt) < addDuration(now, { hours: -1 })) {
     await updateLastUsedAt(queryable, sessionId, now);
   }
