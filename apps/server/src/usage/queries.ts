@@ -1,6 +1,6 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import type { Queryable } from '../db/database';
-import type { UsagePeriod } from './period';
+import type { UsageMetric, UsagePeriod } from './period';
 
 export function listUsagePeriods(
   queryable: Queryable,
@@ -8,6 +8,25 @@ export function listUsagePeriods(
 ): Promise<UsagePeriod[]> {
   return queryable.queryRows(sql`
     SELECT metric, start_date, ends_at, count FROM usage_counters WHERE user_id = ${userId}`);
+}
+
+interface UsageIncrement {
+  userId: string;
+  metric: UsageMetric;
+  limit: number | null;
+  now: Date;
+}
+
+/** Returns false if no stored period includes `now`, or if its count has reached `limit`. */
+export async function tryIncrementUsage(
+  queryable: Queryable,
+  { userId, metric, limit, now }: UsageIncrement,
+): Promise<boolean> {
+  const rowCount = await queryable.execute(sql`
+    UPDATE usage_counters SET count = count + 1
+    WHERE user_id = ${userId} AND metric = ${metric} AND ends_at > ${now}
+      ${limit === null ? empty : sql`AND count < ${limit}`}`);
+  return rowCount > 0;
 }
 
 export async function upsertUsagePeriod(

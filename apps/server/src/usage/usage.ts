@@ -2,7 +2,11 @@ import type { Usage } from '@tuckaway/contract';
 import { getPlanLimits, type UserRecord } from '../account/user';
 import type { Queryable, Transaction } from '../db/database';
 import { getCurrentPeriod, type UsageMetric } from './period';
-import { listUsagePeriods, upsertUsagePeriod } from './queries';
+import {
+  listUsagePeriods,
+  tryIncrementUsage,
+  upsertUsagePeriod,
+} from './queries';
 
 const LIMIT_NAME_BY_METRIC = {
   saves: 'savesPerMonth',
@@ -40,18 +44,15 @@ export async function tryConsumeUsage(
   transaction: Transaction,
   { user, metric, now }: { user: UserRecord; metric: UsageMetric; now: Date },
 ): Promise<boolean> {
-  const periods = await listUsagePeriods(transaction, user.id);
-  const period = getCurrentPeriod(periods, {
-    metric,
-    timezone: user.timezone,
-    now,
-  });
+  const { id: userId, timezone } = user;
   const limit = getPlanLimits(user, now)[LIMIT_NAME_BY_METRIC[metric]];
-  if (limit !== null && period.count >= limit) return false;
+  if (await tryIncrementUsage(transaction, { userId, metric, limit, now }))
+    return true;
 
-  await upsertUsagePeriod(transaction, user.id, {
-    ...period,
-    count: period.count + 1,
-  });
-  return true;
+  const periods = await listUsagePeriods(transaction, userId);
+  const period = getCurrentPeriod(periods, { metric, timezone, now });
+  const isNewPeriod = period.count === 0;
+  if (isNewPeriod)
+    await upsertUsagePeriod(transaction, userId, { ...period, count: 1 });
+  return isNewPeriod;
 }
