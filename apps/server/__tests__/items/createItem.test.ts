@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { useTestServer } from '../../../../test/support/useTestServer';
+import { lockSpaceCategories } from '../../src/categories/queries';
 
 const server = useTestServer({ environment: { ROLE: 'api' } });
 let user;
@@ -108,6 +109,15 @@ describe('an invalid save', () => {
       expect(await getSaveCount()).toBe(0);
     },
   );
+
+  it('into the Personal Space does not wait for the lock that sorting holds', async () => {
+    const response = await server.database.runTransaction(async transaction => {
+      await lockSpaceCategories(transaction, user.personalSpaceId);
+      return user.postItem({ body: 'Note' });
+    });
+
+    expect(response.status).toBe(201);
+  });
 
   it("into another user's Space is not found", async () => {
     const otherUser = await server.createUser();

@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+import { createSharedSpace } from '../../../../test/support/sharing';
 import { useTestServer } from '../../../../test/support/useTestServer';
 
 const server = useTestServer({ environment: { ROLE: 'api' } });
@@ -61,6 +62,19 @@ it('creates one item for concurrent saves of one URL', async () => {
   );
 
   expect(await user.listItems()).toHaveLength(1);
+});
+
+it('creates one item when members save one URL into a Space concurrently', async () => {
+  const editors = await Promise.all([server.createUser(), server.createUser()]);
+  const { id: spaceId } = await createSharedSpace(user, ...editors);
+
+  await Promise.all(
+    [user, ...editors].map(member =>
+      member.saveItem({ url: 'https://blog.example/post', spaceId }),
+    ),
+  );
+
+  expect(await user.listItems({ spaceId })).toHaveLength(1);
 });
 
 it('appends new text to the existing item', async () => {

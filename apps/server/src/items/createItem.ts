@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { CreateItemResponse } from '@tuckaway/contract';
 import { lockUser } from '../account/queries';
 import type { Transaction } from '../db/database';
@@ -5,7 +6,7 @@ import { ApiError } from '../http/ApiError';
 import { enqueueItemProcessing } from '../pipeline/jobs';
 import type { NewItem } from './newItem';
 import { findItem } from './readQueries';
-import { findSaveOutcome, insertSaveOutcome } from './saveQueries';
+import { getSaveRequestState, insertSaveOutcome } from './saveQueries';
 import { storeItem } from './storeItem';
 
 export interface CreateItemResult extends CreateItemResponse {
@@ -21,32 +22,34 @@ export async function createItem(
   transaction: Transaction,
   { userId, newItem, now }: { userId: string; newItem: NewItem; now: Date },
 ): Promise<CreateItemResult> {
-  const user = await lockUser(transaction, userId);
+  const requestKey = { userId, requestId: newItem.id };
+  const [user, request] = await Promise.all([
+    lockUser(transaction, userId),
+    getSaveRequestState(transaction, requestKey),
+  ]);
   if (!user)
     throw new ApiError('unauthenticated', 'This account has been deleted.');
 
-  const requestKey = { userId, requestId: newItem.id };
-  const earlierOutcome = await findSaveOutcome(transaction, requestKey);
-  if (earlierOutcome) {
-    const item = await findItem(transaction, userId, earlierOutcome.itemId);
+  if (request.itemId !== null) {
+    const item = await findItem(transaction, userId, request.itemId);
     if (!item)
       throw new ApiError(
         'gone',
         'This was saved earlier and has since been deleted.',
       );
-    return { item, isDuplicate: earlierOutcome.isDuplicate, isCreated: false };
+    return { item, isDuplicate: request.isDuplicate, isCreated: false };
   }
 
   const { item, isDuplicate } = await storeItem(transaction, {
     user,
-    newItem,
+    // Only another user's item can have the id of a new request.
+    newItem: request.isIdTaken ? { ...newItem, id: randomUUID() } : newItem,
     now,
   });
-  if (!isDuplicate) await enqueueItemProcessing(transaction, item);
-  await insertSaveOutcome(transaction, {
-    ...requestKey,
-    itemId: item.id,
-    isDuplicate,
-  });
+  const outcome = { ...requestKey, itemId: item.id, isDuplicate };
+  await Promise.all([
+    isDuplicate ? undefined : enqueueItemProcessing(transaction, item),
+    insertSaveOutcome(transaction, outcome),
+  ]);
   return { item, isDuplicate, isCreated: !isDuplicate };
 }

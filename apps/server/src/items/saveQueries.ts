@@ -19,12 +19,20 @@ interface SaveOutcome {
   isDuplicate: boolean;
 }
 
-export function findSaveOutcome(
+type SaveRequestState = (SaveOutcome | { itemId: null }) & {
+  /** Whether an item of any user has the request's id. */
+  isIdTaken: boolean;
+};
+
+/** `itemId` is null for a new request. */
+export function getSaveRequestState(
   queryable: Queryable,
   { userId, requestId }: SaveRequestKey,
-): Promise<SaveOutcome | undefined> {
-  return queryable.queryFirstRow(sql`
-    SELECT item_id, is_duplicate FROM save_requests WHERE user_id = ${userId} AND request_id = ${requestId}`);
+): Promise<SaveRequestState> {
+  return queryable.queryOneRow(sql`
+    SELECT item_id, is_duplicate, is_id_taken
+    FROM (SELECT EXISTS (SELECT FROM items WHERE id = ${requestId})) AS request (is_id_taken)
+    LEFT JOIN save_requests ON user_id = ${userId} AND request_id = ${requestId}`);
 }
 
 export async function insertSaveOutcome(
@@ -79,22 +87,19 @@ export function findDuplicate(
     LIMIT 1`);
 }
 
-/** Uses `row.id` unless another user's item has it. */
 export function insertItem(
   queryable: Queryable,
   row: NewItemRow,
 ): Promise<Item> {
   const insert = sql`
     INSERT INTO items (
-      id,
-      space_id, creator_id, kind, source, saved_via, agent_channel, saved_at,
+      id, space_id, creator_id, kind, source, saved_via, agent_channel, saved_at,
       title, has_user_title, body, page_text, has_client_page_text,
       tags, has_user_tags, description,
       url, url_hash, preview_image_url,
       file_ref, file_hash, file_name, file_mime_type, file_size, attachment_ref
     ) VALUES (
-      CASE WHEN EXISTS (SELECT FROM items WHERE id = ${row.id}) THEN gen_random_uuid() ELSE ${row.id} END,
-      ${row.spaceId}, ${row.creatorId}, ${row.kind}, ${row.source}, ${row.savedVia}, ${row.agentChannel}, ${row.savedAt},
+      ${row.id}, ${row.spaceId}, ${row.creatorId}, ${row.kind}, ${row.source}, ${row.savedVia}, ${row.agentChannel}, ${row.savedAt},
       ${row.title}, ${row.hasUserTitle}, ${row.body}, ${row.pageText}, ${row.pageText !== undefined},
       ${row.tags}, ${row.tags.length > 0}, ${row.description},
       ${row.url}, ${row.urlHash}, ${row.previewImageUrl},

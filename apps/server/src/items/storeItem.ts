@@ -58,16 +58,11 @@ export async function storeItem(
   { user, newItem, now }: { user: UserRecord; newItem: NewItem; now: Date },
 ): Promise<CreateItemResponse> {
   assertHasContent(newItem);
-  const space = await requireLockedSpace(
-    transaction,
-    user.id,
-    newItem.spaceId ?? user.personalSpaceId,
-  );
-  const row = buildItemRow(newItem, {
-    creatorId: user.id,
-    spaceId: space.id,
-    now,
-  });
+  const spaceId = newItem.spaceId ?? user.personalSpaceId;
+  // The user's lock covers the Personal Space, so a save there never waits for the pipeline.
+  if (spaceId !== user.personalSpaceId)
+    await requireLockedSpace(transaction, user.id, spaceId);
+  const row = buildItemRow(newItem, { creatorId: user.id, spaceId, now });
 
   const duplicate =
     row.kind === 'note' ? undefined : await findDuplicate(transaction, row);
@@ -77,7 +72,9 @@ export async function storeItem(
   }
 
   await consumeSave(transaction, user, now);
-  const item = await insertItem(transaction, row);
-  await indexItemKeywords(transaction, item);
+  const [item] = await Promise.all([
+    insertItem(transaction, row),
+    indexItemKeywords(transaction, row),
+  ]);
   return { item, isDuplicate: false };
 }

@@ -5,7 +5,7 @@ import type { IndexableItem } from '../search/indexing/listItemChunks';
 
 export interface PipelineItem
   extends
-    IndexableItem,
+    Required<IndexableItem>,
     Pick<
       Item,
       | 'creatorId'

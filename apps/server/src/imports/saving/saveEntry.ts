@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_TAGS_PER_ITEM, type Item } from '@tuckaway/contract';
 import type { UserRecord } from '../../account/user';
+import { lockSpaceCategories } from '../../categories/queries';
 import type { Transaction } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import type { UploadedFile } from '../../http/receiveUpload';
@@ -71,6 +72,8 @@ async function saveImportedItem(
   const userId = user.id;
   const { tags, liked, restored } = importedItem;
   const newItem = buildNewItem(importedItem, entry);
+  // `restoreItem` assigns a category.
+  if (restored) await lockSpaceCategories(transaction, entry.spaceId);
   const { item, isDuplicate } = await storeItem(transaction, {
     user,
     newItem,

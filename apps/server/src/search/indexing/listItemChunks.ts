@@ -8,19 +8,11 @@ import {
 } from '@tuckaway/contract';
 import { splitIntoChunks } from '../analysis/splitIntoChunks';
 
-export type IndexableItem = Pick<
-  Item,
-  | 'id'
-  | 'spaceId'
-  | 'title'
-  | 'tags'
-  | 'fileName'
-  | 'url'
-  | 'body'
-  | 'description'
-  | 'pageText'
-  | 'ocrText'
->;
+type OptionalField =
+  'fileName' | 'url' | 'body' | 'description' | 'pageText' | 'ocrText';
+
+export type IndexableItem = Pick<Item, 'id' | 'spaceId' | 'title' | 'tags'> &
+  Partial<Pick<Item, OptionalField>>;
 
 export interface Chunk {
   /** Negative for a label, which describes the whole item; from 0 for a part of its text. */
@@ -53,7 +45,7 @@ export function listLabelChunks(item: IndexableItem): Chunk[] {
 
 /** All of the item's text, the user's own words first. */
 export function listTextChunks(item: IndexableItem): Chunk[] {
-  const texts: [SnippetField, string | null][] = [
+  const texts: [SnippetField, IndexableItem[OptionalField]][] = [
     ['body', item.body && removeMarkdownMarkers(item.body)],
     ['pageText', item.description],
     ['pageText', item.pageText],
