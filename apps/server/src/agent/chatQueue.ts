@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable, Transaction } from '../db/database';
 import { enqueueJob, type Job } from '../jobs/job';
 import { getChatKey, type Chat } from './channelAdapter';
@@ -18,6 +18,11 @@ export interface QueueEntry<Payload> extends Chat {
   payload: Payload;
 }
 
+interface Insertion {
+  id: number;
+  isFirst: boolean;
+}
+
 interface Completion {
   deletedCount: number;
   nextId: number | null;
@@ -32,12 +37,20 @@ export function createChatQueue<Payload>(
   const matchChat = ({ channel, externalId }: Chat) =>
     sql`external_id = ${externalId} AND channel = ${channel} AND job_name = ${job.name}`;
 
-  /** Take it after every row lock, so that it is held only until the commit. */
-  async function lockQueue(transaction: Transaction, chat: Chat) {
+  /** Locks the chat's queue first. Call it after every row lock, so that only the commit follows. */
+  async function queryLockedQueue<Row>(
+    transaction: Transaction,
+    chat: Chat,
+    statement: Sql,
+  ): Promise<Row> {
     const lockKey = `${job.name}:${getChatKey(chat)}`;
-    await transaction.execute(
-      sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`,
-    );
+    const [, row] = await Promise.all([
+      transaction.execute(
+        sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`,
+      ),
+      transaction.queryOneRow<Row>(statement),
+    ]);
+    return row;
   }
 
   function scheduleEntry(
@@ -59,14 +72,15 @@ export function createChatQueue<Payload>(
       transaction: Transaction,
       { chat, payload, runAt }: { chat: Chat; payload: Payload; runAt?: Date },
     ): Promise<void> {
-      await lockQueue(transaction, chat);
-      const { id, isFirst } = await transaction.queryOneRow<{
-        id: number;
-        isFirst: boolean;
-      }>(sql`
+      const statement = sql`
         INSERT INTO agent_queue_entries (job_name, channel, external_id, payload, run_at)
         VALUES (${job.name}, ${chat.channel}, ${chat.externalId}, ${JSON.stringify(payload)}, ${runAt})
-        RETURNING id, NOT EXISTS (SELECT FROM agent_queue_entries WHERE ${matchChat(chat)}) AS is_first`);
+        RETURNING id, NOT EXISTS (SELECT FROM agent_queue_entries WHERE ${matchChat(chat)}) AS is_first`;
+      const { id, isFirst } = await queryLockedQueue<Insertion>(
+        transaction,
+        chat,
+        statement,
+      );
       if (isFirst)
         await scheduleEntry(transaction, { entryId: id, retryCount: 0 }, runAt);
     },
@@ -96,9 +110,7 @@ export function createChatQueue<Payload>(
       chat: Chat,
       entryIds: number[],
     ): Promise<void> {
-      await lockQueue(transaction, chat);
-      const { deletedCount, nextId, nextRunAt } =
-        await transaction.queryOneRow<Completion>(sql`
+      const statement = sql`
         WITH
           deleted AS (DELETE FROM agent_queue_entries WHERE id = ANY (${entryIds}) RETURNING id),
           next_entry AS (
@@ -108,7 +120,9 @@ export function createChatQueue<Payload>(
         SELECT
           (SELECT count(*) FROM deleted) AS deleted_count,
           (SELECT id FROM next_entry) AS next_id,
-          coalesce((SELECT run_at FROM next_entry), now()) AS next_run_at`);
+          coalesce((SELECT run_at FROM next_entry), now()) AS next_run_at`;
+      const { deletedCount, nextId, nextRunAt } =
+        await queryLockedQueue<Completion>(transaction, chat, statement);
       if (deletedCount < entryIds.length) {
         throw new Error(
           `Queue entries ${entryIds.join(', ')} are already completed`,
