@@ -3,6 +3,7 @@ import {
   createApiClient,
   getSuccessBody,
 } from '../../../../test/support/createTestUser';
+import { waitForDueJobs } from '../../../../test/support/waitForDueJobs';
 import { waitUntil } from '../../../../test/support/waitUntil';
 
 export async function deleteAccount(server, { token }) {
@@ -13,12 +14,8 @@ export async function deleteAccount(server, { token }) {
 }
 
 /** Waits until the user's row is gone and every job that is due has run. */
-export function waitUntilPurged(server, userId) {
-  return waitUntil(async () => {
-    const rowCount = await server.database.execute(sql`
-      SELECT FROM users WHERE id = ${userId}
-      UNION ALL
-      SELECT FROM graphile_worker.jobs WHERE run_at <= now()`);
-    return rowCount === 0;
-  });
+export async function waitUntilPurged({ database }, userId) {
+  const userQuery = sql`SELECT FROM users WHERE id = ${userId}`;
+  await waitUntil(async () => (await database.execute(userQuery)) === 0);
+  await waitForDueJobs(database);
 }

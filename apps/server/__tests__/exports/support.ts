@@ -1,7 +1,6 @@
-import sql from 'sql-template-tag';
 import { getSuccessBody } from '../../../../test/support/createTestUser';
 import { downloadExport, runImport } from '../../../../test/support/imports';
-import { waitUntil } from '../../../../test/support/waitUntil';
+import { waitForDueJobs } from '../../../../test/support/waitForDueJobs';
 
 export async function listCategories(user, spaceId = user.personalSpaceId) {
   return getSuccessBody(await user.api.get(`/v1/spaces/${spaceId}/categories`))
@@ -31,12 +30,7 @@ export async function downloadItemFile(user, { id }) {
 
 /** Returns the user's items in full, once no job is left that could change them. */
 export async function listSettledItems(server, user) {
-  await waitUntil(
-    async () =>
-      (await server.database.execute(
-        sql`SELECT FROM graphile_worker.jobs WHERE run_at <= now()`,
-      )) === 0,
-  );
+  await waitForDueJobs(server.database);
   return Promise.all(
     (await user.listItems()).map(({ id }) => user.getItem(id)),
   );

@@ -18,7 +18,11 @@ interface AuthenticatorDependencies {
 }
 
 /** Refuses a request without a valid session token, or past the user's rate limit. */
-export function createAuthenticator({ config, database, clock }: AuthenticatorDependencies): RequestHandler {
+export function createAuthenticator({
+  config,
+  database,
+  clock,
+}: AuthenticatorDependencies): RequestHandler {
   const requestLimit = {
     name: 'requests',
     maxCount: config.rateLimitPerMinute,

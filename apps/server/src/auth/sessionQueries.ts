@@ -2,7 +2,11 @@ import sql from 'sql-template-tag';
 import { USER_COLUMNS } from '../account/queries';
 import type { UserRecord } from '../account/user';
 import type { Queryable } from '../db/database';
-import { buildCountStatement, type RateLimit, type RateLimitState } from '../http/rateLimit';
+import {
+  buildCountStatement,
+  type RateLimit,
+  type RateLimitState,
+} from '../http/rateLimit';
 
 export function insertSession(
   queryable: Queryable,

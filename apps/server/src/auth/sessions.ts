@@ -65,7 +65,14 @@ export async function resumeSession(
   });
   if (!row) return undefined;
 
-  const { sessionId, lastUsedAt, isExtension, isExceeded, remainingSeconds, ...user } = row;
+  const {
+    sessionId,
+    lastUsedAt,
+    isExtension,
+    isExceeded,
+    remainingSeconds,
+    ...user
+  } = row;
   assertWithinRateLimit({ isExceeded, remainingSeconds });
   if (new Date(lastUsedAt) < addDuration(now, { hours: -1 })) {
     await updateLastUsedAt(queryable, sessionId, now);

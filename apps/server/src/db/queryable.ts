@@ -25,7 +25,10 @@ function convertToCamelCase(columnName: string): string {
 }
 
 const nameByStatementText = new LRUCache({ max: 1000, memoMethod: hashText });
-const keyByColumnName = new LRUCache({ max: 1000, memoMethod: convertToCamelCase });
+const keyByColumnName = new LRUCache({
+  max: 1000,
+  memoMethod: convertToCamelCase,
+});
 
 export function createQueryable(
   runQuery: (query: pg.QueryConfig) => Promise<pg.QueryArrayResult<unknown[]>>,

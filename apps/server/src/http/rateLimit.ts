@@ -47,7 +47,11 @@ export function countRateLimitedEvent(
   key: string,
 ): Promise<RateLimitState> {
   return database.queryOneRow(
-    buildCountStatement(limit, sql`SELECT ${hashText(key)}`, clock.getCurrentTime()),
+    buildCountStatement(
+      limit,
+      sql`SELECT ${hashText(key)}`,
+      clock.getCurrentTime(),
+    ),
   );
 }
 

@@ -1,12 +1,22 @@
 import {
   Logger as QueueLogger,
   parseCronItems,
-  type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
+import type { Database } from '../db/database';
 import type { Logger } from '../logging/logger';
+import { promoteBacklogJob } from './backlog';
 import { createFetchThrottle } from './createFetchThrottle';
 import type { JobHandler, JobPool } from './job';
+import type { RunnerOptions } from './startRunner';
+
+// `enqueueBacklogJob` sends no notification.
+const BACKLOG_POLL_INTERVAL_MS = 250;
+
+interface RunnerDependencies {
+  database: Database;
+  logger: Logger;
+}
 
 interface PoolSettings {
   /** Jobs mostly wait for the network or for a thread, so this exceeds the core count. */
@@ -59,10 +69,24 @@ function createQueueLogger(logger: Logger): QueueLogger {
   });
 }
 
+function buildBacklogOptions({
+  database,
+  logger,
+}: RunnerDependencies): RunnerOptions {
+  return {
+    pollInterval: BACKLOG_POLL_INTERVAL_MS,
+    onEmptyFetch() {
+      promoteBacklogJob(database).catch((error: unknown) =>
+        logger.warn({ err: error }, 'Backlog job promotion failed'),
+      );
+    },
+  };
+}
+
 /** Returns graphile-worker's options for each pool that has a handler. */
 export function buildRunnerOptions(
+  dependencies: RunnerDependencies,
   handlers: JobHandler[],
-  logger: Logger,
 ): RunnerOptions[] {
   const pools = [...new Set(handlers.map(({ job }) => job.pool))];
   let messagingJobCount = 0;
@@ -85,8 +109,9 @@ export function buildRunnerOptions(
       // If a job's outcome cannot be recorded, a batch stops its runner. Without
       // batches, the rejection is unhandled and terminates the process.
       preset: { worker: { completeJobBatchDelay: 50, failJobBatchDelay: 0 } },
-      logger: createQueueLogger(logger),
+      logger: createQueueLogger(dependencies.logger),
       noHandleSignals: true,
+      ...(pool === 'backlog' && buildBacklogOptions(dependencies)),
     };
   });
 }

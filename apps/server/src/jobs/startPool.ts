@@ -1,11 +1,10 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { RunnerOptions } from 'graphile-worker';
 import sql from 'sql-template-tag';
 import type { Database } from '../db/database';
 import type { Logger } from '../logging/logger';
 import { unlockPoolJobs } from './heartbeats';
-import { startRunner } from './startRunner';
+import { startRunner, type RunnerOptions } from './startRunner';
 
 const RETRY_DELAY_MS = 1000;
 

@@ -1,9 +1,18 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { run, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
+import {
+  run,
+  type RunnerOptions as GraphileRunnerOptions,
+  type WorkerEvents,
+} from 'graphile-worker';
 
 // How long a runner gets to record the outcomes of its last jobs.
 const FLUSH_TIMEOUT_MS = 2000;
+
+export interface RunnerOptions extends GraphileRunnerOptions {
+  /** Called each time that a free slot finds no job. */
+  onEmptyFetch?: () => void;
+}
 
 export interface Runner {
   /** The id that locks the runner's jobs. */
@@ -18,7 +27,7 @@ export interface Runner {
  * runner that lost a statement can hold locks on jobs that it will never run.
  */
 export async function startRunner(
-  options: RunnerOptions,
+  { onEmptyFetch, ...options }: RunnerOptions,
   waitForDatabase: () => Promise<void>,
 ): Promise<Runner> {
   // If a fetch fails during a shutdown, graphile-worker bypasses its logger with `console.trace`.
@@ -33,6 +42,7 @@ export async function startRunner(
 
   let poolId = '';
   const events: WorkerEvents = new EventEmitter();
+  if (onEmptyFetch) events.on('worker:getJob:empty', onEmptyFetch);
   events.once('pool:create', ({ workerPool }) => (poolId = workerPool.id));
   events.once(
     'pool:listen:error',

@@ -36,7 +36,7 @@ export async function startWorker(
   );
 
   const pools = await Promise.all(
-    buildRunnerOptions(handlers, logger).map(options =>
+    buildRunnerOptions(dependencies, handlers).map(options =>
       startPool(dependencies, { ...options, pgPool }),
     ),
   );

@@ -1,5 +1,6 @@
 import type { Item } from '@tuckaway/contract';
 import type { Queryable } from '../db/database';
+import { enqueueBacklogJob } from '../jobs/backlog';
 import { defineJob, enqueueJob } from '../jobs/job';
 import { countProcessingItems } from './queries';
 
@@ -76,7 +77,9 @@ export async function enqueueItemProcessing(
     return;
   }
   const priority = processingCount + (isImport ? MAX_BACKLOG_INDEX : 0);
-  await enqueueJob(queryable, processBacklogItemJob, payload, { priority });
+  await enqueueBacklogJob(queryable, processBacklogItemJob, payload, {
+    priority,
+  });
 }
 
 export function enqueueItemRefresh(
@@ -96,7 +99,7 @@ export function enqueueRestoredItem(
   queryable: Queryable,
   itemId: string,
 ): Promise<void> {
-  return enqueueJob(
+  return enqueueBacklogJob(
     queryable,
     completeRestoredItemJob,
     { itemId },
