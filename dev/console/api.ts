@@ -1,5 +1,5 @@
 import {
-  errorResponseSchema,
+  isErrorResponse,
   type Channel,
   type LinkCodeResponse,
 } from '@tuckaway/contract';
@@ -8,10 +8,9 @@ import type { ConsoleState } from './consoleState';
 
 export function describeError(error: unknown): string {
   const body: unknown = isAxiosError(error) ? error.response?.data : undefined;
-  return (
-    errorResponseSchema.safeParse(body).data?.error.message ??
-    "The server can't be reached."
-  );
+  return isErrorResponse(body)
+    ? body.error.message
+    : "The server can't be reached.";
 }
 
 export async function fetchConsoleState(): Promise<ConsoleState> {

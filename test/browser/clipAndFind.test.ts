@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { waitForHeading } from '../extension/popup';
+import { waitForHeading } from './support/locators';
 import { useExtension } from '../extension/useExtension';
 import { useTestServer } from '../support/useTestServer';
 import { usePreview } from './support/usePreview';

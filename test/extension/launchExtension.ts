@@ -44,6 +44,11 @@ export async function launchExtension(serverOrigin: string) {
   const { id } = await browserSession.send('Extensions.loadUnpacked', {
     path: outputDirectory,
   });
+  // The toolbar button works once the service worker has added its listeners.
+  const worker = await waitUntil(() => context.serviceWorkers()[0]);
+  await waitUntil(() =>
+    worker.evaluate("self.serviceWorker?.state === 'activated'"),
+  );
 
   async function waitForPopup(
     openPopup: () => Promise<unknown>,

@@ -1,17 +1,19 @@
-import { request as sendRequest } from 'node:http';
+import { request as sendRequest, type ServerResponse } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { startHttpServer } from '../../apps/server/src/http/startHttpServer';
 
-type NetworkState = 'online' | 'offline' | 'losingResponses';
+type NetworkState = 'online' | 'offline' | 'unresponsive' | 'losingResponses';
 
 /** Sits between the extension and the API, to record requests and to fail them. */
 export async function startApiProxy(serverUrl: string) {
   const requestBodies: string[] = [];
+  const unansweredResponses: ServerResponse[] = [];
   let state: NetworkState = 'online';
 
   const proxy = await startHttpServer(
     async (request, response) => {
       if (state === 'offline') return response.destroy();
+      if (state === 'unresponsive') return unansweredResponses.push(response);
 
       const { method, url, headers } = request;
       const body = await buffer(request);
@@ -33,6 +35,7 @@ export async function startApiProxy(serverUrl: string) {
     requestBodies,
     setState(newState: NetworkState) {
       state = newState;
+      for (const response of unansweredResponses.splice(0)) response.destroy();
     },
     stop: () => proxy.stop(),
   };

@@ -6,7 +6,8 @@ import { startHttpServer } from '../../apps/server/src/http/startHttpServer';
 import type { TestServer } from '../support/startTestServer';
 import { waitUntil } from '../support/waitUntil';
 import { launchExtension, type ExtensionBrowser } from './launchExtension';
-import { enterPairingCode, waitForHeading } from './popup';
+import { waitForHeading } from '../browser/support/locators';
+import { enterPairingCode } from './enterPairingCode';
 import { startApiProxy } from './startApiProxy';
 
 export const RECIPE_TITLE = 'Lemon tart recipe';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { waitForHeading } from '../../../test/extension/popup';
+import { waitForHeading } from '../../../test/browser/support/locators';
 import { useExtension } from '../../../test/extension/useExtension';
 import { createSolidImage } from '../../../test/fixtures/images';
 import { useTestServer } from '../../../test/support/useTestServer';

@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@tuckaway/contract';
 import { expect, test } from 'vitest';
-import { waitForHeading } from '../../../test/extension/popup';
+import { waitForHeading } from '../../../test/browser/support/locators';
 import { useExtension } from '../../../test/extension/useExtension';
 import { useTestServer } from '../../../test/support/useTestServer';
 

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import {
-  enterPairingCode,
   getButton,
   waitForHeading,
-} from '../../../test/extension/popup';
+} from '../../../test/browser/support/locators';
+import { enterPairingCode } from '../../../test/extension/enterPairingCode';
 import { useExtension } from '../../../test/extension/useExtension';
 import { useTestServer } from '../../../test/support/useTestServer';
 
@@ -60,8 +60,8 @@ test('Unpair ends the session on the server', async () => {
   const user = await extension.pairNewUser();
   const popup = await extension.pressSearchShortcut();
 
-  await getButton(popup, 'Unpair…').click();
   await getButton(popup, 'Unpair').click();
+  await getButton(popup, 'Yes, unpair').click();
 
   await waitForHeading(popup, 'Pair with your phone');
   expect(await listBrowsers(user)).toEqual([]);

@@ -1,6 +1,9 @@
 import { PLAN_LIMITS } from '@tuckaway/contract';
 import { expect, test } from 'vitest';
-import { getButton, waitForHeading } from '../../../test/extension/popup';
+import {
+  getButton,
+  waitForHeading,
+} from '../../../test/browser/support/locators';
 import {
   RECIPE_TITLE,
   useExtension,
@@ -14,6 +17,10 @@ const extension = useExtension(server);
 const setNetworkState = state => extension.getNetwork().setState(state);
 const getBadgeText = () =>
   extension.evaluateInWorker(() => chrome.action.getBadgeText({}));
+const readStorageAsJson = () =>
+  extension.evaluateInWorker(async () =>
+    JSON.stringify(await chrome.storage.local.get()),
+  );
 
 function clipOffline() {
   setNetworkState('offline');
@@ -76,6 +83,16 @@ test('a save whose response was lost is stored once', async () => {
   expect(await user.listItems()).toHaveLength(1);
 });
 
+test('a clip is stored while the server is slow to respond', async () => {
+  await extension.pairNewUser();
+  setNetworkState('unresponsive');
+
+  await extension.clipPage({ expectedHeading: 'Saving…' });
+
+  await expect.poll(readStorageAsJson).toContain(RECIPE_TITLE);
+  expect(await readStorageAsJson()).not.toContain('"error"');
+});
+
 test('Discard removes a queued clip from storage', async () => {
   await extension.pairNewUser();
   const popup = await clipOffline();
@@ -83,13 +100,7 @@ test('Discard removes a queued clip from storage', async () => {
   await getButton(popup, 'Discard').click();
 
   await waitForHeading(popup, 'Removed');
-  await expect
-    .poll(() =>
-      extension.evaluateInWorker(async () =>
-        JSON.stringify(await chrome.storage.local.get()),
-      ),
-    )
-    .not.toContain(RECIPE_TITLE);
+  await expect.poll(readStorageAsJson).not.toContain(RECIPE_TITLE);
 });
 
 test('a page clipped twice offline is queued once', async () => {
@@ -130,8 +141,8 @@ test('a reopened card shows its unsent note', async () => {
 test("one account's queued clip is not sent to another", async () => {
   await extension.pairNewUser();
   const popup = await clipOffline();
-  await getButton(popup, 'Unpair…').click();
   await getButton(popup, 'Unpair').click();
+  await getButton(popup, 'Yes, unpair').click();
   await waitForHeading(popup, 'Pair with your phone');
   setNetworkState('online');
 

@@ -1,4 +1,4 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -33,7 +33,6 @@ test('the ZIP has the manifest and the files that it names at its root', async (
   expect(fileNames).toEqual(
     expect.arrayContaining([
       'manifest.json',
-      manifest.action.default_popup,
       manifest.background.service_worker,
       ...Object.values(manifest.icons),
     ]),
@@ -57,6 +56,18 @@ test('no permission reveals tabs or history', () => {
 
 test('no script is injected automatically', () => {
   expect(manifest).not.toHaveProperty('content_scripts');
+});
+
+// A click waits for both scripts. One imported schema would add zod, at 90 kB.
+test.each([
+  ['background.js', 30_000],
+  ['popup.js', 150_000],
+])('%s is under %i bytes', async (fileName, maxByteCount) => {
+  const { size } = await stat(
+    path.join(releaseDirectory, 'unpacked', fileName),
+  );
+
+  expect(size).toBeLessThan(maxByteCount);
 });
 
 test.each([

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { getButton, waitForHeading } from '../../../test/extension/popup';
+import {
+  getButton,
+  waitForHeading,
+} from '../../../test/browser/support/locators';
 import {
   RECIPE_TITLE,
   useExtension,
@@ -48,10 +51,25 @@ test('the save shortcut saves a page on a site that was never clipped', async ()
   });
 });
 
-test('the card shows the category and tags as they arrive', async () => {
+test('the card shows the category when it arrives', async () => {
   const { popup } = await clipRecipe(await extension.pairNewUser());
 
   await expect.poll(() => getSelectedOption(popup, 'Category')).toBe('Recipes');
+});
+
+test("the card draws the category's icon", async () => {
+  const { popup } = await clipRecipe(await extension.pairNewUser());
+
+  await expect
+    .poll(() =>
+      popup.locator('.tile use').evaluate(icon => icon.getBBox().width),
+    )
+    .toBeGreaterThan(0);
+});
+
+test('the card shows the tags when they arrive', async () => {
+  const { popup } = await clipRecipe(await extension.pairNewUser());
+
   await expect
     .poll(() => popup.getByRole('listitem').allTextContents())
     .toContain('lemon');

@@ -1,6 +1,9 @@
 import { DEFAULT_PAGE_SIZE } from '@tuckaway/contract';
 import { expect, test } from 'vitest';
-import { getButton, waitForHeading } from '../../../test/extension/popup';
+import {
+  getButton,
+  waitForHeading,
+} from '../../../test/browser/support/locators';
 import { useExtension } from '../../../test/extension/useExtension';
 import { createSolidImage } from '../../../test/fixtures/images';
 import { useTestServer } from '../../../test/support/useTestServer';
@@ -41,6 +44,17 @@ test('the search shortcut does not save the open page', async () => {
   expect(await user.listItems()).toEqual([]);
 });
 
+test('Save this page saves the page from search', async () => {
+  const user = await extension.pairNewUser();
+  const tab = await extension.openPage();
+  const popup = await extension.pressSearchShortcut();
+
+  await getButton(popup, 'Save this page').click();
+
+  await waitForHeading(popup, 'Saved');
+  expect(await user.listItems()).toMatchObject([{ url: tab.url() }]);
+});
+
 test('recent saves are listed newest first', async () => {
   expect(await listTitles(await openSearchWithSaves())).toEqual([
     'Ferry times',
@@ -48,12 +62,19 @@ test('recent saves are listed newest first', async () => {
   ]);
 });
 
-test('typing finds a save by its text and highlights the match', async () => {
+test('typing finds a save by its text', async () => {
   const popup = await openSearchWithSaves();
 
   await popup.keyboard.insertText('basil');
 
   await expect.poll(() => listTitles(popup)).toEqual(['Pesto']);
+});
+
+test('a result highlights the matched word', async () => {
+  const popup = await openSearchWithSaves();
+
+  await popup.keyboard.insertText('basil');
+
   expect(await popup.getByRole('mark').textContent()).toBe('Basil');
 });
 
@@ -128,15 +149,30 @@ test('Show more appends the next page', async () => {
     .toHaveLength(DEFAULT_PAGE_SIZE + 1);
 });
 
-test('Retry replaces the offline state with the results', async () => {
+async function openSearchOffline() {
   const user = await extension.pairNewUser();
   await user.saveItem({ title: 'Pesto' });
   extension.getNetwork().setState('offline');
   const popup = await extension.pressSearchShortcut();
   await waitForHeading(popup, "You're offline");
+  return popup;
+}
+
+test('Retry replaces the offline state with the results', async () => {
+  const popup = await openSearchOffline();
 
   extension.getNetwork().setState('online');
   await getButton(popup, 'Retry').click();
+
+  await expect.poll(() => listTitles(popup)).toEqual(['Pesto']);
+});
+
+test('the results appear by themselves when the browser is back online', async () => {
+  const popup = await openSearchOffline();
+  await popup.context().setOffline(true);
+
+  extension.getNetwork().setState('online');
+  await popup.context().setOffline(false);
 
   await expect.poll(() => listTitles(popup)).toEqual(['Pesto']);
 });

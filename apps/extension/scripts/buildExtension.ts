@@ -2,6 +2,7 @@ import { cp, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import sharp from 'sharp';
+import { createCategoryIconSprite } from './categoryIconSprite';
 import { createManifest, ICON_FILES } from './manifest';
 import { createThemeStylesheet } from './themeStylesheet';
 
@@ -29,10 +30,10 @@ async function bundleSources({
     ...options,
     entryPoints: {
       background: 'src/background/main.ts',
-      startSave: 'src/popup/startSave.ts',
       popup: 'src/popup/main.tsx',
       styles: 'src/popup/styles/index.css',
     },
+    banner: { css: createThemeStylesheet() },
   });
   await build({
     ...options,
@@ -65,7 +66,10 @@ export async function buildExtension({
     recursive: true,
   });
   await bundleSources({ serverOrigin, outputDirectory });
-  await writeFile(getOutputPath('theme.css'), createThemeStylesheet());
+  await writeFile(
+    getOutputPath('categoryIcons.svg'),
+    createCategoryIconSprite(),
+  );
   await writeFile(
     getOutputPath('manifest.json'),
     JSON.stringify(createManifest(serverOrigin), null, 2),

@@ -15,9 +15,9 @@ export function createManifest(serverOrigin: string) {
     // The first version with `chrome.action.openPopup`.
     minimum_chrome_version: '127',
     icons: ICON_FILES,
+    // Without `default_popup`, a click reaches the service worker, which saves while the popup opens.
     action: {
       default_title: 'Save to Tuckaway',
-      default_popup: 'popup.html',
       default_icon: ICON_FILES,
     },
     background: { service_worker: 'background.js' },

@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 export const ERROR_STATUS_BY_CODE = {
   invalid_request: 400,
   unauthenticated: 401,
@@ -18,11 +16,14 @@ export const ERROR_STATUS_BY_CODE = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
 
-export const errorResponseSchema = z.object({
-  error: z.object({
-    code: z.enum(Object.keys(ERROR_STATUS_BY_CODE) as ErrorCode[]),
-    message: z.string(),
-  }),
-});
+export interface ErrorResponse {
+  error: { code: ErrorCode; message: string };
+}
 
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+/** Not a zod schema, because the extension would load zod for it at every click. */
+export function isErrorResponse(body: unknown): body is ErrorResponse {
+  const error = (body as Partial<ErrorResponse> | null | undefined)?.error;
+  return (
+    typeof error?.message === 'string' && error.code in ERROR_STATUS_BY_CODE
+  );
+}

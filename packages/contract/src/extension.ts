@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { ItemSummary } from './item';
 import { createItemRequestSchema } from './itemRequests';
 import { collapseWhitespace, createTextSchema } from './text';
 
@@ -45,8 +44,3 @@ export const extensionSaveRequestSchema = createItemRequestSchema
     path: ['body'],
     error: 'Add the note after saving.',
   });
-
-/** Whether the browsers paired with `userId` may edit and delete `item`. */
-export function isExtensionSave(item: ItemSummary, userId: string): boolean {
-  return item.savedVia === 'extension' && item.creatorId === userId;
-}

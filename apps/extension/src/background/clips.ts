@@ -44,11 +44,7 @@ async function runInTab<Arguments extends unknown[], Result>(
   return results[0]?.result;
 }
 
-export async function clipActiveTab(): Promise<Clip> {
-  const [tab] = await chrome.tabs.query({
-    active: true,
-    lastFocusedWindow: true,
-  });
+export async function clipTab(tab?: chrome.tabs.Tab): Promise<Clip> {
   if (tab?.id === undefined || !isSaveableUrl(tab.url)) {
     throw new UnsupportedClipError(
       "Browser pages, new tabs and files on this computer can't be saved. Open a web page and try again.",
@@ -65,6 +61,14 @@ export async function clipActiveTab(): Promise<Clip> {
     previewImageUrl: isSaveableUrl(page.imageUrl) ? page.imageUrl : undefined,
   };
   return { type: 'page', fields: { kind: 'link', url: tab.url, ...content } };
+}
+
+export async function clipActiveTab(): Promise<Clip> {
+  const [tab] = await chrome.tabs.query({
+    active: true,
+    lastFocusedWindow: true,
+  });
+  return clipTab(tab);
 }
 
 export function clipLink({ linkUrl }: chrome.contextMenus.OnClickData): Clip {

@@ -1,6 +1,5 @@
-import { openPopup } from '../shared/popupView';
 import { clipImage, clipLink, clipSelection } from './clips';
-import { saveClip } from './saveClip';
+import { saveAndShowClip } from './saveClip';
 
 const MENU_ITEMS = [
   { context: 'link', title: 'Save link to Tuckaway', createClip: clipLink },
@@ -26,11 +25,5 @@ export async function handleMenuClick(
   const menuItem = MENU_ITEMS.find(
     ({ context }) => context === click.menuItemId,
   );
-  if (!menuItem) return;
-
-  const saveId = crypto.randomUUID();
-  await Promise.all([
-    saveClip(saveId, () => menuItem.createClip(click, tab)),
-    openPopup({ name: 'save', saveId }),
-  ]);
+  if (menuItem) await saveAndShowClip(() => menuItem.createClip(click, tab));
 }

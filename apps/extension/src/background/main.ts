@@ -2,11 +2,11 @@ import { SEARCH_COMMAND } from '../shared/commands';
 import type { WorkerMessage, WorkerReply } from '../shared/messages';
 import { openPopup } from '../shared/popupView';
 import { storedPairing, storedQueue } from '../shared/storage';
-import { clipActiveTab } from './clips';
+import { clipActiveTab, clipTab } from './clips';
 import { createContextMenus, handleMenuClick } from './contextMenus';
 import { editNote } from './editNote';
 import { updateAlarmAndBadge } from './queueStore';
-import { saveClip } from './saveClip';
+import { saveAndShowClip, saveClip } from './saveClip';
 import { discardEntry, sendEntry, sendQueue } from './sendQueue';
 
 function handleMessage(message: WorkerMessage): Promise<void> {
@@ -43,6 +43,9 @@ chrome.runtime.onInstalled.addListener(() => {
 });
 chrome.runtime.onStartup.addListener(() => void sendQueue());
 chrome.alarms.onAlarm.addListener(() => void sendQueue());
+chrome.action.onClicked.addListener(
+  tab => void saveAndShowClip(() => clipTab(tab)),
+);
 chrome.contextMenus.onClicked.addListener(
   (click, tab) => void handleMenuClick(click, tab),
 );

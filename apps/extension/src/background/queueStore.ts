@@ -1,5 +1,5 @@
-import { isRefusal } from '../shared/httpClient';
-import { lightPalette } from '../shared/phoneModules';
+import { lightPalette } from '../../../mobile/src/theme/palette';
+import { isRefusal } from '../shared/requestError';
 import {
   getStoredRequest,
   readSession,

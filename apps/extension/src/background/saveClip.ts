@@ -1,4 +1,9 @@
-import { deriveTitle, type BrowserSession } from '@tuckaway/contract';
+import {
+  deriveTitle,
+  UNKNOWN_ERROR,
+  type BrowserSession,
+} from '@tuckaway/contract';
+import { openPopup } from '../shared/popupView';
 import {
   readSession,
   storedLatestSave,
@@ -75,13 +80,21 @@ export async function saveClip(
     await sendClip(await createClip(), { saveId, session });
   } catch (error) {
     const isUnsupported = error instanceof UnsupportedClipError;
-    const message = isUnsupported
-      ? error.message
-      : 'Something went wrong. Try again.';
+    const message = isUnsupported ? error.message : UNKNOWN_ERROR.message;
     await storedLatestSave.write({
       saveId,
       state: { status: 'unsupported', message },
     });
     if (!isUnsupported) throw error;
   }
+}
+
+export async function saveAndShowClip(
+  createClip: () => Clip | Promise<Clip>,
+): Promise<void> {
+  const saveId = crypto.randomUUID();
+  await Promise.all([
+    saveClip(saveId, createClip),
+    openPopup({ name: 'save', saveId }),
+  ]);
 }

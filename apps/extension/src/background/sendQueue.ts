@@ -1,7 +1,10 @@
-import type { CreateItemResponse } from '@tuckaway/contract';
-import { toFormData, type AxiosInstance } from 'axios';
-import { createHttpClient } from '../shared/httpClient';
-import { toRequestError, type RequestError } from '../shared/phoneModules';
+import type {
+  CreateItemRequest,
+  CreateItemResponse,
+  RequestError,
+} from '@tuckaway/contract';
+import { createApiClient, type ApiClient } from '../shared/apiClient';
+import { toRequestError } from '../shared/requestError';
 import {
   getStoredRequest,
   readSession,
@@ -22,6 +25,9 @@ import {
   writeEntry,
 } from './queueStore';
 
+/** How long a new save exists only in memory. */
+const MAX_UNSTORED_MS = 200;
+
 /** Updates the popup's save if it is `saveId` and still pending. */
 async function settleLatestSave(
   saveId: string,
@@ -36,26 +42,36 @@ async function settleLatestSave(
   }
 }
 
-async function decodeImage({ dataUrl, fileName }: EncodedImage): Promise<File> {
-  const blob = await (await fetch(dataUrl)).blob();
-  return new File([blob], fileName, { type: blob.type });
+async function createUploadForm(
+  fields: CreateItemRequest,
+  { dataUrl, fileName }: EncodedImage,
+): Promise<FormData> {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (typeof value === 'string') form.append(name, value);
+  }
+  form.append('file', await (await fetch(dataUrl)).blob(), fileName);
+  return form;
 }
 
-async function sendRequest(
-  client: AxiosInstance,
+async function sendQueuedRequest(
+  api: ApiClient,
   request: QueuedRequest,
 ): Promise<void> {
   if (request.type === 'editNote') {
-    await client.patch(`/v1/items/${request.itemId}`, { body: request.body });
+    await api.sendRequest(`/v1/items/${request.itemId}`, {
+      method: 'PATCH',
+      body: { body: request.body },
+    });
     return;
   }
 
   const { fields, image } = request;
-  const body = image
-    ? toFormData({ ...fields, file: await decodeImage(image) })
-    : fields;
-  const { data } = await client.post<CreateItemResponse>('/v1/items', body);
-  await settleLatestSave(fields.id, () => ({ status: 'saved', ...data }));
+  const response = await api.fetchJson<CreateItemResponse>('/v1/items', {
+    method: 'POST',
+    body: image ? await createUploadForm(fields, image) : fields,
+  });
+  await settleLatestSave(fields.id, () => ({ status: 'saved', ...response }));
 }
 
 /**
@@ -67,7 +83,7 @@ async function attemptRequest(
   request: QueuedRequest,
 ): Promise<RequestError | undefined> {
   try {
-    await sendRequest(createHttpClient(token), request);
+    await sendQueuedRequest(createApiClient(token), request);
     return undefined;
   } catch (error) {
     return toRequestError(error);
@@ -84,18 +100,24 @@ function recordAttempt(
   );
 }
 
-/** The first attempt runs during the write to storage, which would otherwise delay it. */
+/** Stores the entry only if its first attempt fails or is slow, since the writes would delay the popup. */
 export function sendNewEntry(
   token: string,
   entry: QueueEntry,
   request: QueuedRequest,
 ): Promise<void> {
   return withEntryLock(entry.id, async () => {
-    const [error] = await Promise.all([
-      attemptRequest(token, request),
-      writeEntry(entry, request),
+    const attempt = attemptRequest(token, request);
+    const isAccepted = await Promise.race([
+      attempt.then(error => !error),
+      new Promise<boolean>(resolve =>
+        setTimeout(resolve, MAX_UNSTORED_MS, false),
+      ),
     ]);
-    await recordAttempt(entry.id, error);
+    if (isAccepted) return;
+
+    await writeEntry(entry, request);
+    await recordAttempt(entry.id, await attempt);
   });
 }
 

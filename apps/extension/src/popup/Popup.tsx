@@ -1,5 +1,5 @@
-import { BookmarkPlus, Search } from 'lucide-react';
-import { useState } from 'react';
+import { BookmarkPlus, Search } from 'lucide-preact';
+import { useState } from 'preact/hooks';
 import type { PopupView } from '../shared/popupView';
 import { storedLatestSave, storedPairing } from '../shared/storage';
 import AccountFooter from './pairing/AccountFooter';
@@ -21,7 +21,7 @@ export default function Popup({ initialView }: Props) {
   const [view, setView] = useState(initialView);
   const openSearch = () => setView({ name: 'search' });
 
-  if (!pairing) return null;
+  if (!pairing || latestSave === undefined) return null;
   if (pairing.status !== 'paired') {
     return (
       <PairingView

@@ -1,15 +1,15 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider } from '@tanstack/preact-query';
 import type { BrowserSession } from '@tuckaway/contract';
-import type { AxiosInstance } from 'axios';
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
-import { createHttpClient } from '../shared/httpClient';
+import { createContext, type ComponentChildren } from 'preact';
+import { useContext, useMemo, useState } from 'preact/hooks';
+import { createApiClient, type ApiClient } from '../shared/apiClient';
 
 const SessionContext = createContext<
-  (BrowserSession & { httpClient: AxiosInstance }) | null
+  (BrowserSession & { api: ApiClient }) | null
 >(null);
 
 export function useSession() {
-  const session = use(SessionContext);
+  const session = useContext(SessionContext);
   if (!session) throw new Error('useSession requires a SessionProvider.');
   return session;
 }
@@ -18,7 +18,11 @@ export function useSession() {
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: true,
+      },
       mutations: { networkMode: 'always' },
     },
   });
@@ -26,13 +30,13 @@ function createQueryClient(): QueryClient {
 
 interface Props {
   session: BrowserSession;
-  children: ReactNode;
+  children: ComponentChildren;
 }
 
 export default function SessionProvider({ session, children }: Props) {
   const [queryClient] = useState(createQueryClient);
   const value = useMemo(
-    () => ({ ...session, httpClient: createHttpClient(session.token) }),
+    () => ({ ...session, api: createApiClient(session.token) }),
     [session],
   );
 

@@ -1,10 +1,8 @@
-import { createRoot } from 'react-dom/client';
+import { render } from 'preact';
 import { parsePopupView } from '../shared/popupView';
 import Popup from './Popup';
 
 const container = document.getElementById('root');
 if (!container) throw new Error('popup.html has no #root element.');
 
-createRoot(container).render(
-  <Popup initialView={parsePopupView(location.search)} />,
-);
+render(<Popup initialView={parsePopupView(location.search)} />, container);

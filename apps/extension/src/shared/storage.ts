@@ -3,8 +3,8 @@ import type {
   CreateItemRequest,
   CreateItemResponse,
   ItemSummary,
+  RequestError,
 } from '@tuckaway/contract';
-import type { RequestError } from './phoneModules';
 
 /** What a card shows before the server has the item. */
 export type ClipPreview = Pick<ItemSummary, 'kind' | 'title' | 'url'>;

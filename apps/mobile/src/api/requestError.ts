@@ -1,29 +1,12 @@
-import { errorResponseSchema, type ErrorCode } from '@tuckaway/contract';
+import {
+  parseErrorResponse,
+  UNKNOWN_ERROR,
+  UNREACHABLE_ERROR,
+  type RequestError,
+} from '@tuckaway/contract';
 import { isAxiosError, isCancel } from 'axios';
 
-export interface RequestError {
-  /** The server's code; `null` when the failure did not come from the API. */
-  code: ErrorCode | null;
-  /** A sentence for the user. */
-  message: string;
-  /** No response came from the API: no network, a timeout or a stopped server. */
-  isUnreachable: boolean;
-}
-
-/** A reverse proxy responds with one of these when the API is down. */
-const GATEWAY_STATUSES = [502, 503, 504];
-
-const UNREACHABLE_ERROR: RequestError = {
-  code: null,
-  message: "Can't reach Tuckaway. Check your connection.",
-  isUnreachable: true,
-};
-
-const UNKNOWN_ERROR: RequestError = {
-  code: null,
-  message: 'Something went wrong. Try again.',
-  isUnreachable: false,
-};
+export type { RequestError };
 
 export const NOT_FOUND_ERROR: RequestError = {
   code: 'not_found',
@@ -43,10 +26,5 @@ export function toRequestError(error: unknown): RequestError {
   }
   if (isCancel(error) || !isAxiosError<unknown>(error)) return UNKNOWN_ERROR;
   if (!error.response) return UNREACHABLE_ERROR;
-
-  const body = errorResponseSchema.safeParse(error.response.data);
-  if (body.success) return { ...body.data.error, isUnreachable: false };
-  return GATEWAY_STATUSES.includes(error.response.status)
-    ? UNREACHABLE_ERROR
-    : UNKNOWN_ERROR;
+  return parseErrorResponse(error.response.status, error.response.data);
 }

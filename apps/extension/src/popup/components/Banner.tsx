@@ -1,10 +1,10 @@
-import { CircleAlert, type LucideIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { CircleAlert, type LucideIcon } from 'lucide-preact';
+import type { ComponentChildren } from 'preact';
 
 interface Props {
   tone: 'warning' | 'error';
   icon?: LucideIcon;
-  children: ReactNode;
+  children: ComponentChildren;
 }
 
 export default function Banner({

@@ -1,6 +1,6 @@
-import type { LucideIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
-import type { Tint } from '../../shared/phoneModules';
+import type { LucideIcon } from 'lucide-preact';
+import type { ComponentChildren } from 'preact';
+import type { Tint } from '../phoneModules';
 
 interface Props {
   icon: LucideIcon;
@@ -8,7 +8,7 @@ interface Props {
   title: string;
   message: string;
   /** Actions. */
-  children?: ReactNode;
+  children?: ComponentChildren;
 }
 
 /** An empty, error or offline state. */

@@ -1,9 +1,10 @@
-import { ChevronDown, type LucideIcon } from 'lucide-react';
-import { useId } from 'react';
+import { ChevronDown } from 'lucide-preact';
+import type { ComponentChildren } from 'preact';
+import { useId } from 'preact/hooks';
 
 interface Props {
   label: string;
-  icon: LucideIcon;
+  icon: ComponentChildren;
   options: { id: string; name: string }[];
   selectedId: string | null;
   /** Shown while `options` lacks `selectedId`. */
@@ -13,7 +14,7 @@ interface Props {
 
 export default function SelectField({
   label,
-  icon: Icon,
+  icon,
   options,
   selectedId,
   placeholder,
@@ -26,11 +27,11 @@ export default function SelectField({
     <div className="field">
       <label htmlFor={selectId}>{label}</label>
       <div className="select">
-        <Icon size={18} />
+        {icon}
         <select
           id={selectId}
           value={selectedOption?.id ?? ''}
-          onChange={event => onSelect(event.target.value)}
+          onChange={event => onSelect(event.currentTarget.value)}
         >
           {!selectedOption && (
             <option value="" disabled>

@@ -16,7 +16,7 @@ import {
   Image,
   NotebookPen,
   type LucideIcon,
-} from 'lucide-react';
+} from 'lucide-preact';
 
 const sourceGlyphs: Record<Source, IconDefinition | LucideIcon> = {
   instagram: faInstagram,

@@ -1,15 +1,15 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/preact-query';
 import { useSession } from '../SessionProvider';
 
 /** An `img` cannot send the token. The object URLs are released with the popup. */
 export function useThumbnailUrl(
   thumbnailPath?: string | null,
 ): string | undefined {
-  const { httpClient } = useSession();
+  const { api } = useSession();
 
   async function fetchObjectUrl(path: string) {
-    const { data } = await httpClient.get<Blob>(path, { responseType: 'blob' });
-    return URL.createObjectURL(data);
+    const response = await api.sendRequest(path);
+    return URL.createObjectURL(await response.blob());
   }
 
   return useQuery({

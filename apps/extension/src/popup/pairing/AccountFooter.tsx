@@ -1,13 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMutation } from '@tanstack/preact-query';
+import { useState } from 'preact/hooks';
 import { storedPairing } from '../../shared/storage';
 import { useSession } from '../SessionProvider';
 
 export default function AccountFooter() {
-  const { email, httpClient } = useSession();
+  const { email, api } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const unpairing = useMutation({
-    mutationFn: () => httpClient.delete('/v1/auth/session'),
+    mutationFn: () => api.sendRequest('/v1/auth/session', { method: 'DELETE' }),
     // The token leaves this browser even if the server is unreachable.
     onSettled: () => storedPairing.write({ status: 'unpaired' }),
   });
@@ -25,14 +25,14 @@ export default function AccountFooter() {
           disabled={unpairing.isPending}
           onClick={() => unpairing.mutate()}
         >
-          Unpair
+          Yes, unpair
         </button>
       )}
       <button
         className="button text small"
         onClick={() => setIsConfirming(!isConfirming)}
       >
-        {isConfirming ? 'Cancel' : 'Unpair…'}
+        {isConfirming ? 'Cancel' : 'Unpair'}
       </button>
     </footer>
   );

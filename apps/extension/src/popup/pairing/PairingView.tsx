@@ -1,10 +1,13 @@
-import { pairBrowserRequestSchema } from '@tuckaway/contract';
-import { Unplug } from 'lucide-react';
-import { useActionState, useState } from 'react';
-import { toRequestError } from '../../shared/phoneModules';
+import { Unplug } from 'lucide-preact';
+import { useState } from 'preact/hooks';
+import { toRequestError } from '../../shared/requestError';
 import { storedPairing } from '../../shared/storage';
 import Banner from '../components/Banner';
+import { focusOnMount } from '../components/focusOnMount';
 import { pairBrowser } from './pairBrowser';
+
+/** Leaves room for spaces around a pasted code. */
+const MAX_CODE_LENGTH = 20;
 
 interface Props {
   isRevoked: boolean;
@@ -13,18 +16,25 @@ interface Props {
 
 export default function PairingView({ isRevoked, onPaired }: Props) {
   const [code, setCode] = useState('');
-  const [errorMessage, submitCode, isPending] = useActionState(async () => {
-    const { error } = pairBrowserRequestSchema.shape.code.safeParse(code);
-    if (error) return error.issues[0]?.message;
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isPending, setIsPending] = useState(false);
+
+  async function submitCode(event: Event) {
+    event.preventDefault();
+    if (!code.trim()) {
+      setErrorMessage('Enter the code from your phone.');
+      return;
+    }
+    setIsPending(true);
     try {
       const session = await pairBrowser(code);
       onPaired();
       await storedPairing.write({ status: 'paired', session });
-      return undefined;
-    } catch (cause) {
-      return toRequestError(cause).message;
+    } catch (error) {
+      setErrorMessage(toRequestError(error).message);
+      setIsPending(false);
     }
-  }, undefined);
+  }
 
   return (
     <main className="pairing">
@@ -52,19 +62,20 @@ export default function PairingView({ isRevoked, onPaired }: Props) {
           </span>
         </li>
       </ol>
-      <form action={submitCode}>
+      <form onSubmit={event => void submitCode(event)}>
         <label className="field">
           Pairing code
           <input
             className="code-input"
-            autoFocus
+            ref={focusOnMount}
             autoComplete="off"
-            spellCheck={false}
+            spellcheck={false}
+            maxLength={MAX_CODE_LENGTH}
             placeholder="XXXX-XXXX"
             aria-invalid={Boolean(errorMessage)}
             aria-describedby="code-error"
             value={code}
-            onChange={event => setCode(event.target.value)}
+            onInput={event => setCode(event.currentTarget.value)}
           />
         </label>
         <p id="code-error" role="alert" className="caption error">

@@ -1,5 +1,5 @@
 import type { BrowserSession, PairBrowserRequest } from '@tuckaway/contract';
-import { createHttpClient } from '../../shared/httpClient';
+import { createApiClient } from '../../shared/apiClient';
 
 const BROWSER_NAMES: Record<string, string> = {
   mac: 'Chrome on macOS',
@@ -14,9 +14,8 @@ export async function pairBrowser(code: string): Promise<BrowserSession> {
     code,
     browserName: BROWSER_NAMES[os] ?? 'Chrome',
   };
-  const { data } = await createHttpClient().post<BrowserSession>(
-    '/v1/auth/browser-sessions',
-    request,
-  );
-  return data;
+  return createApiClient().fetchJson('/v1/auth/browser-sessions', {
+    method: 'POST',
+    body: request,
+  });
 }

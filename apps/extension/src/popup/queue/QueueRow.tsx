@@ -1,5 +1,5 @@
-import { RotateCw, Trash2 } from 'lucide-react';
-import { isRefusal } from '../../shared/httpClient';
+import { RotateCw, Trash2 } from 'lucide-preact';
+import { isRefusal } from '../../shared/requestError';
 import type { QueueEntry } from '../../shared/storage';
 import { useEntryActions } from './useEntryActions';
 

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/preact-query';
 import { sendToWorker } from '../../shared/messages';
 
 export function useEntryActions(entryId: string) {

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { getOriginLabel } from '../../shared/phoneModules';
+import type { ComponentChildren } from 'preact';
+import { getOriginLabel } from '../phoneModules';
 import type { ClipPreview } from '../../shared/storage';
 import ItemTile from '../components/ItemTile';
 
 interface Props {
   item: ClipPreview;
-  action?: ReactNode;
+  action?: ComponentChildren;
 }
 
 export default function ItemHeading({ item, action }: Props) {

@@ -1,14 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/preact-query';
 import type {
   Category,
   CategoryListResponse,
   ItemSummary,
   SpaceListResponse,
 } from '@tuckaway/contract';
-import { Sparkles, User, Users } from 'lucide-react';
-import { sortCategoriesDepthFirst } from '../../shared/phoneModules';
+import { Sparkles, User, Users } from 'lucide-preact';
+import { sortCategoriesDepthFirst } from '../phoneModules';
+import CategoryGlyph from '../components/CategoryGlyph';
+import { getCategoryLabel } from '../components/getCategoryLabel';
 import SelectField from '../components/SelectField';
-import { categoryIcons } from '../components/tileIcons';
 import { useSession } from '../SessionProvider';
 import type { ItemChange } from './useSavedItem';
 
@@ -18,10 +19,10 @@ interface Props {
 }
 
 function useOptions<Response>(path: string) {
-  const { httpClient } = useSession();
+  const { api } = useSession();
   return useQuery({
     queryKey: ['options', path],
-    queryFn: async () => (await httpClient.get<Response>(path)).data,
+    queryFn: () => api.fetchJson<Response>(path),
     retry: true,
   });
 }
@@ -49,7 +50,7 @@ export default function LocationFields({ item, onChange }: Props) {
     <div className="columns">
       <SelectField
         label="Space"
-        icon={isShared ? Users : User}
+        icon={isShared ? <Users size={18} /> : <User size={18} />}
         options={spaces}
         selectedId={item.spaceId}
         placeholder="Loading…"
@@ -57,10 +58,16 @@ export default function LocationFields({ item, onChange }: Props) {
       />
       <SelectField
         label="Category"
-        icon={item.categoryIcon ? categoryIcons[item.categoryIcon] : Sparkles}
+        icon={
+          item.categoryIcon ? (
+            <CategoryGlyph icon={item.categoryIcon} size={18} />
+          ) : (
+            <Sparkles size={18} />
+          )
+        }
         options={listCategoryOptions(categories)}
         selectedId={item.categoryId}
-        placeholder={item.categoryName ?? 'Sorting…'}
+        placeholder={getCategoryLabel(item)}
         onSelect={categoryId => onChange({ categoryId })}
       />
     </div>

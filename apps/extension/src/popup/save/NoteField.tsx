@@ -1,6 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/preact-query';
 import { MAX_TEXT_LENGTH, type Item } from '@tuckaway/contract';
-import { useId, useState } from 'react';
+import { useId, useState } from 'preact/hooks';
 import { getNoteEntryId, sendToWorker } from '../../shared/messages';
 import { getStoredRequest } from '../../shared/storage';
 import { useQueueEntries } from '../queue/useQueueEntries';
@@ -57,9 +57,9 @@ export default function NoteField({
         placeholder="Add a note"
         maxLength={MAX_TEXT_LENGTH}
         value={typedBody ?? unsentBody ?? body ?? ''}
-        onChange={({ target }) => {
-          setTypedBody(target.value);
-          edit.mutate(target.value);
+        onInput={({ currentTarget }) => {
+          setTypedBody(currentTarget.value);
+          edit.mutate(currentTarget.value);
         }}
       />
     </div>

@@ -1,4 +1,4 @@
-import { Undo2 } from 'lucide-react';
+import { Undo2 } from 'lucide-preact';
 import type { ClipPreview } from '../../shared/storage';
 import ItemHeading from './ItemHeading';
 import SaveStatus from './SaveStatus';

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ComponentChildren } from 'preact';
 
 interface Props {
-  icon: ReactNode;
+  icon: ComponentChildren;
   title: string;
   isConfirmed?: boolean;
   /** An action or detail at the end of the row. */
-  children?: ReactNode;
+  children?: ComponentChildren;
 }
 
 export default function SaveStatus({

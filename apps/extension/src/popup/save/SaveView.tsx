@@ -1,4 +1,4 @@
-import { BookmarkX, LoaderCircle } from 'lucide-react';
+import { BookmarkX, LoaderCircle } from 'lucide-preact';
 import type { SaveState } from '../../shared/storage';
 import Notice from '../components/Notice';
 import RowSkeleton from '../components/RowSkeleton';

@@ -1,6 +1,7 @@
 import { isExtensionSave, type Item } from '@tuckaway/contract';
-import { BookmarkCheck, Check, Heart, Undo2 } from 'lucide-react';
-import { formatElapsedTime, toRequestError } from '../../shared/phoneModules';
+import { BookmarkCheck, Check, Heart, Undo2 } from 'lucide-preact';
+import { toRequestError } from '../../shared/requestError';
+import { formatElapsedTime } from '../phoneModules';
 import Banner from '../components/Banner';
 import ItemTags from '../components/ItemTags';
 import { useSession } from '../SessionProvider';

@@ -1,8 +1,7 @@
-import { PLAN_LIMITS } from '@tuckaway/contract';
-import { CircleAlert, CloudOff, Gauge } from 'lucide-react';
-import type { ComponentProps } from 'react';
-import { isRefusal } from '../../shared/httpClient';
-import type { RequestError } from '../../shared/phoneModules';
+import { PLAN_LIMITS, type RequestError } from '@tuckaway/contract';
+import { CircleAlert, CloudOff, Gauge } from 'lucide-preact';
+import type { ComponentProps } from 'preact';
+import { isRefusal } from '../../shared/requestError';
 import type { ClipPreview } from '../../shared/storage';
 import Notice from '../components/Notice';
 import { useEntryActions } from '../queue/useEntryActions';

@@ -3,7 +3,7 @@ import {
   useMutationState,
   useQuery,
   useQueryClient,
-} from '@tanstack/react-query';
+} from '@tanstack/preact-query';
 import type { Item } from '@tuckaway/contract';
 import { getNoteEntryId, sendToWorker } from '../../shared/messages';
 import { useSession } from '../SessionProvider';
@@ -17,7 +17,7 @@ export type ItemChange =
 
 /** Keeps a saved item current. A change shows at once, and rolls back if it fails. */
 export function useSavedItem(initialItem: Item) {
-  const { httpClient } = useSession();
+  const { api } = useSession();
   const queryClient = useQueryClient();
   const itemKey = ['item', initialItem.id];
   const itemPath = `/v1/items/${initialItem.id}`;
@@ -29,11 +29,14 @@ export function useSavedItem(initialItem: Item) {
     scope,
     mutationFn: (change: ItemChange) =>
       'spaceId' in change
-        ? httpClient.post<Item>(`${itemPath}/move`, change)
-        : httpClient.patch<Item>(itemPath, change),
-    async onSuccess({ data }) {
+        ? api.fetchJson<Item>(`${itemPath}/move`, {
+            method: 'POST',
+            body: change,
+          })
+        : api.fetchJson<Item>(itemPath, { method: 'PATCH', body: change }),
+    async onSuccess(changedItem) {
       await queryClient.cancelQueries({ queryKey: itemKey });
-      queryClient.setQueryData(itemKey, data);
+      queryClient.setQueryData(itemKey, changedItem);
     },
   });
   const pendingChanges = useMutationState({
@@ -43,7 +46,7 @@ export function useSavedItem(initialItem: Item) {
 
   const deletion = useMutation({
     scope,
-    mutationFn: () => httpClient.delete(itemPath),
+    mutationFn: () => api.sendRequest(itemPath, { method: 'DELETE' }),
     onSuccess: () =>
       sendToWorker({
         type: 'discardEntry',
@@ -53,8 +56,7 @@ export function useSavedItem(initialItem: Item) {
 
   const { data: storedItem } = useQuery({
     queryKey: itemKey,
-    queryFn: async ({ signal }) =>
-      (await httpClient.get<Item>(itemPath, { signal })).data,
+    queryFn: ({ signal }) => api.fetchJson<Item>(itemPath, { signal }),
     initialData: initialItem,
     staleTime: PROCESSING_POLL_INTERVAL_MS,
     enabled: !deletion.isSuccess,

@@ -1,5 +1,5 @@
 import type { QueryFilterType, SearchResponse } from '@tuckaway/contract';
-import { Heart, X } from 'lucide-react';
+import { Heart, X } from 'lucide-preact';
 import SourceFilter from './SourceFilter';
 import type { SearchFilters } from './useSearch';
 

@@ -1,7 +1,8 @@
 import type { SearchResult, Snippet } from '@tuckaway/contract';
-import { Heart } from 'lucide-react';
-import { Fragment } from 'react';
-import { formatElapsedTime } from '../../shared/phoneModules';
+import { Heart } from 'lucide-preact';
+import { Fragment } from 'preact';
+import { formatElapsedTime } from '../phoneModules';
+import { getCategoryLabel } from '../components/getCategoryLabel';
 import ItemTile from '../components/ItemTile';
 import SourceIcon from '../components/SourceIcon';
 import ItemPreview from './ItemPreview';
@@ -37,7 +38,7 @@ function ResultSummary({ result: { item, snippet } }: Props) {
         )}
         <span className="caption result-caption">
           <SourceIcon source={item.source} size={13} />
-          {item.categoryName ?? 'Sorting…'} · {formatElapsedTime(item.savedAt)}
+          {getCategoryLabel(item)} · {formatElapsedTime(item.savedAt)}
         </span>
       </span>
       {item.liked && (

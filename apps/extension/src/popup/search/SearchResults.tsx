@@ -4,8 +4,9 @@ import {
   CloudOff,
   Info,
   SearchX,
-} from 'lucide-react';
-import { createResultRows, toRequestError } from '../../shared/phoneModules';
+} from 'lucide-preact';
+import { toRequestError } from '../../shared/requestError';
+import { createResultRows } from '../phoneModules';
 import Banner from '../components/Banner';
 import Notice from '../components/Notice';
 import RowSkeleton from '../components/RowSkeleton';
@@ -58,11 +59,11 @@ function NoResults({
   return (
     <Notice
       icon={SearchX}
-      title="Nothing found"
+      title="Nothing matched"
       message={
         hasFilters
-          ? 'No save matches with these filters.'
-          : 'Try other words, or describe what it was about.'
+          ? 'Try describing it differently, or clear the filters.'
+          : 'Try describing it differently.'
       }
     >
       {hasFilters && (

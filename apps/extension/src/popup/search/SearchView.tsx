@@ -1,6 +1,7 @@
 import { MAX_QUERY_LENGTH } from '@tuckaway/contract';
-import { Search } from 'lucide-react';
-import { useState } from 'react';
+import { Search } from 'lucide-preact';
+import { useState } from 'preact/hooks';
+import { focusOnMount } from '../components/focusOnMount';
 import QueueList from '../queue/QueueList';
 import FilterChips from './FilterChips';
 import { moveFocus } from './moveFocus';
@@ -30,12 +31,12 @@ export default function SearchView() {
           <Search size={20} />
           <input
             type="search"
-            autoFocus
+            ref={focusOnMount}
             aria-label="Search your saves"
             placeholder="Describe what you saved"
             maxLength={MAX_QUERY_LENGTH}
             value={text}
-            onChange={event => changeText(event.target.value)}
+            onInput={event => changeText(event.currentTarget.value)}
           />
           {!text && <ShortcutHint />}
         </label>

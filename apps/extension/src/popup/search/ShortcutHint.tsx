@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/preact-query';
 import { SEARCH_COMMAND } from '../../shared/commands';
 
 /** The user can change or remove the shortcut, so it is read from Chrome. */

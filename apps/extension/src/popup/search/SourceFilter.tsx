@@ -4,9 +4,9 @@ import {
   type SearchFacets,
   type Source,
 } from '@tuckaway/contract';
-import { ChevronDown } from 'lucide-react';
-import { useId } from 'react';
-import { formatCount } from '../../shared/phoneModules';
+import { ChevronDown } from 'lucide-preact';
+import { useId } from 'preact/hooks';
+import { formatCount } from '../phoneModules';
 import SourceIcon from '../components/SourceIcon';
 import { moveFocus } from './moveFocus';
 

@@ -1,11 +1,11 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/preact-query';
 import type {
   QueryFilterType,
   SearchResponse,
   Source,
 } from '@tuckaway/contract';
-import { useDebouncedValue } from '../../shared/phoneModules';
 import { useSession } from '../SessionProvider';
+import { useDebouncedValue } from './useDebouncedValue';
 
 const DEBOUNCE_MS = 150;
 
@@ -37,22 +37,22 @@ export function useSearch(
   text: string,
   { sources, isLiked, literalTypes }: SearchFilters,
 ) {
-  const { httpClient } = useSession();
-  const params = {
+  const { api } = useSession();
+  const parameters = {
     q: useDebouncedValue(text, DEBOUNCE_MS),
     source: sources.join(','),
-    liked: isLiked || undefined,
     literal: literalTypes.join(','),
+    ...(isLiked && { liked: 'true' }),
   };
 
   return useInfiniteQuery({
-    queryKey: ['search', params],
-    async queryFn({ pageParam: cursor, signal }) {
-      const { data } = await httpClient.get<SearchResponse>('/v1/search', {
-        params: { ...params, cursor },
+    queryKey: ['search', parameters],
+    queryFn({ pageParam: cursor, signal }) {
+      const query = new URLSearchParams(parameters);
+      if (cursor) query.set('cursor', cursor);
+      return api.fetchJson<SearchResponse>(`/v1/search?${query.toString()}`, {
         signal,
       });
-      return data;
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,

@@ -1,4 +1,4 @@
-/* The color variables come from theme.css, which the build generates. */
+/* The build adds the color variables: see scripts/themeStylesheet.ts. */
 * {
   box-sizing: border-box;
   margin: 0;

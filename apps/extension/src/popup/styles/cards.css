@@ -39,7 +39,13 @@
   border-radius: 12px;
   background: var(--primaryContainer);
   color: var(--onPrimaryContainer);
+}
+
+/* The border outlines a white page on a white card. */
+img.tile {
+  border: 1px solid var(--surfaceVariant);
   object-fit: cover;
+  object-position: top;
 }
 
 .tags {

@@ -2,14 +2,6 @@ import type { PairingCodeResponse } from '@tuckaway/contract';
 import type { Page } from 'playwright-core';
 import type { TestUser } from '../support/createTestUser';
 
-export function getButton(popup: Page, name: string | RegExp) {
-  return popup.getByRole('button', { name, exact: true });
-}
-
-export function waitForHeading(popup: Page, name: string): Promise<void> {
-  return popup.getByRole('heading', { name, exact: true }).waitFor();
-}
-
 /** Types a new pairing code of `user` into the popup, whose code field has the focus. */
 export async function enterPairingCode(
   popup: Page,

@@ -1,12 +1,7 @@
-// What the extension shares with the phone app. These modules do not import React Native.
-export {
-  toRequestError,
-  type RequestError,
-} from '../../../mobile/src/api/requestError';
+// What the popup shares with the phone app. These modules import neither React nor React Native.
 export { sortCategoriesDepthFirst } from '../../../mobile/src/categories/categoryTree';
 export { createResultRows } from '../../../mobile/src/screens/search/resultRows';
-export { useDebouncedValue } from '../../../mobile/src/screens/search/useDebouncedValue';
-export { lightPalette, type Tint } from '../../../mobile/src/theme/palette';
+export type { Tint } from '../../../mobile/src/theme/palette';
 export {
   CATEGORY_TINTS,
   ITEM_KIND_TINTS,

@@ -1,0 +1,25 @@
+import { UNKNOWN_ERROR, type RequestError } from '@tuckaway/contract';
+
+export class ApiRequestError extends Error {
+  readonly requestError: RequestError;
+
+  constructor(requestError: RequestError) {
+    super(requestError.message);
+    this.requestError = requestError;
+  }
+}
+
+export function toRequestError(error: unknown): RequestError {
+  return error instanceof ApiRequestError ? error.requestError : UNKNOWN_ERROR;
+}
+
+/** Whether the server refused the request itself, so that an automatic retry is pointless. */
+export function isRefusal({ code }: RequestError): boolean {
+  return ![
+    null,
+    'unauthenticated',
+    'rate_limited',
+    'internal_error',
+    'service_unavailable',
+  ].includes(code);
+}
