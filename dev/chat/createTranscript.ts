@@ -1,6 +1,6 @@
 import type { Channel } from '@tuckaway/contract';
 
-export interface ChatButton {
+interface ChatButton {
   text: string;
   callback_data?: string;
   url?: string;

@@ -2,6 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { PREVIEW_URL } from '../../dev/server/addresses';
 import { createApiClient } from '../support/createTestUser';
 import { useTestServer } from '../support/useTestServer';
+import { getButton } from './support/locators';
 import { usePreview } from './support/usePreview';
 
 const EMAIL = 'new@tuckaway.example';
@@ -14,11 +15,9 @@ beforeEach(async () => {
   page = await openPhonePage(`${server.url}/dev`);
 });
 
-const getButton = name => page.getByRole('button', { name, exact: true });
-
 async function connectChat(channelLabel) {
-  await getButton(channelLabel).click();
-  await getButton(EMAIL).click();
+  await getButton(page, channelLabel).click();
+  await getButton(page, EMAIL).click();
   await page.getByText(/^Connected\./).waitFor();
 }
 
@@ -26,9 +25,9 @@ it('the Telegram chat saves a note, and its Like button works', async () => {
   await connectChat('Telegram');
 
   await page.getByLabel('Message').fill('Buy stamps');
-  await getButton('Send').click();
-  await getButton('Like').click();
-  await getButton('♥ Liked').waitFor();
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Like').click();
+  await getButton(page, '♥ Liked').waitFor();
 
   expect((await user.listItems())[0]).toMatchObject({
     title: 'Buy stamps',
@@ -45,7 +44,7 @@ it('the WhatsApp chat saves an attached file', async () => {
     mimeType: 'text/plain',
     buffer: Buffer.from('Menu'),
   });
-  await getButton('Send').click();
+  await getButton(page, 'Send').click();
   await page.getByText('Saved', { exact: true }).waitFor();
 
   expect((await user.listItems())[0]).toMatchObject({
@@ -76,7 +75,7 @@ it('a test login opens the preview with its session', async () => {
 
   const [popup] = await Promise.all([
     page.waitForEvent('popup'),
-    getButton(`Open app as ${EMAIL}`).click(),
+    getButton(page, `Open app as ${EMAIL}`).click(),
   ]);
 
   const { searchParams } = new URL(popup.url());

@@ -6,6 +6,7 @@ import { createTestChat } from '../support/createTestChat';
 import { useTestServer } from '../support/useTestServer';
 import { useTestSites } from '../support/useTestSites';
 import { waitUntil } from '../support/waitUntil';
+import { getButton } from './support/locators';
 import { usePreview } from './support/usePreview';
 
 /** The real models process about 40 sample items first. */
@@ -38,10 +39,6 @@ async function createUserWithSamples() {
     TEST_TIMEOUT_MS,
   );
   return user;
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 function openTab(page, name) {

@@ -1,10 +1,9 @@
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import express from 'express';
 import type { TestProject } from 'vitest/node';
+import { startHttpServer } from '../../../apps/server/src/http/startHttpServer';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -53,15 +52,13 @@ export default async function servePreview(project: TestProject) {
   }
 
   await exportPreview();
-  const server = express()
+  const app = express()
     .use(express.static(OUTPUT_DIRECTORY))
     .use((_request, response) =>
       response.sendFile('index.html', { root: OUTPUT_DIRECTORY }),
-    )
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
+    );
+  const server = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
 
-  const { port } = server.address() as AddressInfo;
-  project.provide('previewUrl', `http://127.0.0.1:${port}`);
-  return () => server.close();
+  project.provide('previewUrl', `http://127.0.0.1:${server.port}`);
+  return () => server.stop();
 }
