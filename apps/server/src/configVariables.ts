@@ -12,14 +12,15 @@ export function createParsingSchema<Value>(
   parseText: (text: string) => Value,
   message: string,
 ) {
-  return z.string().transform((text, context) => {
+  function canParse(text: string): boolean {
     try {
-      return parseText(text);
+      parseText(text);
+      return true;
     } catch {
-      context.addIssue(message);
-      return z.NEVER;
+      return false;
     }
-  });
+  }
+  return z.string().refine(canParse, message).transform(parseText);
 }
 
 /** Accepts `\n` for a line break, so that the key fits on one line. */

@@ -1,11 +1,7 @@
-import pg from 'pg';
-import { afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
-import {
-  getDatabaseName,
-  queryMaintenanceDatabase,
-} from '../../../../dev/server/databases';
+import { beforeAll, expect, it } from 'vitest';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
+import { runDuringOutage } from '../jobs/runDuringOutage';
 
 const server = useTestServer({ environment: { ROLE: 'api' } });
 let user;
@@ -13,34 +9,17 @@ beforeAll(async () => {
   user = await server.createUser();
 });
 
-async function setConnectionsAllowed(isAllowed) {
-  const { databaseUrl } = server.services.config;
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await queryMaintenanceDatabase(
-    databaseUrl,
-    `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`,
-  );
-}
-
-beforeEach(async () => {
-  const { databaseUrl } = server.services.config;
-  await setConnectionsAllowed(false);
-  await queryMaintenanceDatabase(
-    databaseUrl,
-    'SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
-    [getDatabaseName(databaseUrl)],
-  );
-});
-afterEach(() => setConnectionsAllowed(true));
+const getHealth = () => server.api.get('/health');
+const postNote = () => user.postItem({ body: 'Note' });
+const sendDuringOutage = sendRequest =>
+  runDuringOutage(server.environment.DATABASE_URL, sendRequest);
 
 it('answers /health with 503', async () => {
-  expect((await server.api.get('/health')).status).toBe(503);
+  expect((await sendDuringOutage(getHealth)).status).toBe(503);
 });
 
 it('tells the client when to send a save again', async () => {
-  const response = await user.postItem({ body: 'Note' });
-
-  expect(response).toMatchObject({
+  expect(await sendDuringOutage(postNote)).toMatchObject({
     status: 503,
     headers: { 'retry-after': '5' },
     data: { error: { code: 'service_unavailable' } },
@@ -48,8 +27,8 @@ it('tells the client when to send a save again', async () => {
 });
 
 it('saves again when the database is back', async () => {
-  await setConnectionsAllowed(true);
-  await waitUntil(async () => (await server.api.get('/health')).status === 200);
+  await sendDuringOutage(postNote);
+  await waitUntil(async () => (await getHealth()).status === 200);
 
-  expect((await user.postItem({ body: 'Note' })).status).toBe(201);
+  expect((await postNote()).status).toBe(201);
 });
