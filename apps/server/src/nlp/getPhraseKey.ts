@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import pluralize from 'pluralize';
 
 // These look like plurals, but their singular means something else.
@@ -5,6 +6,12 @@ const INVARIANT_WORDS = new Set(
   `abs aws bonds boots cors dns doms glasses https ios irs jeans locals macros mars mice nas
   oscars roses ruins savings shorts slides tls`.split(/\s+/),
 );
+
+// pluralize tries dozens of regular expressions on each word.
+const singularByWord = new LRUCache<string, string>({
+  max: 10_000,
+  memoMethod: word => pluralize.singular(word),
+});
 
 /** Returns the words of `text` without case, accents and possessive endings. */
 export function splitWords(text: string): string[] {
@@ -18,7 +25,7 @@ export function splitWords(text: string): string[] {
 export function getWordKeys(text: string): string[] {
   return splitWords(text).map(word =>
     word.length > 2 && !INVARIANT_WORDS.has(word)
-      ? pluralize.singular(word)
+      ? singularByWord.memo(word)
       : word,
   );
 }

@@ -7,7 +7,7 @@ import type {
   Classifier,
   ClassifierInput,
 } from './classifier';
-import { scoreMembers } from './scoreMembers';
+import { computeMaxMemberScore, scoreMembers } from './scoreMembers';
 import { createNameScorer } from './scoreName';
 
 /** The affinity that a category needs, on the scale of a cosine similarity. */
@@ -64,15 +64,18 @@ async function classifyItem(
     const members = neighbors.filter(
       ({ categoryId }) => categoryId === category.id,
     );
-    const affinity = combineScores(nameScore, scoreMembers(members, item));
     const parent = topLevelCategories.find(
       ({ id }) => id === category.parentId,
     );
-    if (
-      affinity >
-      Math.max(best.affinity, getMinAffinity(parent, startingCategory))
-    )
-      best = { category, affinity };
+    const threshold = Math.max(
+      best.affinity,
+      getMinAffinity(parent, startingCategory),
+    );
+    const maxMemberScore = computeMaxMemberScore(members, item);
+    if (combineScores(nameScore, maxMemberScore) <= threshold) continue;
+
+    const affinity = combineScores(nameScore, scoreMembers(members, item));
+    if (affinity > threshold) best = { category, affinity };
   }
   return best.category?.id;
 }

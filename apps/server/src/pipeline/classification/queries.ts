@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import type { Queryable, Transaction } from '../../db/database';
 import { formatVector } from '../../search/formatVector';
 import type { PipelineItem } from '../queries';
@@ -14,6 +14,9 @@ const MAX_NEIGHBOR_CATEGORY_COUNT = 5;
 // Keeps the classifier's own mistakes from attracting more of their kind.
 const AUTOMATIC_MEMBER_WEIGHT = 0.7;
 
+/** With a parameter as its LIMIT, PostgreSQL would plan the statement at every call. */
+const formatLimit = (rowCount: number) => raw(`LIMIT ${rowCount}`);
+
 export function listCandidateCategories(
   queryable: Queryable,
   spaceId: string,
@@ -28,11 +31,11 @@ const SELECT_RECENT_MEMBERS = sql`
   (
     SELECT id, title, tags, categorized_by FROM items
     WHERE category_id = categories.id AND categorized_by = 'user'
-    ORDER BY saved_at DESC LIMIT ${RECENT_MEMBER_COUNT}
+    ORDER BY saved_at DESC ${formatLimit(RECENT_MEMBER_COUNT)}
   ) UNION (
     SELECT id, title, tags, categorized_by FROM items
     WHERE category_id = categories.id AND coalesce(system_key, '') NOT IN ('videos', 'other')
-    ORDER BY saved_at DESC LIMIT ${RECENT_MEMBER_COUNT}
+    ORDER BY saved_at DESC ${formatLimit(RECENT_MEMBER_COUNT)}
   )`;
 
 /** Returns the nearest members of the categories whose members are nearest to `embedding`. */
@@ -41,22 +44,28 @@ export function listNeighbors(
   { id, spaceId }: PipelineItem,
   { modelId, embedding }: { modelId: string; embedding: Float32Array },
 ): Promise<Neighbor[]> {
+  // OFFSET 0 keeps the subquery from being inlined, which would read each embedding twice.
   return queryable.queryRows(sql`
-    SELECT categories.id AS category_id, weight, similarity, title, tags, embedding::real[]
-    FROM categories
-    CROSS JOIN LATERAL (
-      SELECT * FROM (${SELECT_RECENT_MEMBERS}) AS members
-      JOIN item_embeddings ON item_id = members.id AND chunk_index = 0 AND model_id = ${modelId}
+    SELECT category_id, weight, similarity, title, tags, embedding::text::json
+    FROM (
+      SELECT categories.id AS category_id, neighbors.*
+      FROM categories
       CROSS JOIN LATERAL (
-        SELECT inner_product(embedding, ${formatVector(embedding)}::halfvec) AS similarity,
-          CASE categorized_by WHEN 'user' THEN 1 ELSE ${AUTOMATIC_MEMBER_WEIGHT}::real END AS weight
-      ) AS scores
-      WHERE members.id <> ${id}
-      ORDER BY similarity * weight DESC LIMIT ${NEIGHBOR_COUNT}
-    ) AS neighbors
-    WHERE categories.space_id = ${spaceId}
-    ORDER BY sum(similarity * weight) OVER (PARTITION BY categories.id) DESC
-    LIMIT ${MAX_NEIGHBOR_CATEGORY_COUNT * NEIGHBOR_COUNT}`);
+        SELECT * FROM (
+          SELECT title, tags, embedding,
+            inner_product(embedding, ${formatVector(embedding)}::halfvec) AS similarity,
+            CASE categorized_by WHEN 'user' THEN 1 ELSE ${AUTOMATIC_MEMBER_WEIGHT}::real END AS weight
+          FROM (${SELECT_RECENT_MEMBERS}) AS members
+          JOIN item_embeddings ON item_id = members.id AND chunk_index = 0 AND model_id = ${modelId}
+          WHERE members.id <> ${id}
+          OFFSET 0
+        ) AS scored_members
+        ORDER BY similarity * weight DESC ${formatLimit(NEIGHBOR_COUNT)}
+      ) AS neighbors
+      WHERE categories.space_id = ${spaceId}
+      ORDER BY sum(similarity * weight) OVER (PARTITION BY categories.id) DESC
+      ${formatLimit(MAX_NEIGHBOR_CATEGORY_COUNT * NEIGHBOR_COUNT)}
+    ) AS nearest_neighbors`);
 }
 
 export interface CategoryChoice {

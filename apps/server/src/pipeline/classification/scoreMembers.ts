@@ -37,32 +37,50 @@ function computeTopicOverlap(
   );
 }
 
-function scoreNeighbor(neighbor: Neighbor, item: ComparedItem): number {
+function scoreSharedTopics(neighbor: Neighbor, item: ComparedItem): number {
   const analysis = analyzeTopics({
     title: neighbor.title,
     text: neighbor.tags.join(', '),
-    embedding: Float32Array.from(neighbor.embedding),
+    embedding: new Float32Array(neighbor.embedding),
   });
   const hasSharedTag = neighbor.tags.some(tag => item.tags.includes(tag));
   const hasSharedSubject =
     item.isSubjectUnassigned && analysis.subject === item.analysis.subject;
-  const score =
-    neighbor.similarity +
+  return (
     SHARED_TOPIC_WEIGHT *
       (hasSharedTag ? 1 : computeTopicOverlap(analysis, item.analysis)) +
-    (hasSharedSubject ? SHARED_SUBJECT_WEIGHT : 0);
-  return score * neighbor.weight;
+    (hasSharedSubject ? SHARED_SUBJECT_WEIGHT : 0)
+  );
 }
 
-/** Rates how well an item fits a category's members. A missing neighbor counts as 0, so one move attracts nothing. */
+/** A missing neighbor counts as 0, so one move attracts nothing. */
+function computeMeanScore(
+  neighbors: Neighbor[],
+  getTopicScore: (neighbor: Neighbor) => number,
+): number {
+  const scores = neighbors.map(
+    neighbor =>
+      (neighbor.similarity + getTopicScore(neighbor)) * neighbor.weight,
+  );
+  return scores.reduce((sum, score) => sum + score, 0) / NEIGHBOR_COUNT;
+}
+
+/** Rates how well an item fits a category's members. */
 export function scoreMembers(
   neighbors: Neighbor[],
   item: ComparedItem,
 ): number {
-  return (
-    neighbors.reduce(
-      (sum, neighbor) => sum + scoreNeighbor(neighbor, item),
-      0,
-    ) / NEIGHBOR_COUNT
+  return computeMeanScore(neighbors, neighbor =>
+    scoreSharedTopics(neighbor, item),
   );
+}
+
+/** An upper bound of `scoreMembers` that analyzes no neighbor's topics. */
+export function computeMaxMemberScore(
+  neighbors: Neighbor[],
+  { isSubjectUnassigned }: ComparedItem,
+): number {
+  const maxTopicScore =
+    SHARED_TOPIC_WEIGHT + (isSubjectUnassigned ? SHARED_SUBJECT_WEIGHT : 0);
+  return computeMeanScore(neighbors, () => maxTopicScore);
 }

@@ -14,9 +14,11 @@ export async function listSpaceTags(
   const rows = await queryable.queryRows<{ tag: string }>(sql`
     SELECT tag
     FROM (
-      SELECT tags, has_user_tags FROM items WHERE space_id = ${spaceId} AND id <> ${id}
-      ORDER BY saved_at DESC LIMIT ${RECENT_ITEM_COUNT}
-    ) AS recent_items, unnest(tags) AS tag
+      SELECT unnest(tags) AS tag, has_user_tags FROM (
+        SELECT tags, has_user_tags FROM items WHERE space_id = ${spaceId} AND id <> ${id}
+        ORDER BY saved_at DESC LIMIT ${RECENT_ITEM_COUNT}
+      ) AS recent_items
+    ) AS recent_tags
     GROUP BY tag
     ORDER BY bool_or(has_user_tags) DESC, count(*) DESC, tag
     LIMIT ${MAX_SPACE_TAG_COUNT}`);
