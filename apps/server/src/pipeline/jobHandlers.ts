@@ -98,9 +98,7 @@ export function createPipelineJobHandlers(
       backfillSummaries(backlogDependencies, payload),
     ),
     createJobHandler(suggestSubcategoryJob, ({ itemId }) =>
-      database.runTransaction(transaction =>
-        suggestSubcategory(transaction, itemId, clock.getCurrentTime()),
-      ),
+      suggestSubcategory(database, itemId, clock.getCurrentTime()),
     ),
   ];
 }

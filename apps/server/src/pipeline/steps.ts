@@ -83,7 +83,5 @@ export const suggestStep: PipelineStep = {
   name: 'suggest',
   timeoutMs: STEP_TIMEOUT_MS,
   run: ({ database, clock }, item) =>
-    database.runTransaction(transaction =>
-      suggestSubcategory(transaction, item.id, clock.getCurrentTime()),
-    ),
+    suggestSubcategory(database, item.id, clock.getCurrentTime()),
 };

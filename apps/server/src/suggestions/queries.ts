@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE, type SubcategorySuggestion } from '@tuckaway/contract';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../db/database';
 
 const MIN_ITEM_COUNT = 5;
@@ -36,23 +36,41 @@ export function listClosedSuggestions(
   );
 }
 
+const SUGGESTED_ITEMS = sql`
+  items WHERE items.category_id = suggestions.category_id AND tags @> ARRAY[suggestions.tag]`;
+
 /** Ignores a suggestion that is obsolete: too few of its items remain, or its name is taken. */
+function selectOpenSuggestion(categoryId: string): Sql {
+  return sql`
+    ${SELECT_SUGGESTIONS} AS suggestions
+    WHERE category_id = ${categoryId} AND state = 'open'
+      AND EXISTS (SELECT FROM ${SUGGESTED_ITEMS} OFFSET ${MIN_ITEM_COUNT - 1})
+      AND NOT EXISTS (
+        SELECT FROM categories
+        WHERE space_id = suggestions.space_id AND lower(name) = lower(proposed_name)
+      )`;
+}
+
+/** Unlike `findOpenSuggestion`, it does not read every item of the suggestion. */
+export async function hasOpenSuggestion(
+  queryable: Queryable,
+  categoryId: string,
+): Promise<boolean> {
+  const rowCount = await queryable.execute(selectOpenSuggestion(categoryId));
+  return rowCount > 0;
+}
+
 export function findOpenSuggestion(
   queryable: Queryable,
   categoryId: string,
 ): Promise<SubcategorySuggestion | undefined> {
   return queryable.queryFirstRow(sql`
     SELECT id, category_id, proposed_name, state, item_count, item_ids[:${MAX_PAGE_SIZE}]
-    FROM subcategory_suggestions AS suggestions
+    FROM (${selectOpenSuggestion(categoryId)}) AS suggestions
     CROSS JOIN LATERAL (
-      SELECT count(*) AS item_count, array_agg(id ORDER BY saved_at DESC) AS item_ids FROM items
-      WHERE items.category_id = suggestions.category_id AND tags @> ARRAY[suggestions.tag]
-    ) AS tagged_items
-    WHERE category_id = ${categoryId} AND state = 'open' AND item_count >= ${MIN_ITEM_COUNT}
-      AND NOT EXISTS (
-        SELECT FROM categories
-        WHERE space_id = suggestions.space_id AND lower(name) = lower(proposed_name)
-      )`);
+      SELECT count(*) AS item_count, array_agg(id ORDER BY saved_at DESC) AS item_ids
+      FROM ${SUGGESTED_ITEMS}
+    ) AS tagged_items`);
 }
 
 export interface CategorizedItem {
@@ -89,15 +107,12 @@ export async function listSharedTags(
   return rows.map(({ tag }) => tag);
 }
 
+export type NewSuggestion = Omit<SuggestionRecord, 'id' | 'state'>;
+
 /** Replaces the category's obsolete open suggestion, if it has one. */
 export async function replaceOpenSuggestion(
   queryable: Queryable,
-  {
-    spaceId,
-    categoryId,
-    tag,
-    proposedName,
-  }: Omit<SuggestionRecord, 'id' | 'state'>,
+  { spaceId, categoryId, tag, proposedName }: NewSuggestion,
 ): Promise<void> {
   await queryable.execute(sql`
     DELETE FROM subcategory_suggestions WHERE category_id = ${categoryId} AND state = 'open'`);

@@ -10,17 +10,19 @@ import {
   requireCategorySpaceId,
   type CategoryKey,
 } from '../categories/requireCategory';
-import type { Queryable, Transaction } from '../db/database';
+import type { Database, Queryable } from '../db/database';
 import { getPhraseKey } from '../nlp/getPhraseKey';
 import { canManageCategories, requireSpace } from '../spaces/access';
 import { addDuration } from '../time/addDuration';
 import {
   findCategorizedItem,
   findOpenSuggestion,
+  hasOpenSuggestion,
   listClosedSuggestions,
   listSharedTags,
   replaceOpenSuggestion,
   type CategorizedItem,
+  type NewSuggestion,
 } from './queries';
 
 const WINDOW_DAYS = 30;
@@ -58,37 +60,44 @@ async function listUnusedTags(
   return tags.filter(tag => !usedKeys.has(getPhraseKey(tag)));
 }
 
-/** Opens a suggestion in the item's category if enough recent items there share one of its tags. */
-export async function suggestSubcategory(
-  transaction: Transaction,
-  itemId: string,
+async function findDueSuggestion(
+  queryable: Queryable,
+  item: CategorizedItem,
   now: Date,
-): Promise<void> {
-  const item = await findCategorizedItem(transaction, itemId);
-  if (!item) return;
+): Promise<NewSuggestion | undefined> {
   const { spaceId, categoryId } = item;
+  if (await hasOpenSuggestion(queryable, categoryId)) return undefined;
+  const categories = await listCategories(queryable, spaceId);
+  if (!(await canAddSubcategory(queryable, { categories, categoryId, now })))
+    return undefined;
 
-  await lockSpaceCategories(transaction, spaceId);
-  if (await findOpenSuggestion(transaction, categoryId)) return;
-  const categories = await listCategories(transaction, spaceId);
-  if (!(await canAddSubcategory(transaction, { categories, categoryId, now })))
-    return;
-
-  const [tag] = await listSharedTags(transaction, {
+  const [tag] = await listSharedTags(queryable, {
     categoryId,
-    tags: await listUnusedTags(transaction, item, categories),
+    tags: await listUnusedTags(queryable, item, categories),
     since: addDuration(now, { days: -WINDOW_DAYS }),
   });
-  if (!tag) return;
+  if (!tag) return undefined;
   const proposedName = truncateText(
     tag.charAt(0).toUpperCase() + tag.slice(1),
     MAX_CATEGORY_NAME_LENGTH,
   );
-  await replaceOpenSuggestion(transaction, {
-    spaceId,
-    categoryId,
-    tag,
-    proposedName,
+  return { spaceId, categoryId, tag, proposedName };
+}
+
+/** Opens a suggestion in the item's category if enough recent items there share one of its tags. */
+export async function suggestSubcategory(
+  database: Database,
+  itemId: string,
+  now: Date,
+): Promise<void> {
+  const item = await findCategorizedItem(database, itemId);
+  // Few items raise a suggestion, so the others skip the lock, which delays saves.
+  if (!item || !(await findDueSuggestion(database, item, now))) return;
+
+  await database.runTransaction(async transaction => {
+    await lockSpaceCategories(transaction, item.spaceId);
+    const suggestion = await findDueSuggestion(transaction, item, now);
+    if (suggestion) await replaceOpenSuggestion(transaction, suggestion);
   });
 }
 
