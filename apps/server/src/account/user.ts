@@ -3,10 +3,10 @@ import { PLAN_LIMITS, type PlanLimits, type User } from '@tuckaway/contract';
 /** A row of `users`. Its `plan` may have lapsed: ask `isProUser`. */
 export type UserRecord = Omit<User, 'deletedAt' | 'usage'>;
 
-type Subscription = Pick<UserRecord, 'plan' | 'proExpiresAt'>;
+export type StoredPlan = Pick<UserRecord, 'plan' | 'proExpiresAt'>;
 
 export function isProUser(
-  { plan, proExpiresAt }: Subscription,
+  { plan, proExpiresAt }: StoredPlan,
   now: Date,
 ): boolean {
   return (
@@ -14,6 +14,6 @@ export function isProUser(
   );
 }
 
-export function getPlanLimits(user: Subscription, now: Date): PlanLimits {
+export function getPlanLimits(user: StoredPlan, now: Date): PlanLimits {
   return isProUser(user, now) ? PLAN_LIMITS.pro : PLAN_LIMITS.free;
 }

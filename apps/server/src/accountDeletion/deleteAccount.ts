@@ -2,8 +2,7 @@ import { lockUser } from '../account/queries';
 import type { Transaction } from '../db/database';
 import { unlinkIdentities } from '../identity/unlinkIdentities';
 import { enqueueJob } from '../jobs/job';
-import { leaveAllSharedSpaces } from '../spaces/leaveSpace';
-import { deleteMember } from '../spaces/memberQueries';
+import { leaveAllSpaces } from '../spaces/leaveSpace';
 import { purgeAccountJob } from './jobs';
 import {
   deleteCredentials,
@@ -24,8 +23,7 @@ export async function deleteAccount(
   await lockAffectedSpaces(transaction, userId);
 
   // Deleting a membership also deletes the user's share links and reminders in that Space.
-  await leaveAllSharedSpaces(transaction, userId);
-  await deleteMember(transaction, { spaceId: user.personalSpaceId, userId });
+  await leaveAllSpaces(transaction, userId);
 
   await deleteShareLinksToItems(transaction, userId);
   await deleteCredentials(transaction, user);

@@ -2,7 +2,7 @@ import type { Category, PlanLimits } from '@tuckaway/contract';
 import { getPlanLimits } from '../account/user';
 import type { Queryable } from '../db/database';
 import { ApiError } from '../http/ApiError';
-import { getOwnerSubscription } from './queries';
+import { getOwnerPlan } from './queries';
 
 /** With a `parentId` of `null`, returns the top-level categories. */
 export function selectChildren(
@@ -18,7 +18,7 @@ export async function getSpaceLimits(
   spaceId: string,
   now: Date,
 ): Promise<PlanLimits> {
-  return getPlanLimits(await getOwnerSubscription(queryable, spaceId), now);
+  return getPlanLimits(await getOwnerPlan(queryable, spaceId), now);
 }
 
 export function assertBelowLimit(

@@ -1,6 +1,6 @@
 import type { Category } from '@tuckaway/contract';
 import sql from 'sql-template-tag';
-import type { UserRecord } from '../account/user';
+import type { StoredPlan } from '../account/user';
 import type { Queryable, Transaction } from '../db/database';
 
 export function listCategories(
@@ -41,10 +41,10 @@ export async function lockSpaceCategories(
   );
 }
 
-export function getOwnerSubscription(
+export function getOwnerPlan(
   queryable: Queryable,
   spaceId: string,
-): Promise<Pick<UserRecord, 'plan' | 'proExpiresAt'>> {
+): Promise<StoredPlan> {
   return queryable.queryOneRow(sql`
     SELECT plan, pro_expires_at FROM spaces JOIN users ON users.id = spaces.owner_id
     WHERE spaces.id = ${spaceId}`);

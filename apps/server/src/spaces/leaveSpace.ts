@@ -4,7 +4,7 @@ import { ApiError } from '../http/ApiError';
 import { requireManagedSpace } from './access';
 import { revokeAllInvites } from './invites/queries';
 import { deleteMember, listMembers, setOwner } from './memberQueries';
-import { listSpaces, lockSpace } from './queries';
+import { listSpaces } from './queries';
 
 /** The oldest editor, if there is one, becomes the owner. The caller holds the Space's lock. */
 async function removeOwner(
@@ -35,22 +35,15 @@ export async function leaveSpace(
 }
 
 /**
- * For account deletion. An owned Space goes to its oldest editor. One without
+ * For account deletion, which holds the Spaces' locks. An owned Space without
  * editors is left with no member and no invite, and is deleted with the account's data.
  */
-export async function leaveAllSharedSpaces(
+export async function leaveAllSpaces(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  const spaces = await listSpaces(transaction, userId);
-  const spaceIds = spaces
-    .filter(space => !space.isPersonal)
-    .map(space => space.id);
-
-  // Several Spaces are always locked in id order.
-  for (const spaceId of spaceIds.sort()) {
-    const space = await lockSpace(transaction, userId, spaceId);
-    if (space?.role === 'owner') await removeOwner(transaction, space);
-    else await deleteMember(transaction, { spaceId, userId });
+  for (const space of await listSpaces(transaction, userId)) {
+    if (space.role === 'owner') await removeOwner(transaction, space);
+    else await deleteMember(transaction, { spaceId: space.id, userId });
   }
 }

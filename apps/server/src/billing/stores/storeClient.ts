@@ -12,7 +12,7 @@ export interface StoreSubscription extends Omit<Subscription, 'store'> {
 /** `pending`: not paid yet. `unknown`: the store has no such Pro subscription. */
 export type SubscriptionLookup = StoreSubscription | 'pending' | 'unknown';
 
-export interface NotificationRequest {
+interface NotificationRequest {
   body: unknown;
   bearerToken: string | undefined;
 }

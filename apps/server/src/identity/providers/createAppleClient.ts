@@ -23,7 +23,7 @@ export interface AppleClient extends ProviderClient {
   revokeGrant(grant: AppleGrant): Promise<void>;
 }
 
-function toAuthorization(
+function buildAuthorization(
   claims: IdTokenClaims,
   grant: AppleGrant,
 ): Authorization {
@@ -67,7 +67,10 @@ export function createAppleClient(
         code,
         redirect_uri: redirectUri,
       });
-      return toAuthorization(await verifyIdToken(idToken, servicesId), grant);
+      return buildAuthorization(
+        await verifyIdToken(idToken, servicesId),
+        grant,
+      );
     },
 
     async exchangeNativeCredential({ identityToken, authorizationCode }) {
@@ -80,7 +83,7 @@ export function createAppleClient(
           'authorizationCode and identityToken have different subjects',
         );
       }
-      return toAuthorization(claims, grant);
+      return buildAuthorization(claims, grant);
     },
 
     revokeGrant: grant => tokenApi.revokeGrant(grant),

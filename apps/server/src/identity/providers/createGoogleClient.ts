@@ -13,8 +13,8 @@ const ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 const tokenResponseSchema = z.object({ id_token: z.string() });
 
 /**
- * Google vouches only for the mailboxes that it hosts. Any other address was
- * verified once, and may have changed hands since.
+ * Google is authoritative only for the mailboxes that it hosts. Any other
+ * address was verified once, and may have another owner now.
  */
 function isEmailProven({ email, email_verified, hd }: IdTokenClaims): boolean {
   return email_verified && Boolean(hd ?? email?.endsWith('@gmail.com'));

@@ -19,7 +19,7 @@ const FACTORS: { pattern: RegExp; factor: number }[] = [
     factor: 0.5,
   },
   { pattern: /\b(?:this|these|those|also)\b/i, factor: 0.8 },
-  // Page furniture.
+  // Boilerplate of a web page.
   {
     pattern:
       /\b(?:subscribe|sign up|newsletter|uses? cookies|click|copyright|all rights reserved|affiliate|advertisement|follow (?:us|me)|photo by|read more|please)\b/i,

@@ -35,7 +35,7 @@ interface Mention {
   specificity: number;
 }
 
-/** The parser takes every capitalized word for a name, so a headline's capitals must go. */
+/** The parser tags every capitalized word as a name, so a headline is lower-cased. */
 function removeTitleCase(line: string): string {
   const words = line.match(/\p{L}{4,}/gu) ?? [];
   return words.every(isCapitalized) ? line.toLowerCase() : line;

@@ -52,7 +52,7 @@ function deriveToken(
     .slice(0, TOKEN_LENGTH);
 }
 
-function toInvite(config: InviteConfig, row: InviteRow): Invite {
+function describeInvite(config: InviteConfig, row: InviteRow): Invite {
   const token = deriveToken(config, row.id);
   return {
     ...row,
@@ -84,7 +84,7 @@ export function createInvite(
       createdAt: now,
       expiresAt: addDuration(now, { days: INVITE_LIFETIME_DAYS }),
     });
-    return toInvite(config, row);
+    return describeInvite(config, row);
   });
 }
 
@@ -94,7 +94,7 @@ export async function listInvites(
 ): Promise<Invite[]> {
   assertCanManageSpace(await requireSpace(database, userId, spaceId));
   const rows = await listLiveInvites(database, spaceId, clock.getCurrentTime());
-  return rows.map(row => toInvite(config, row));
+  return rows.map(row => describeInvite(config, row));
 }
 
 export function revokeInvite(

@@ -1,6 +1,6 @@
 import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job';
 import { findPipelineItem } from '../../pipeline/queries';
-import { runSteps } from '../../pipeline/runSteps';
+import { runRequiredSteps } from '../../pipeline/runSteps';
 import {
   categorizeStep,
   embedStep,
@@ -26,13 +26,11 @@ async function sortMovedItem(
     return;
   }
 
-  const hasSucceeded = await runSteps(dependencies, itemId, [
+  await runRequiredSteps(dependencies, itemId, [
     categorizeStep,
     embedStep,
     suggestStep,
   ]);
-  if (!hasSucceeded)
-    throw new Error(`A sorting step failed for moved item ${itemId}.`);
 }
 
 export function createMovedItemJobHandlers(

@@ -1,4 +1,5 @@
 import type { Item } from '@tuckaway/contract';
+import { lockUser } from '../../account/queries';
 import type { Transaction } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { requireItem, requireLockedItem } from '../../items/requireItem';
@@ -24,6 +25,8 @@ export async function moveItemToSpace(
   assertCanMoveToSpace(item, userId);
   if (item.spaceId === spaceId) return item;
 
+  // A save into the Personal Space holds only this lock during its duplicate check.
+  await lockUser(transaction, userId);
   // Several Spaces are always locked in id order.
   for (const lockedSpaceId of [item.spaceId, spaceId].sort()) {
     await requireLockedSpace(transaction, userId, lockedSpaceId);
