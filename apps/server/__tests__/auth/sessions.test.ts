@@ -55,7 +55,7 @@ it('deletes expired sessions, and only those, in the cleanup job', async () => {
   const currentDevice = await server.createUser({ email: user.email });
 
   await server.database.execute(
-    sql`SELECT graphile_worker.add_job('delete_expired_credentials')`,
+    sql`SELECT graphile_worker.add_job('delete_expired_data')`,
   );
 
   await waitUntil(async () => (await listSessionRows()).length === 1);

@@ -5,7 +5,7 @@ import {
   getTimeInHours,
 } from '../../../../test/support/reminders';
 import { useTestServer } from '../../../../test/support/useTestServer';
-import { createPushJobHandlers } from '../../src/push/jobHandlers';
+import { createExpiredDataJobHandlers } from '../../src/expiredData/jobHandlers';
 
 const server = useTestServer();
 
@@ -80,7 +80,7 @@ it.each([
   await sendPush(phone);
   server.clock.advanceTime({ days });
 
-  const [expiryHandler] = createPushJobHandlers(server.services);
+  const [expiryHandler] = createExpiredDataJobHandlers(server.services);
   await expiryHandler.run({}, { attempt: 1, isLastAttempt: false });
 
   expect(await listPending(phone)).toHaveLength(expectedCount);

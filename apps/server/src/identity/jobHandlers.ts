@@ -1,14 +1,11 @@
 import { createJobHandler, type JobHandler } from '../jobs/job';
 import type { IdentityDependencies } from './dependencies';
 import { decryptGrant } from './grantEncryption';
-import { deleteExpiredSignInsJob, revokeAppleGrantJob } from './jobs';
+import { revokeAppleGrantJob } from './jobs';
 import { requireClient } from './providers/identityClients';
-import { deleteExpiredSignIns } from './signInQueries';
 
 export function createIdentityJobHandlers({
   config,
-  database,
-  clock,
   logger,
   identityClients,
 }: IdentityDependencies): JobHandler[] {
@@ -26,9 +23,6 @@ export function createIdentityJobHandlers({
           logger.error({ err: error }, "Revoking Apple's token failed");
         }
       },
-    ),
-    createJobHandler(deleteExpiredSignInsJob, () =>
-      deleteExpiredSignIns(database, clock.getCurrentTime()),
     ),
   ];
 }

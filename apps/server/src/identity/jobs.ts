@@ -6,10 +6,3 @@ export const revokeAppleGrantJob = defineJob<{ encryptedGrant: string }>({
   // The retries span about a day and a half.
   maxAttempts: 15,
 });
-
-export const deleteExpiredSignInsJob = defineJob({
-  name: 'delete_expired_sign_ins',
-  pool: 'background',
-  maxAttempts: 3,
-  schedule: '10 * * * *',
-});

@@ -1,6 +1,9 @@
 import { MAX_PAGE_SIZE, type PendingNotification } from '@tuckaway/contract';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../db/database';
+import { addDuration } from '../time/addDuration';
+
+const NOTIFICATION_LIFETIME_DAYS = 7;
 
 export async function insertDevice(
   queryable: Queryable,
@@ -61,11 +64,12 @@ export async function isAcknowledgedByAnyDevice(
   return rowCount > 0;
 }
 
-export async function deleteNotificationsSentBefore(
+export async function deleteExpiredNotifications(
   queryable: Queryable,
-  time: Date,
+  now: Date,
 ): Promise<void> {
+  const cutoff = addDuration(now, { days: -NOTIFICATION_LIFETIME_DAYS });
   await queryable.execute(
-    sql`DELETE FROM push_notifications WHERE sent_at < ${time}`,
+    sql`DELETE FROM push_notifications WHERE sent_at < ${cutoff}`,
   );
 }

@@ -1,6 +1,10 @@
 import type { Invite } from '@tuckaway/contract';
 import sql from 'sql-template-tag';
 import type { Queryable, Transaction } from '../../db/database';
+import { addDuration } from '../../time/addDuration';
+
+// While its row exists, a link can say that it has expired.
+const EXPIRED_INVITE_RETENTION_DAYS = 30;
 
 export type InviteRow = Omit<Invite, 'token' | 'url'>;
 
@@ -51,11 +55,14 @@ export async function revokeAllInvites(
   );
 }
 
-export async function deleteInvitesExpiredBefore(
+export async function deleteExpiredInvites(
   queryable: Queryable,
-  time: Date,
+  now: Date,
 ): Promise<void> {
-  await queryable.execute(sql`DELETE FROM invites WHERE expires_at < ${time}`);
+  const cutoff = addDuration(now, { days: -EXPIRED_INVITE_RETENTION_DAYS });
+  await queryable.execute(
+    sql`DELETE FROM invites WHERE expires_at < ${cutoff}`,
+  );
 }
 
 export interface InviteDetails {
