@@ -6,7 +6,11 @@ export type Channel = (typeof CHANNELS)[number];
 export const channelSchema = z.enum(CHANNELS);
 
 export interface ChannelStatus {
+  userId: string;
   channel: Channel;
+  /** The chat's id. Like `verifiedAt`, it is `null` while disconnected. */
+  externalId: string | null;
+  verifiedAt: string | null;
   /** `blocked`: the user blocked the bot, so no message reaches the chat. */
   state: 'connected' | 'disconnected' | 'blocked';
 }

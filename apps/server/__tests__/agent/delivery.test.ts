@@ -170,9 +170,8 @@ describe('a reply', () => {
     await chat.sendText('Buy stamps');
     await waitUntilQueuesEmpty(server);
 
-    expect((await user.api.get('/v1/channels')).data.channels).toContainEqual({
-      channel: 'telegram',
-      state: 'blocked',
-    });
+    expect((await user.api.get('/v1/channels')).data.channels).toContainEqual(
+      expect.objectContaining({ channel: 'telegram', state: 'blocked' }),
+    );
   });
 });

@@ -35,13 +35,24 @@ describe('a link code', () => {
     },
   );
 
-  it('connects its own channel only, at no cost', async () => {
+  it('connects its own channel only', async () => {
     await chat.requestReply(code);
 
-    expect((await user.api.get('/v1/channels')).data.channels).toEqual([
-      { channel: 'telegram', state: 'connected' },
+    expect((await user.api.get('/v1/channels')).data.channels).toMatchObject([
+      {
+        userId: user.id,
+        channel: 'telegram',
+        externalId: chat.externalId,
+        verifiedAt: expect.any(String),
+        state: 'connected',
+      },
       { channel: 'whatsapp', state: 'disconnected' },
     ]);
+  });
+
+  it('costs no save and no message', async () => {
+    await chat.requestReply(code);
+
     expect(await getUsageCounts(user)).toEqual(NO_USAGE);
   });
 

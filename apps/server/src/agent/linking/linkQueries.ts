@@ -31,7 +31,7 @@ export function listChannelStatuses(
 ): Promise<ChannelStatus[]> {
   return queryable.queryRows(sql`
     SELECT
-      enabled.channel,
+      ${userId}::uuid AS user_id, enabled.channel, external_id, verified_at,
       CASE is_blocked WHEN true THEN 'blocked' WHEN false THEN 'connected' ELSE 'disconnected' END AS state
     FROM unnest(${channels}::text[]) AS enabled (channel)
     LEFT JOIN channel_links ON channel_links.channel = enabled.channel AND user_id = ${userId}
