@@ -19,6 +19,22 @@ it('removes the body when it is set to an empty string', async () => {
   expect((await user.api.patch(itemPath, { body: '' })).data.body).toBeNull();
 });
 
+it("derives an untitled note's title from its new body", async () => {
+  const { id } = await user.saveItem({ body: 'Old line' });
+
+  const { data: item } = await user.api.patch(`/v1/items/${id}`, {
+    body: 'New line\nMore text',
+  });
+
+  expect(item.title).toBe('New line');
+});
+
+it("keeps the user's title when the body changes", async () => {
+  const { data: item } = await user.api.patch(itemPath, { body: 'New line' });
+
+  expect(item.title).toBe('Title');
+});
+
 it('stores each tag once, in lower case and without #', async () => {
   const { data: item } = await user.api.patch(itemPath, {
     tags: ['#Pasta', 'pasta', ' City  break '],

@@ -1,13 +1,8 @@
 import { deriveTitle, type Item } from '@tuckaway/contract';
 import type { Transaction } from '../db/database';
 import { enqueueItemRefresh } from '../pipeline/jobs';
-import { incrementEditCount } from '../pipeline/queries';
 import { indexItemKeywords } from '../search/indexing/indexItemKeywords';
-import {
-  updateDerivedTitle,
-  updateItemText,
-  type ItemTextEdit,
-} from './editQueries';
+import { updateItemText, type ItemTextEdit } from './editQueries';
 import { requireItem } from './requireItem';
 
 /** Writes a user's text and updates the search indexes. The caller checks the right to edit. */
@@ -19,15 +14,10 @@ export async function editItemText(
     edit,
   }: { userId: string; itemId: string; edit: ItemTextEdit },
 ): Promise<Item> {
-  await updateItemText(transaction, itemId, edit);
-  if (edit.body) {
-    await updateDerivedTitle(
-      transaction,
-      itemId,
-      deriveTitle({ kind: 'note', body: edit.body }),
-    );
-  }
-  await incrementEditCount(transaction, itemId);
+  const derivedNoteTitle = edit.body
+    ? deriveTitle({ kind: 'note', body: edit.body })
+    : undefined;
+  await updateItemText(transaction, itemId, { ...edit, derivedNoteTitle });
   const item = await requireItem(transaction, userId, itemId);
   await indexItemKeywords(transaction, item);
   await enqueueItemRefresh(transaction, itemId);

@@ -7,29 +7,26 @@ export interface ItemTextEdit {
   tags?: string[];
 }
 
+/** `derivedNoteTitle` applies only to a note whose title no user has set. */
 export async function updateItemText(
   queryable: Queryable,
   itemId: string,
-  { title, body, tags }: ItemTextEdit,
+  {
+    title,
+    body,
+    tags,
+    derivedNoteTitle,
+  }: ItemTextEdit & { derivedNoteTitle?: string },
 ): Promise<void> {
   await queryable.execute(sql`
     UPDATE items SET
-      title = coalesce(${title}, title),
+      title = coalesce(${title}, CASE WHEN kind = 'note' AND NOT has_user_title THEN ${derivedNoteTitle} END, title),
       has_user_title = has_user_title OR ${title !== undefined},
       tags = coalesce(${tags}, tags),
       has_user_tags = has_user_tags OR ${tags !== undefined},
-      body = nullif(coalesce(${body}, body), '')
+      body = nullif(coalesce(${body}, body), ''),
+      edit_count = edit_count + 1
     WHERE id = ${itemId}`);
-}
-
-export async function updateDerivedTitle(
-  queryable: Queryable,
-  itemId: string,
-  title: string,
-): Promise<void> {
-  await queryable.execute(
-    sql`UPDATE items SET title = ${title} WHERE id = ${itemId} AND kind = 'note' AND NOT has_user_title`,
-  );
 }
 
 export async function setItemLike(

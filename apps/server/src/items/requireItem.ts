@@ -24,6 +24,9 @@ export async function requireLockedItem(
   userId: string,
   itemId: string,
 ): Promise<Item> {
-  await lockItem(transaction, itemId);
-  return requireItem(transaction, userId, itemId);
+  const [, item] = await Promise.all([
+    lockItem(transaction, itemId),
+    requireItem(transaction, userId, itemId),
+  ]);
+  return item;
 }

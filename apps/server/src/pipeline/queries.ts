@@ -47,15 +47,6 @@ export async function countProcessingItems(
   return count;
 }
 
-export async function incrementEditCount(
-  queryable: Queryable,
-  itemId: string,
-): Promise<void> {
-  await queryable.execute(
-    sql`UPDATE items SET edit_count = edit_count + 1 WHERE id = ${itemId}`,
-  );
-}
-
 export function setItemStatus(
   queryable: Queryable,
   itemId: string,
