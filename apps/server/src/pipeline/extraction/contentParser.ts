@@ -9,6 +9,9 @@ import type * as pageTasks from './pageParser.worker';
 
 const PAGE_TIMEOUT_MS = 20_000;
 const MAX_THREAD_PAGE_BYTES = 2 * BYTES_PER_MEGABYTE;
+// The DOM takes about 1 kB for each opening or closing tag.
+const MAX_THREAD_TAG_COUNT = 30_000;
+const TAG_START = '<'.charCodeAt(0);
 
 const LARGE_PAGE_PARSER: ProcessModule = {
   workerUrl: new URL('./largePageParser.worker.js', import.meta.url),
@@ -28,6 +31,14 @@ export type ContentParser = {
   ) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
 } & { close(): Promise<void> };
 
+function isLargePage(bytes: Uint8Array): boolean {
+  if (bytes.length > MAX_THREAD_PAGE_BYTES) return true;
+  let tagCount = 0;
+  let index = -1;
+  while ((index = bytes.indexOf(TAG_START, index + 1)) >= 0) tagCount++;
+  return tagCount > MAX_THREAD_TAG_COUNT;
+}
+
 export function createContentParser(processPool: ProcessPool): ContentParser {
   const pagePool = createThreadPool({
     workerUrl: new URL('./pageParser.worker.js', import.meta.url),
@@ -38,7 +49,7 @@ export function createContentParser(processPool: ProcessPool): ContentParser {
 
   return {
     parsePage: input =>
-      input.bytes.length > MAX_THREAD_PAGE_BYTES
+      isLargePage(input.bytes)
         ? processPool.runTask(LARGE_PAGE_PARSER, 'parsePage', input)
         : pagePool.runTask('parsePage', input),
     readOfficeText: input => runFileTask('readOfficeText', input),
