@@ -45,12 +45,12 @@ it("reads Instapaper's CSV", () => {
 describe('the same links are read from a file with', () => {
   const csv =
     'title,url,time_added\nCrème brûlée à la française,https://a.example/1,1700000000\nTea,https://a.example/2,1710505800\n';
-  const toUtf16 = text => Buffer.from(`\uFEFF${text}`, 'utf16le');
+  const encodeUtf16 = text => Buffer.from(`\uFEFF${text}`, 'utf16le');
 
   it.each([
     ['a byte-order mark', `\uFEFF${csv}`],
-    ['UTF-16', toUtf16(csv)],
-    ['big-endian UTF-16', toUtf16(csv).swap16()],
+    ['UTF-16', encodeUtf16(csv)],
+    ['big-endian UTF-16', encodeUtf16(csv).swap16()],
     ['Windows-1252', Buffer.from(csv, 'latin1')],
     ['CRLF', csv.replaceAll('\n', '\r\n')],
     ['CR', csv.replaceAll('\n', '\r')],

@@ -205,5 +205,6 @@ it('hides an import from other users', async () => {
   );
   expect((await otherUser.api.get('/v1/imports')).data).toEqual({
     imports: [],
+    nextCursor: null,
   });
 });

@@ -8,6 +8,7 @@ import {
 } from '@tuckaway/contract';
 import { hashUrl } from '../../items/normalizeUrl';
 import { convertToUtf8 } from '../../pipeline/extraction/decodeText';
+import { MAX_DESCRIPTION_LENGTH } from '../../pipeline/extraction/extractedContent';
 import type { ImportedItem, ImportEntry } from '../importEntry';
 import type { Bookmark } from './bookmark';
 import { createOrigin, formatLine, normalizeTags } from './entryFields';
@@ -16,7 +17,6 @@ import { parseBookmarkCsv } from './parseBookmarkCsv';
 import { parseBookmarkHtml } from './parseBookmarkHtml';
 import { parseDate, type DateOptions } from './parseDate';
 
-const MAX_DESCRIPTION_LENGTH = 5000;
 const ABSENT_DATE = /^0?$/;
 
 interface BookmarkFile {

@@ -17,7 +17,7 @@ import { createOrigin, normalizeTags } from './entryFields';
 import { parseJson } from './parseJson';
 
 /** Whole lines of `items.jsonl`. */
-export interface ItemLines {
+interface ItemLines {
   bytes: Uint8Array;
   firstLineNumber: number;
 }

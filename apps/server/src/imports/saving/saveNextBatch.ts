@@ -13,7 +13,7 @@ import {
   type StagedEntry,
 } from './batchQueries';
 import { endImport } from './endImport';
-import { extractFile } from './extractFile';
+import { copyExportedFile } from './copyExportedFile';
 import { saveEntry, type PreparedEntry, type SaveOutcome } from './saveEntry';
 
 type Outcomes = Map<PreparedEntry, SaveOutcome>;
@@ -26,7 +26,7 @@ async function prepareEntry(
 ): Promise<PreparedEntry> {
   const { entry, zipEntry } = stagedEntry;
   if (!('item' in entry) || !entry.item.file || !zipEntry) return stagedEntry;
-  const file = await extractFile(fileStore, runningImport, {
+  const file = await copyExportedFile(fileStore, runningImport, {
     file: entry.item.file,
     zipEntry,
   });

@@ -5,6 +5,7 @@ import type { PageFetcher } from './pages/pageFetcher';
 
 // A post's whole caption often serves as its page title.
 export const MAX_EXTRACTED_TITLE_LENGTH = 200;
+export const MAX_DESCRIPTION_LENGTH = 5000;
 
 export interface ExtractionServices {
   pageFetcher: PageFetcher;

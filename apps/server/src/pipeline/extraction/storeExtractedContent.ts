@@ -9,12 +9,11 @@ import type { FileStore } from '../../files/fileStore';
 import { hashUrl } from '../../items/normalizeUrl';
 import { indexItemKeywords } from '../../search/indexing/indexItemKeywords';
 import {
+  MAX_DESCRIPTION_LENGTH,
   MAX_EXTRACTED_TITLE_LENGTH,
   type ExtractedContent,
 } from './extractedContent';
 import { updateExtractedColumns, type ExtractedColumns } from './queries';
-
-const MAX_DESCRIPTION_LENGTH = 5000;
 
 export interface StorageDependencies {
   database: Database;

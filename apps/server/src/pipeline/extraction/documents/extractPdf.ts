@@ -30,7 +30,7 @@ async function* extractPdfFile(
     .filter(({ text }) => text.length <= MAX_SCANNED_PAGE_TEXT_LENGTH)
     .slice(0, MAX_OCR_PAGE_COUNT);
 
-  // One page at a time, so that a document occupies only one OCR thread and
+  // One page at a time, so that a document occupies only one process and
   // other items get a turn between its pages.
   let ocrText = '';
   for (const { text, pageNumber } of scannedPages) {

@@ -10,12 +10,8 @@ export interface OfficeArchive {
   parseParts(partName: RegExp, handler: Partial<Handler>): Promise<void>;
 }
 
-export async function openOfficeArchive(
-  bytes: Uint8Array,
-): Promise<OfficeArchive> {
-  const zipFile = await yauzl.fromBufferPromise(
-    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
-  );
+export async function openOfficeArchive(bytes: Buffer): Promise<OfficeArchive> {
+  const zipFile = await yauzl.fromBufferPromise(bytes);
   const entries: Entry[] = [];
   for await (const entry of zipFile.eachEntry()) entries.push(entry);
   const collator = new Intl.Collator('en', { numeric: true });

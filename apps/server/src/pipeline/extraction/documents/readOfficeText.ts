@@ -82,7 +82,7 @@ async function readSheets(archive: OfficeArchive, appendText: AppendText) {
 
 /** Reads a Word, PowerPoint or Excel file. Returns nothing if it is protected or corrupt. */
 export async function readOfficeText(
-  bytes: Uint8Array,
+  bytes: Buffer,
 ): Promise<string | undefined> {
   let documentText = '';
   function appendText(text: string): void {

@@ -6,7 +6,7 @@ import { withZipArchive, type ZipEntry } from '../zipArchive';
 import type { RunningImport } from './batchQueries';
 
 /** Copies a file from the uploaded export into the file store. Returns nothing if it is damaged. */
-export async function extractFile(
+export async function copyExportedFile(
   fileStore: FileStore,
   { fileRef, fileSize }: RunningImport,
   { file, zipEntry }: { file: ExportedFile; zipEntry: ZipEntry },
