@@ -4,6 +4,8 @@ import type { TaskRequest, TaskResponse } from './serveTasks';
 
 // The watchdog and the kernel send SIGKILL; V8 aborts when its heap is full.
 const MEMORY_LIMIT_SIGNALS = ['SIGKILL', 'SIGABRT'];
+// glibc otherwise raises this threshold, and then keeps freed image buffers: see mallopt(3).
+const ALLOCATOR_SETTINGS = { MALLOC_MMAP_THRESHOLD_: String(128 * 1024) };
 
 export class MemoryLimitError extends Error {
   constructor() {
@@ -21,6 +23,7 @@ export function startTaskProcess({
   signal: AbortSignal;
 }): ChildProcess {
   return fork(workerUrl, [maxGrowthBytes, process.pid].map(String), {
+    env: { ...process.env, ...ALLOCATOR_SETTINGS },
     serialization: 'advanced',
     // Libraries print warnings, which would corrupt the JSON log.
     stdio: 'ignore',

@@ -7,7 +7,8 @@ import { createThreadPool } from '../../threads/createThreadPool';
 import type * as fileTasks from './fileTasks';
 import type * as pageTasks from './pageParser.worker';
 
-const PAGE_TIMEOUT_MS = 20_000;
+const THREAD_TIMEOUT_MS = 20_000;
+const PROCESS_TIMEOUT_MS = 60_000;
 const MAX_THREAD_PAGE_BYTES = 2 * BYTES_PER_MEGABYTE;
 // The DOM takes about 1 kB for each opening or closing tag.
 const MAX_THREAD_TAG_COUNT = 30_000;
@@ -15,11 +16,11 @@ const TAG_START = '<'.charCodeAt(0);
 
 const LARGE_PAGE_PARSER: ProcessModule = {
   workerUrl: new URL('./largePageParser.worker.js', import.meta.url),
-  taskTimeoutMs: PAGE_TIMEOUT_MS,
+  taskTimeoutMs: PROCESS_TIMEOUT_MS,
 };
 const FILE_PARSER: ProcessModule = {
   workerUrl: new URL('./fileParser.worker.js', import.meta.url),
-  taskTimeoutMs: 60_000,
+  taskTimeoutMs: PROCESS_TIMEOUT_MS,
 };
 
 type Tasks = typeof pageTasks & typeof fileTasks;
@@ -42,7 +43,7 @@ function isLargePage(bytes: Uint8Array): boolean {
 export function createContentParser(processPool: ProcessPool): ContentParser {
   const pagePool = createThreadPool({
     workerUrl: new URL('./pageParser.worker.js', import.meta.url),
-    taskTimeoutMs: PAGE_TIMEOUT_MS,
+    taskTimeoutMs: THREAD_TIMEOUT_MS,
   });
   const runFileTask = <Result>(name: keyof typeof fileTasks, input: unknown) =>
     processPool.runTask<Result>(FILE_PARSER, name, input);
