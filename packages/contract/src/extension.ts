@@ -34,6 +34,7 @@ export interface PairedBrowser {
 /** Newest first. */
 export interface BrowserListResponse {
   browsers: PairedBrowser[];
+  nextCursor: string | null;
 }
 
 /** The body of `POST /v1/items` for a paired browser's token. */

@@ -21,6 +21,7 @@ export interface SharePreview {
 /** Live links only: the caller's own and, if the caller may edit the item, those of other members. */
 export interface ShareLinkListResponse {
   shareLinks: ShareLink[];
+  nextCursor: string | null;
   preview: SharePreview;
 }
 

@@ -5,6 +5,7 @@ import {
 import { Router } from 'express';
 import { getSession } from '../auth/authenticate';
 import { ApiError } from '../http/ApiError';
+import { paginateList } from '../http/paginateList';
 import { parseId } from '../http/parseId';
 import {
   createPairingCode,
@@ -39,7 +40,8 @@ export function createPairedBrowserRouter(
       database,
       getSession(request).user.id,
     );
-    response.json({ browsers } satisfies BrowserListResponse);
+    const { page, nextCursor } = paginateList(browsers, request.query);
+    response.json({ browsers: page, nextCursor } satisfies BrowserListResponse);
   });
 
   router.delete('/browsers/:id', async (request, response) => {

@@ -65,7 +65,7 @@ export function findOrCreateShareLink(
 export async function listShareLinks(
   { config, database }: ShareLinkDependencies,
   { userId, itemId }: ItemScope,
-): Promise<ShareLinkListResponse> {
+): Promise<Omit<ShareLinkListResponse, 'nextCursor'>> {
   const item = await requireItem(database, userId, itemId);
   const source = await findPreviewSource(database, itemId);
   if (!source)

@@ -1,7 +1,11 @@
-import type { SharedItemResponse } from '@tuckaway/contract';
+import type {
+  SharedItemResponse,
+  ShareLinkListResponse,
+} from '@tuckaway/contract';
 import { Router } from 'express';
 import { getSession } from '../auth/authenticate';
 import { ApiError } from '../http/ApiError';
+import { paginateList } from '../http/paginateList';
 import { parseId } from '../http/parseId';
 import { listItemsById } from '../items/readQueries';
 import { findSharedItem, UNAVAILABLE_MESSAGE } from './findSharedItem';
@@ -28,7 +32,16 @@ export function createShareLinkRouter(
   router.get('/items/:id/share-links', async (request, response) => {
     const userId = getSession(request).user.id;
     const itemId = parseId(request.params.id);
-    response.json(await listShareLinks(dependencies, { userId, itemId }));
+    const { shareLinks, preview } = await listShareLinks(dependencies, {
+      userId,
+      itemId,
+    });
+    const { page, nextCursor } = paginateList(shareLinks, request.query);
+    response.json({
+      shareLinks: page,
+      nextCursor,
+      preview,
+    } satisfies ShareLinkListResponse);
   });
 
   router.delete('/items/:id/share-links/:slug', async (request, response) => {
