@@ -14,7 +14,8 @@ async function uploadItem(token, { file, ...fields }) {
   const kind = file.mimeType.startsWith('image/') ? 'image' : 'document';
   const { status, body } = await files.uploadFile({
     url: `${process.env.TEST_SERVER_URL}/v1/items`,
-    headers: { Authorization: `Bearer ${token}` },
+    // An upload's keep-alive socket would keep the Jest worker alive.
+    headers: { Authorization: `Bearer ${token}`, Connection: 'close' },
     fields: { id: randomUUID(), kind, savedVia: 'manual', ...fields },
     file: files.addFile(file),
   });

@@ -9,6 +9,7 @@ import { createFakeDeviceServices } from '../../../../dev/device/createFakeDevic
 import App from '../../App';
 import { api } from '../../src/api/baseApi';
 import RootNavigator from '../../src/navigation/RootNavigator';
+import { setReachable } from '../../src/store/connection';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeSystem } from './createFakeSystem';
 import { storageControls } from './fakeAsyncStorage';
@@ -60,6 +61,8 @@ export async function renderApp({
 
   closeDevice = () => {
     killApp();
+    // Ends a wait for the outcome of a save, whose timer would keep the Jest worker alive.
+    store?.dispatch(setReachable(false));
     network.close();
   };
 
