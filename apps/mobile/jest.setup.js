@@ -1,7 +1,7 @@
 // The app and a real server share a small CI machine. Locally, a flaky test fails.
 if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
-// The preset's version is a mock function, which would retain each of React's millions of calls.
+// The preset's version is a mock function, which would retain every call that React makes.
 const nodePerformance = require('node:perf_hooks').performance;
 performance.now = () => nodePerformance.now();
 

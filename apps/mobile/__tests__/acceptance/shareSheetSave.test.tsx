@@ -28,7 +28,7 @@ test('acceptance check 2: Share-sheet save', async () => {
   const [, response] = await pageRequest;
   response.writeHead(200, { 'Content-Type': 'text/html' }).end(RECIPE_PAGE);
   await waitForReturnToSender(app);
-  expect(await screen.findByText(/^Recipes · /)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Recipes ·/)).toBeOnTheScreen();
   expect(screen.getByText('Five-minute guacamole recipe')).toBeOnTheScreen();
   const [item] = await waitForItems(user, 1);
   expect(item).toMatchObject({ status: 'ready', savedVia: 'share' });
