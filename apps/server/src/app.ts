@@ -18,6 +18,7 @@ import {
 } from './extension/routes';
 import { createExtensionScopeGuard } from './extension/tokenScope';
 import { createExportRouter } from './exports/routes';
+import { createJsonParser } from './http/createJsonParser';
 import { ApiError } from './http/ApiError';
 import { createErrorHandler } from './http/errorHandler';
 import { createHealthRouter } from './http/healthRoutes';
@@ -40,8 +41,6 @@ import { createSpaceRouter } from './spaces/routes';
 import { createSuggestionRouter } from './suggestions/routes';
 
 const MAX_ANONYMOUS_BODY_SIZE = '1mb';
-// Fits a body and a page text of the greatest length, with every character escaped.
-const MAX_AUTHENTICATED_BODY_SIZE = '12mb';
 
 export function createApp(services: Services, changeFeed: ChangeFeed): Express {
   const app = express();
@@ -72,7 +71,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     '/v1',
     createAuthenticator(services),
     createExtensionScopeGuard(services),
-    express.json({ limit: MAX_AUTHENTICATED_BODY_SIZE }),
+    createJsonParser(),
     createItemRouter(services),
     createItemFileRouter(services),
     createChangeRouter(services, changeFeed),
