@@ -18,7 +18,7 @@ const TAG_BYTES = 16;
 const BLOCK_BYTES = 16;
 // GCM encrypts in counter mode, and its first block has this counter (NIST SP 800-38D).
 const FIRST_BLOCK_COUNTER = 2;
-const READ_CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 async function readRange(
   file: FileHandle,
@@ -27,6 +27,12 @@ async function readRange(
 ): Promise<Buffer> {
   const { buffer } = await file.read(Buffer.alloc(length), 0, length, position);
   return buffer;
+}
+
+/** The cipher copies its input, so a large buffer goes through it in parts. */
+function* splitBuffer(bytes: Buffer): Generator<Buffer> {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES)
+    yield bytes.subarray(start, start + CHUNK_BYTES);
 }
 
 /** Returns a decipher for the ciphertext from `position` on. */
@@ -64,9 +70,9 @@ export function createEncryptedFileStore(
       for (
         let position = IV_BYTES;
         position < tagPosition;
-        position += READ_CHUNK_BYTES
+        position += CHUNK_BYTES
       ) {
-        const length = Math.min(READ_CHUNK_BYTES, tagPosition - position);
+        const length = Math.min(CHUNK_BYTES, tagPosition - position);
         yield decipher.update(await readRange(file, position, length));
       }
       yield decipher.final();
@@ -88,7 +94,7 @@ export function createEncryptedFileStore(
         const cipher = createCipheriv(ALGORITHM, key, iv);
         yield iv;
         for await (const chunk of Buffer.isBuffer(content)
-          ? [content]
+          ? splitBuffer(content)
           : content) {
           hash.update(chunk);
           size += chunk.length;
