@@ -60,7 +60,7 @@ describe('the share page', () => {
   test('shows the title and the excerpt', async () => {
     await openSharePage();
 
-    expect(await page.locator('article :is(h1, p)').allTextContents()).toEqual([
+    expect(await page.locator('h1, .excerpt').allTextContents()).toEqual([
       'Porto guide',
       'Where to eat.',
     ]);
@@ -76,10 +76,11 @@ describe('the share page', () => {
     ).toBeGreaterThan(0);
   });
 
-  test('links only to the app, the source and the store', async () => {
+  test('links only to the image, the app, the source and the store', async () => {
     const { slug } = await openSharePage();
 
     expect(await listLinks()).toEqual([
+      ['', `${server.url}/s/${slug}/image`],
       ['Open in app', `tuckaway://s/${slug}`],
       ['View on travel.example', ARTICLE_URL],
       ['App Store', STORE_URL],

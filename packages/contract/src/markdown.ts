@@ -66,3 +66,7 @@ export function convertMarkdownToText(markdown: string): string {
 export function removeMarkdownMarkers(markdown: string): string {
   return removeMarkers(markdown, '$<label> ($<url>)');
 }
+
+export function isMarkdownFileName(fileName: string | null): boolean {
+  return /\.(md|markdown)$/i.test(fileName ?? '');
+}

@@ -87,7 +87,7 @@ describe('with both stores configured', () => {
     expect(html).toContain('<meta name="robots" content="noindex" />');
   });
 
-  it('answers a malformed id with a 404 page that does not repeat it', async () => {
+  it('responds to a malformed id with a 404 page that does not repeat it', async () => {
     const { status, data: html } = await server.api.get(
       '/item/%22%3E%3Cmarquee%3E',
     );
@@ -96,6 +96,15 @@ describe('with both stores configured', () => {
     expect(html).toContain('This link is incomplete');
     expect(html).not.toContain('marquee');
   });
+
+  it.each(['/s/', '/invite', '/item/'])(
+    'says that the link %s is incomplete',
+    async path => {
+      expect((await server.api.get(path)).data).toContain(
+        'This link is incomplete',
+      );
+    },
+  );
 
   it.each([
     ['APPLE_TEAM_ID', 'my team'],

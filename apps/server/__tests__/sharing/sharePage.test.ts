@@ -86,6 +86,14 @@ describe('the excerpt', () => {
     );
   });
 
+  test('of a Markdown file is plain text', async () => {
+    const { document } = await shareItem({
+      file: new File(['## **Socks**'], 'list.md'),
+    });
+
+    expect(document.querySelector('.excerpt').textContent).toBe('Socks');
+  });
+
   test('of a long note is its first 400 characters', async () => {
     const { document } = await shareItem({
       title: 'Log',

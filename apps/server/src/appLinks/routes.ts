@@ -1,4 +1,4 @@
-import { buildAppLink, idSchema } from '@tuckaway/contract';
+import { buildAppLink, DEEP_LINK_TARGETS, idSchema } from '@tuckaway/contract';
 import { Router } from 'express';
 import { renderTemplate } from '../http/renderTemplate';
 import {
@@ -28,7 +28,10 @@ const INCOMPLETE_LINK_PAGE = {
   description: 'Check that you copied all of it.',
 };
 
-/** The link pages read no data, so they do not reveal whether an id exists. */
+/**
+ * Mounted after the share and invite pages. The link pages read no data, so
+ * they do not reveal whether an id exists.
+ */
 export function createAppLinkRouter({
   config,
 }: {
@@ -57,15 +60,10 @@ export function createAppLinkRouter({
   });
 
   for (const { target, title } of LINK_PAGES) {
-    router.get(`/${target}/:id`, (request, response) => {
+    router.get(`/${target}/:id`, (request, response, next) => {
       const { data: id } = idSchema.safeParse(request.params.id);
       if (!id) {
-        response.status(404).send(
-          renderTemplate('pages/notice', {
-            ...INCOMPLETE_LINK_PAGE,
-            installLinks,
-          }),
-        );
+        next();
         return;
       }
       response.send(
@@ -80,6 +78,18 @@ export function createAppLinkRouter({
       );
     });
   }
+
+  const incompletePaths = DEEP_LINK_TARGETS.map(target => `/${target}{/*rest}`);
+  router.get(incompletePaths, (_request, response) => {
+    response
+      .status(404)
+      .send(
+        renderTemplate('pages/notice', {
+          ...INCOMPLETE_LINK_PAGE,
+          installLinks,
+        }),
+      );
+  });
 
   return router;
 }

@@ -2,6 +2,7 @@ import {
   collapseWhitespace,
   convertMarkdownToText,
   deriveTitle,
+  isMarkdownFileName,
   SUMMARY_WORD_THRESHOLD,
   truncateText,
   type SharePreview,
@@ -35,10 +36,10 @@ function getPublicSummary({
 }
 
 function getPublicText(source: PreviewSource): string {
-  const { kind, body, description, pageText, ocrText } = source;
-  return kind === 'note'
-    ? convertMarkdownToText(body ?? '')
-    : (description ?? pageText ?? ocrText ?? '');
+  const { kind, fileName, body, description, pageText, ocrText } = source;
+  if (kind === 'note') return convertMarkdownToText(body ?? '');
+  const text = description ?? pageText ?? ocrText ?? '';
+  return isMarkdownFileName(fileName) ? convertMarkdownToText(text) : text;
 }
 
 function getExcerpt(source: PreviewSource): string | null {

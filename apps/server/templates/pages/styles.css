@@ -1,4 +1,4 @@
-/* The values are those of apps/mobile/src/theme. */
+/* The values are those of apps/mobile/src/theme. The icons are Lucide's (ISC license). */
 :root {
   --background: #eef1f5;
   --surface: #ffffff;
@@ -134,6 +134,7 @@ a:focus-visible {
 }
 
 .hero h1 {
+  max-width: 8.5em;
   font-size: 2.125rem;
   font-weight: 700;
 }
@@ -186,9 +187,13 @@ a:focus-visible {
 }
 
 .cover {
-  width: calc(100% + 40px);
-  max-height: min(50vh, 400px);
   margin: -20px -20px 8px;
+}
+
+.cover img {
+  display: block;
+  width: 100%;
+  max-height: min(50vh, 400px);
   border-radius: 20px 20px 0 0;
   border-bottom: 1px solid var(--surface-variant);
   background: var(--surface-variant);
