@@ -49,6 +49,16 @@ test('Retake replaces the photo', async () => {
   ]);
 });
 
+test('closing asks before it discards a photo', async () => {
+  await openAddOption('Photo', 'Camera');
+  await takePhoto('IMG_1.jpg');
+  await screen.findByRole('button', { name: 'Use photo' });
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard this photo?')).toBeOnTheScreen();
+});
+
 test('flipping selects the front camera', async () => {
   await openAddOption('Photo', 'Camera');
 

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import {
@@ -35,6 +36,13 @@ export default function ModalFrame({
   const colors = useColors();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const screenNavigation = use(NavigationContext);
+
+  // A native modal would stay above the screen that a link or a notification opens.
+  useEffect(
+    () => screenNavigation?.addListener('blur', modal.close),
+    [screenNavigation, modal.close],
+  );
 
   return (
     <Modal
@@ -62,6 +70,7 @@ export default function ModalFrame({
           styles.container,
           styles[position],
           { paddingTop: insets.top + spacing.lg },
+          position === 'center' && { marginBottom: insets.bottom },
         ]}
       >
         {children}

@@ -11,7 +11,7 @@ interface Props {
   spaceId?: string;
 }
 
-/** The floating button that opens the Add sheet, with any running upload beside it. */
+/** Opens the Add sheet, or Upgrade when no saves are left. A running upload shows beside it. */
 export default function AddButton({ spaceId }: Props) {
   const styles = useStyles(createStyles);
   const sheet = useAddSheet(spaceId);

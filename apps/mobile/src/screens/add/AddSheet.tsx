@@ -1,7 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet, View } from 'react-native';
-import QuotaNotice from '../../capture/QuotaNotice';
 import SpacePicker from '../../capture/SpacePicker';
 import Banner from '../../components/Banner';
 import BottomSheet from '../../components/BottomSheet';
@@ -86,7 +85,6 @@ export default function AddSheet({ sheet }: Props) {
         <SpacePicker spaceId={sheet.spaceId} onChange={sheet.setSpaceId} />
       }
     >
-      {sheet.isQuotaExhausted && <QuotaNotice onUpgrade={sheet.openUpgrade} />}
       {notice?.type === 'permission' && (
         <PermissionNotice message={notice.message} />
       )}

@@ -4,6 +4,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
+import DiscardChangesDialog from '../../components/DiscardChangesDialog';
 import EmptyState from '../../components/EmptyState';
 import type { CameraViewHandle } from '../../device/camera';
 import { useDeviceServices } from '../../device/deviceServices';
@@ -75,6 +76,10 @@ export default function CameraScreen({ route }: RootScreenProps<'Camera'>) {
       <Card isPadded={false} style={styles.frame}>
         {renderContent()}
       </Card>
+      <DiscardChangesDialog
+        content="photo"
+        hasChanges={capture.photo !== undefined && submission.isEditing}
+      />
     </AddScreenFrame>
   );
 }

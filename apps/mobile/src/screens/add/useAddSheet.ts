@@ -24,24 +24,20 @@ export function useAddSheet(initialSpaceId: string | undefined) {
   const sources = useFileSources({ spaceId, onNotice: showKinds });
 
   function openSheet() {
+    if (isQuotaExhausted) {
+      navigation.navigate('Upgrade', { reason: 'saveLimit' });
+      return;
+    }
     setSpaceId(initialSpaceId);
     showKinds();
-  }
-
-  function openUpgrade() {
-    modal.closeThen(() =>
-      navigation.navigate('Upgrade', { reason: 'saveLimit' }),
-    );
   }
 
   function openEditor(screenName: 'AddLink' | 'AddNote') {
     modal.closeThen(() => navigation.navigate(screenName, { spaceId }));
   }
 
-  // Typed text can wait for an upgrade, but picked files would have to be picked again.
   function openFileSource(source: keyof typeof sources) {
-    if (isQuotaExhausted) openUpgrade();
-    else modal.closeThen(sources[source]);
+    modal.closeThen(sources[source]);
   }
 
   return {
@@ -49,11 +45,9 @@ export function useAddSheet(initialSpaceId: string | undefined) {
     spaceId,
     step,
     notice,
-    isQuotaExhausted,
     setSpaceId,
     setStep,
     openSheet,
-    openUpgrade,
     openEditor,
     openFileSource,
   };
