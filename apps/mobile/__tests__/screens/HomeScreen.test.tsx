@@ -14,6 +14,14 @@ test('a save made elsewhere appears sorted, without a refresh', async () => {
   ).toBeVisible();
 });
 
+test('a new account is offered an import', async () => {
+  await renderApp({ user: await createUser() });
+
+  await pressButton(/^Bring your bookmarks/);
+
+  expect(await screen.findByRole('heading', { name: 'Import' })).toBeVisible();
+});
+
 test('the usage bar counts the saves of this month', async () => {
   const user = await createUser();
   await user.createItem({ body: 'Lemon pasta' });

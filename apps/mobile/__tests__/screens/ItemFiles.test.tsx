@@ -132,3 +132,21 @@ test('a PDF that was opened before is readable offline', async () => {
 
   expect(await screen.findByTestId('pdf-view')).toBeVisible();
 });
+
+test('a PDF that is opened offline loads by itself after reconnecting', async () => {
+  const { app } = await openNewItem({ file: PDF_FILE });
+  await screen.findByRole('button', { name: 'Read PDF' });
+  app.network.disconnect();
+  await pressButton('Read PDF');
+  await screen.findByText("You're offline");
+
+  app.network.connect();
+
+  expect(await screen.findByTestId('pdf-view')).toBeVisible();
+});
+
+test('a document shows its size', async () => {
+  await openNewItem({ file: TEXT_FILE });
+
+  expect(await screen.findByText(/^Document · 1 KB · Saved/)).toBeVisible();
+});

@@ -39,3 +39,9 @@ test.each([
     scale,
   );
 });
+
+test('typed text follows the system text size as far as body text does', () => {
+  render(<TextField label="Name" />);
+
+  expect(screen.getByLabelText('Name')).toHaveProp('maxFontSizeMultiplier', 3);
+});

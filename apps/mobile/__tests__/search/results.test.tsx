@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_PAGE_SIZE } from '@tuckaway/contract';
+import { AccessibilityInfo } from 'react-native';
 import { runSearch } from '../../../../test/support/runSearch';
 import { createUser, waitUntilGone } from '../support';
 import {
@@ -38,6 +39,19 @@ test('results follow the typing, without a submit', async () => {
 
   enterQuery('boiler');
   await waitForResults(['Boiler service']);
+});
+
+test('a screen reader hears the number of results', async () => {
+  await openSearch(user);
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  enterQuery('boiler');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      '1 result',
+    ),
+  );
 });
 
 test('a result highlights the matching word and says where it is', async () => {

@@ -4,8 +4,13 @@ import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSpaces } from '../api/spaces';
 import Chip from '../components/Chip';
+import IconTile from '../components/IconTile';
 import OptionSheet from '../components/OptionSheet';
 import { useModal } from '../components/useModal';
+import {
+  describeAudience,
+  getSpaceTile,
+} from '../screens/spaces/describeSpace';
 
 interface Props {
   /** `undefined` is the Personal Space. */
@@ -40,8 +45,8 @@ export default function SpacePicker({ spaceId, onChange, style }: Props) {
         options={spaces.map(space => ({
           id: space.id,
           label: space.name,
-          description: space.isPersonal ? 'Only you' : 'Everyone in this Space',
-          icon: space.isPersonal ? User : Users,
+          description: describeAudience(space),
+          leading: <IconTile {...getSpaceTile(space)} />,
           isSelected: space === selectedSpace,
           onPress: () => onChange(space.id),
         }))}

@@ -4,7 +4,7 @@ import type { RejectedFile } from '../device/incomingShares';
 const MAX_NAME_LENGTH = 60;
 
 const EXPLANATIONS: Record<RejectedFile['reason'], string> = {
-  tooLarge: `is over the limit of ${MAX_FILE_MEGABYTES} MB.`,
+  tooLarge: `is over the limit of ${MAX_FILE_MEGABYTES}\u00A0MB.`,
   unreadable: "couldn't be read.",
 };
 

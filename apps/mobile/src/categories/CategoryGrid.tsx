@@ -71,7 +71,7 @@ const createStyles = (colors: Palette) =>
       flexGrow: 1,
       gap: spacing.sm,
       padding: spacing.md,
-      paddingRight: 0,
+      paddingRight: spacing.xs,
       borderRadius: radii.card,
       backgroundColor: colors.surface,
     },

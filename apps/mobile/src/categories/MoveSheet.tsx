@@ -1,19 +1,13 @@
 import type { Category, ItemSummary } from '@tuckaway/contract';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
-import { useCategories } from '../api/categories';
 import BottomSheet from '../components/BottomSheet';
 import Button from '../components/Button';
-import CategoryIcon from '../components/CategoryIcon';
-import OptionRow from '../components/OptionRow';
-import QueryFallback from '../components/QueryFallback';
 import { useModal, type ModalController } from '../components/useModal';
 import { updateItems } from '../items/itemActions';
 import { useAppDispatch } from '../store/hooks';
 import { showSnackbar } from '../store/snackbar';
-import { spacing } from '../theme';
 import { formatCount } from '../utils/formatCount';
-import { sortCategoriesDepthFirst } from './categoryTree';
+import CategoryOptions from './CategoryOptions';
 import CreateCategorySheet from './CreateCategorySheet';
 import { useIsSpaceOwner } from './useIsSpaceOwner';
 
@@ -26,7 +20,6 @@ interface Props {
 
 export default function MoveSheet({ modal, spaceId, items, onMoved }: Props) {
   const dispatch = useAppDispatch();
-  const categories = useCategories(spaceId);
   const isOwner = useIsSpaceOwner(spaceId);
   const createSheet = useModal();
 
@@ -60,20 +53,11 @@ export default function MoveSheet({ modal, spaceId, items, onMoved }: Props) {
         }
         isPadded={false}
       >
-        {!categories.data && <QueryFallback query={categories} />}
-        {sortCategoriesDepthFirst(categories.data ?? []).map(category => (
-          <View
-            key={category.id}
-            style={category.parentId ? styles.subcategory : null}
-          >
-            <OptionRow
-              label={category.name}
-              leading={<CategoryIcon icon={category.icon} size={36} />}
-              isSelected={items.every(item => item.categoryId === category.id)}
-              onPress={() => modal.closeThen(() => moveItems(category))}
-            />
-          </View>
-        ))}
+        <CategoryOptions
+          spaceId={spaceId}
+          isSelected={({ id }) => items.every(item => item.categoryId === id)}
+          onSelect={category => modal.closeThen(() => moveItems(category))}
+        />
       </BottomSheet>
       <CreateCategorySheet
         modal={createSheet}
@@ -83,7 +67,3 @@ export default function MoveSheet({ modal, spaceId, items, onMoved }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  subcategory: { paddingLeft: spacing.xl },
-});

@@ -1,12 +1,21 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { radii, spacing, useColors } from '../theme';
 import Button, { type ButtonAction } from './Button';
 import Icon, { type Glyph } from './Icon';
 import Text from './Text';
 import { useAnnouncement } from './useAnnouncement';
+
+// The actions wrap below a message that would be narrower. It scales with the text.
+const MIN_CONTENT_WIDTH = 220;
 
 const TONES = {
   info: { icon: Info, fill: 'primaryContainer', color: 'onPrimaryContainer' },
@@ -38,13 +47,16 @@ export default function Banner({
   style,
 }: Props) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { fill, color } = TONES[tone];
   const isProblem = tone !== 'info';
   useAnnouncement(isProblem ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
-      <View style={styles.content}>
+      <View
+        style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+      >
         <Icon icon={icon} size={20} color={color} />
         <Text
           role="alert"
@@ -80,18 +92,23 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.field,
   },
-  // The actions wrap below the message when it would be narrower than flexBasis.
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 220,
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
   message: { flex: 1 },
-  actions: { flexDirection: 'row', gap: spacing.xs },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+    rowGap: spacing.lg,
+  },
   // The touch target extends into the banner's padding.
   action: { marginVertical: -spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -40,6 +40,7 @@ export default function BottomSheet({
 }: Props) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
 
   return (
     <ModalFrame modal={modal} position="bottom" onRequestClose={onRequestClose}>
@@ -65,6 +66,10 @@ export default function BottomSheet({
           {headerAction}
         </View>
         <ScrollView
+          ref={scrollRef}
+          // A list that is cut off between two rows looks complete.
+          onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={
@@ -113,6 +118,7 @@ const createStyles = (colors: Palette) =>
       flex: 1,
       minWidth: '45%',
       paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.sm,
       pointerEvents: 'none',
     },
     paddedContent: {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   MIN_TOUCH_TARGET,
   radii,
@@ -9,6 +9,8 @@ import {
 import Icon, { type Glyph } from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+
+const MAX_SCREEN_FRACTION = 0.85;
 
 interface Props {
   label: string;
@@ -30,6 +32,7 @@ export default function Chip({
   accessibilityLabel = label,
 }: Props) {
   const styles = useStyles(createStyles);
+  const maxWidth = useWindowDimensions().width * MAX_SCREEN_FRACTION;
   const color = isSelected ? 'onPrimaryContainer' : 'text';
 
   return (
@@ -37,7 +40,7 @@ export default function Chip({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, { maxWidth }]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && (
@@ -62,7 +65,6 @@ const createStyles = (colors: Palette) =>
     touchTarget: {
       justifyContent: 'center',
       minHeight: MIN_TOUCH_TARGET,
-      maxWidth: 260,
     },
     chip: {
       flexDirection: 'row',

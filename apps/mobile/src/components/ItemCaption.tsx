@@ -1,4 +1,8 @@
-import type { ItemSummary, Source } from '@tuckaway/contract';
+import {
+  truncateText,
+  type ItemSummary,
+  type Source,
+} from '@tuckaway/contract';
 import { StyleSheet, View } from 'react-native';
 import { selectQueuedSave } from '../offline/outbox';
 import { useAppSelector } from '../store/hooks';
@@ -9,6 +13,7 @@ import Text from './Text';
 import { useElapsedTime } from './useElapsedTime';
 
 const NO_BREAK_SPACE = '\u00A0';
+const MAX_LABEL_LENGTH = 22;
 
 const STATUS_CAPTIONS = {
   queued: { label: 'Queued', color: 'onWarningContainer' },
@@ -37,19 +42,23 @@ export default function ItemCaption({ item, caption }: Props) {
     NO_BREAK_SPACE,
   );
   const status = isRefused ? 'refused' : item.status;
+  const label = truncateText(
+    caption ?? item.categoryName ?? '',
+    MAX_LABEL_LENGTH,
+  );
 
   return (
     <View style={styles.row}>
-      <Icon
-        icon={sourceGlyphs[getDisplaySource(item)]}
-        size={14}
-        color="textMuted"
-      />
+      <View style={styles.icon}>
+        <Icon
+          icon={sourceGlyphs[getDisplaySource(item)]}
+          size={14}
+          color="textMuted"
+        />
+      </View>
       {status === 'ready' ? (
         <Text variant="caption" color="textMuted" style={styles.text}>
-          {[caption ?? item.categoryName, elapsedTime]
-            .filter(Boolean)
-            .join(' · ')}
+          {[label, elapsedTime].filter(Boolean).join(' · ')}
         </Text>
       ) : (
         <Text
@@ -65,6 +74,8 @@ export default function ItemCaption({ item, caption }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  // Centers the icon on the first line.
+  icon: { paddingTop: 1 },
   text: { flex: 1 },
 });

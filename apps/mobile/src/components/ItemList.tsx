@@ -16,7 +16,7 @@ import { useModal } from './useModal';
 interface Props {
   query: ItemListResult;
   header?: ReactNode;
-  empty: ReactElement;
+  empty?: ReactElement;
   /** Defaults to refetching `query`. */
   onRefresh?: () => unknown;
   getCaption?: (item: ItemSummary) => string;

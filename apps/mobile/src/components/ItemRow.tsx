@@ -3,7 +3,7 @@ import type { ItemSummary } from '@tuckaway/contract';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from 'react-native-gesture-handler';
 import QueuedSaveStatus from '../offline/QueuedSaveStatus';
 import { opacities, radii, spacing, useStyles, type Palette } from '../theme';
@@ -13,6 +13,9 @@ import ItemCaption from './ItemCaption';
 import ItemThumbnail from './ItemThumbnail';
 import LikeButton from './LikeButton';
 import Text from './Text';
+
+// At the default text size. Larger text fits fewer words in a line, and gets more lines.
+const TITLE_LINE_COUNT = 2;
 
 interface Props {
   item: ItemSummary;
@@ -41,6 +44,8 @@ function ItemRow({
 }: Props) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const titleLineCount = Math.round(TITLE_LINE_COUNT * fontScale);
   const isSelectable = onToggleSelected !== undefined;
 
   const openItem = () => navigation.navigate('Item', { itemId: item.id });
@@ -60,7 +65,7 @@ function ItemRow({
         >
           <ItemThumbnail item={item} iconSize={24} style={styles.thumbnail} />
           <View style={styles.text}>
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" numberOfLines={titleLineCount}>
               {title}
             </Text>
             {snippet}

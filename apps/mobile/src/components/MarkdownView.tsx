@@ -1,19 +1,62 @@
 import { Image } from 'expo-image';
 import { memo } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+} from 'react-native';
 import Markdown, {
   MarkdownIt,
   type RenderRules,
 } from 'react-native-markdown-display';
 import { radii, spacing, typography, useStyles, type Palette } from '../theme';
+import { getMaxFontScale } from './Text';
 import { useOpenLink } from './useOpenLink';
 
 const parser = new MarkdownIt({ linkify: true });
 
-const IMAGE_STYLE = { width: '100%', aspectRatio: 3 / 2 } as const;
+const MIN_COLUMN_WIDTH = 104;
 
-// The library's own image rule spreads a `key` prop, which React 19 rejects.
+const ruleStyles = StyleSheet.create({
+  // A heading is a row, in which text wraps only if it can shrink.
+  text: { flexShrink: 1 },
+  table: { flexGrow: 1 },
+  image: { width: '100%', aspectRatio: 3 / 2 },
+});
+
 const rules: RenderRules = {
+  textgroup: (node, children, parents) => {
+    const isHeading = parents.some(({ type }) => type.startsWith('heading'));
+    return (
+      <Text
+        key={node.key}
+        role={isHeading ? 'heading' : undefined}
+        maxFontSizeMultiplier={getMaxFontScale(isHeading ? 'heading' : 'body')}
+        style={ruleStyles.text}
+      >
+        {children}
+      </Text>
+    );
+  },
+  // The library narrows a table's columns until their words break.
+  table: (node, children) => {
+    const headerRow = node.children[0]?.children[0];
+    const columnCount = headerRow?.children.length ?? 1;
+    const width = columnCount * MIN_COLUMN_WIDTH * PixelRatio.getFontScale();
+    return (
+      <ScrollView
+        key={node.key}
+        horizontal
+        contentContainerStyle={ruleStyles.table}
+      >
+        <View style={[ruleStyles.table, { width }]}>{children}</View>
+      </ScrollView>
+    );
+  },
+  // The library's own image rule spreads a `key` prop, which React 19 rejects.
   image: node => {
     const uri = String(node.attributes.src);
     return uri.startsWith('https://') ? (
@@ -22,7 +65,7 @@ const rules: RenderRules = {
         source={{ uri }}
         alt={node.content}
         contentFit="contain"
-        style={IMAGE_STYLE}
+        style={ruleStyles.image}
       />
     ) : null;
   },
@@ -68,8 +111,8 @@ function createStyles(colors: Palette) {
   return StyleSheet.create({
     body: { ...typography.body, gap: spacing.md, color: colors.text },
     paragraph: { marginTop: 0, marginBottom: 0 },
-    heading1: typography.title,
-    heading2: typography.heading,
+    heading1: typography.heading,
+    heading2: { ...typography.heading, fontSize: 18 },
     heading3: typography.bodyStrong,
     heading4: typography.bodyStrong,
     heading5: typography.label,

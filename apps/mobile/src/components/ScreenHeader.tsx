@@ -6,6 +6,9 @@ import { spacing } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
+// The title has one line, which larger text would cut after a word.
+const MAX_TITLE_SCALE = 1.3;
+
 interface Props {
   title?: string;
   /** A tab's header has a large title and no back button. */
@@ -40,6 +43,7 @@ export default function ScreenHeader({
             role="heading"
             variant={isTab ? 'title' : 'heading'}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
           >
             {title}
           </Text>

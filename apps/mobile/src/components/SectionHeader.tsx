@@ -32,5 +32,9 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     marginBottom: -spacing.sm,
   },
-  title: { flex: 1, paddingHorizontal: spacing.xs },
+  title: {
+    flex: 1,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 });

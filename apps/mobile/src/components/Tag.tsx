@@ -32,6 +32,7 @@ const createStyles = (colors: Palette) =>
     tag: {
       flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'center',
       gap: spacing.xs,
       maxWidth: '100%',
       paddingHorizontal: spacing.md,

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
   // The negative margin keeps wrapped rows of tags close together.
   touchTarget: {
     justifyContent: 'center',
+    minWidth: MIN_TOUCH_TARGET,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
     marginVertical: -spacing.xs,

@@ -13,6 +13,10 @@ import {
 // At iOS's largest text size, a heading's words would otherwise be wider than the screen.
 const MAX_SCALED_FONT_SIZE = 48;
 
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_SCALED_FONT_SIZE / typography[variant].fontSize;
+}
+
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -29,9 +33,7 @@ export default function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        MAX_SCALED_FONT_SIZE / typography[variant].fontSize
-      }
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -1,23 +1,26 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   MIN_TOUCH_TARGET,
   radii,
   spacing,
-  typography,
-  useColors,
   useStyles,
   type Palette,
 } from '../theme';
 import Text from './Text';
+import TextInput from './TextInput';
 import { useAnnouncement } from './useAnnouncement';
 
-interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+interface Props extends Omit<
+  ComponentProps<typeof TextInput>,
+  'onFocus' | 'onBlur'
+> {
   label: string;
   error?: string | null;
   hint?: string;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
+  /** A multiline field that takes its parent's free height and scrolls its text. */
+  isTextArea?: boolean;
 }
 
 export default function TextField({
@@ -25,16 +28,16 @@ export default function TextField({
   error,
   hint,
   trailing,
+  isTextArea = false,
   style,
   ...inputProps
 }: Props) {
-  const colors = useColors();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isTextArea && styles.textAreaField]}>
       <Text
         aria-hidden
         variant="label"
@@ -46,19 +49,19 @@ export default function TextField({
       <View
         style={[
           styles.frame,
+          isTextArea ? styles.textAreaField : styles.lineFrame,
           isFocused && styles.focused,
           error ? styles.invalid : null,
         ]}
       >
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
+          multiline={isTextArea}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
-            inputProps.multiline && styles.multiline,
+            isTextArea ? styles.textArea : styles.line,
             style,
           ]}
           {...inputProps}
@@ -88,9 +91,9 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     field: { gap: spacing.xs },
     caption: { paddingHorizontal: spacing.xs },
+    textAreaField: { flexGrow: 1 },
+    lineFrame: { flexDirection: 'row', alignItems: 'center' },
     frame: {
-      flexDirection: 'row',
-      alignItems: 'center',
       borderRadius: radii.field,
       borderWidth: 1,
       borderColor: colors.outline,
@@ -104,15 +107,11 @@ const createStyles = (colors: Palette) =>
     },
     invalid: { borderColor: colors.error, outlineColor: colors.error },
     input: {
-      flex: 1,
-      minWidth: 0,
       minHeight: MIN_TOUCH_TARGET + spacing.xs,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
-      fontSize: typography.body.fontSize,
-      color: colors.text,
     },
-    multiline: { minHeight: 140, textAlignVertical: 'top' },
+    line: { flex: 1 },
+    // Without a height it would grow with its text, and take the cursor under the keyboard.
+    textArea: { flexGrow: 1, height: 120 },
   });

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: MIN_TOUCH_TARGET,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.md },
   action: { marginRight: -spacing.sm },
 });

@@ -100,8 +100,7 @@ export default function AddLinkScreen({ route }: RootScreenProps<'AddLink'>) {
           label="Note (optional)"
           placeholder="Why is this worth keeping?"
           hint="You can search for these words later."
-          multiline
-          style={styles.note}
+          isTextArea
         />
       </View>
       <DiscardChangesDialog
@@ -115,6 +114,4 @@ export default function AddLinkScreen({ route }: RootScreenProps<'AddLink'>) {
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg, paddingTop: spacing.sm },
   paste: { marginRight: spacing.sm },
-  // At a fixed height the field scrolls by itself, which keeps the cursor above the keyboard.
-  note: { height: 140 },
 });

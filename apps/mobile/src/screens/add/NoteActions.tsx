@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -30,7 +30,7 @@ export default function NoteActions({
   return (
     <View style={styles.actions}>
       <IconButton
-        icon={Trash}
+        icon={Trash2}
         size={20}
         color="textMuted"
         label="Discard draft"

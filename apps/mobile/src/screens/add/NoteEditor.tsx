@@ -1,13 +1,7 @@
 import { useRef } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import {
-  MIN_TOUCH_TARGET,
-  spacing,
-  typography,
-  useColors,
-  useStyles,
-  type Palette,
-} from '../../theme';
+import { StyleSheet } from 'react-native';
+import TextInput, { type TextInputHandle } from '../../components/TextInput';
+import { MIN_TOUCH_TARGET, spacing } from '../../theme';
 import type { NoteDraft } from './useNoteDraft';
 
 interface Props {
@@ -16,17 +10,12 @@ interface Props {
 }
 
 export default function NoteEditor({ draft, onChange }: Props) {
-  const colors = useColors();
-  const styles = useStyles(createStyles);
-  const bodyRef = useRef<TextInput>(null);
-  const colorProps = {
-    placeholderTextColor: colors.textMuted,
-    cursorColor: colors.primary,
-  };
+  const bodyRef = useRef<TextInputHandle>(null);
 
   return (
     <>
       <TextInput
+        variant="heading"
         aria-label="Title"
         placeholder="Title"
         value={draft.title}
@@ -34,8 +23,7 @@ export default function NoteEditor({ draft, onChange }: Props) {
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => bodyRef.current?.focus()}
-        style={[styles.input, styles.title]}
-        {...colorProps}
+        style={styles.title}
       />
       <TextInput
         ref={bodyRef}
@@ -47,33 +35,17 @@ export default function NoteEditor({ draft, onChange }: Props) {
         onChangeText={body => onChange({ ...draft, body })}
         autoFocus
         multiline
-        style={[styles.input, styles.body]}
-        {...colorProps}
+        style={styles.body}
       />
     </>
   );
 }
 
-const createStyles = (colors: Palette) =>
-  StyleSheet.create({
-    input: {
-      paddingHorizontal: spacing.lg,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
-      color: colors.text,
-    },
-    title: {
-      minHeight: MIN_TOUCH_TARGET,
-      paddingTop: spacing.lg,
-      paddingBottom: spacing.md,
-      fontSize: typography.heading.fontSize,
-      fontWeight: typography.heading.fontWeight,
-    },
-    body: {
-      ...typography.body,
-      flex: 1,
-      paddingTop: 0,
-      paddingBottom: spacing.lg,
-      textAlignVertical: 'top',
-    },
-  });
+const styles = StyleSheet.create({
+  title: {
+    minHeight: MIN_TOUCH_TARGET,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  body: { flex: 1, padding: spacing.lg, paddingTop: 0 },
+});

@@ -19,7 +19,7 @@ export default function NotePreview({ draft }: { draft: NoteDraft }) {
       renderItem={({ item: block }) => <MarkdownView markdown={block} />}
       ListHeaderComponent={
         draft.title ? (
-          <Text role="heading" variant="heading" style={styles.title}>
+          <Text role="heading" variant="title" style={styles.title}>
             {draft.title}
           </Text>
         ) : null

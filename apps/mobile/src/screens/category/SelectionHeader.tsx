@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import IconButton from '../../components/IconButton';
 import ScreenHeader from '../../components/ScreenHeader';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Selection } from './useSelection';
 
 export default function SelectionHeader({
@@ -8,13 +9,14 @@ export default function SelectionHeader({
 }: {
   selection: Selection;
 }) {
+  const title = selection.isSelectingAll
+    ? 'Selecting…'
+    : `${selection.selectedItems.length} selected`;
+  useAnnouncement(title);
+
   return (
     <ScreenHeader
-      title={
-        selection.isSelectingAll
-          ? 'Selecting…'
-          : `${selection.selectedItems.length} selected`
-      }
+      title={title}
       leading={
         <IconButton
           icon={X}

@@ -1,36 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import type { ReactNode } from 'react';
+import FileUp from 'lucide-react-native/icons/file-up';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
-import EmptyState from '../../components/EmptyState';
-import { spacing } from '../../theme';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
+import { spacing, useStyles, type Palette } from '../../theme';
 
-interface Props {
-  /** Shown below the prompt. */
-  children: ReactNode;
-}
-
-export default function FirstSavePrompt({ children }: Props) {
+export default function FirstSavePrompt() {
   const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+
   return (
-    <View style={styles.container}>
-      <Card isPadded={false}>
-        <EmptyState
-          icon={BookmarkCheck}
-          title="Save your first thing"
-          message="Tap Add, share from any app, or forward it in a chat. Tuckaway sorts it for you."
-          action={{
-            label: 'Save from chat',
-            onPress: () => navigation.navigate('SaveFromChat'),
-          }}
+    <Card isPadded={false}>
+      <View style={styles.prompt}>
+        <Text role="heading" variant="title" color="onPrimaryContainer">
+          Save your first thing
+        </Text>
+        <Text color="onPrimaryContainer">
+          Tap Add, or share from any app. Tuckaway sorts it for you.
+        </Text>
+      </View>
+      <View style={styles.rows}>
+        <ListRow
+          leading={<IconTile icon={MessageCircle} tint="green" />}
+          title="Save from chat"
+          subtitle="WhatsApp and Telegram"
+          onPress={() => navigation.navigate('SaveFromChat')}
         />
-      </Card>
-      {children}
-    </View>
+        <ListRow
+          leading={<IconTile icon={FileUp} tint="blue" />}
+          title="Bring your bookmarks"
+          subtitle="From a browser or an app"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </View>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
-});
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    prompt: {
+      gap: spacing.xs,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xl,
+      backgroundColor: colors.primaryContainer,
+    },
+    rows: { paddingVertical: spacing.xs },
+  });

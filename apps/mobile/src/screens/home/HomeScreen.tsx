@@ -20,12 +20,6 @@ export default function HomeScreen() {
   const categories = useCategories(account.data?.personalSpaceId);
   const items = useItemList();
   const hasItems = Boolean(items.data?.length);
-  const categoryGrid = account.data && categories.data && (
-    <CategoryGrid
-      spaceId={account.data.personalSpaceId}
-      categories={categories.data}
-    />
-  );
 
   return (
     <Screen
@@ -57,11 +51,16 @@ export default function HomeScreen() {
           <>
             <FailedEditNotices />
             {account.data && <UsageCard usage={account.data.usage} />}
-            {hasItems && categoryGrid}
+            {!hasItems && <FirstSavePrompt />}
+            {account.data && categories.data && (
+              <CategoryGrid
+                spaceId={account.data.personalSpaceId}
+                categories={categories.data}
+              />
+            )}
             {hasItems && <SectionHeader title="Recent" />}
           </>
         }
-        empty={<FirstSavePrompt>{categoryGrid}</FirstSavePrompt>}
       />
       <AddButton />
     </Screen>

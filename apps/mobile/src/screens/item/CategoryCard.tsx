@@ -21,7 +21,8 @@ export default function CategoryCard({ item }: { item: Item }) {
   const navigation = useNavigation();
   const tagSheet = useModal();
   const { categoryId, categoryName, categoryIcon, categorizedBy } = item;
-  if (item.status === 'queued') return null;
+  const hasTags = item.tags.length > 0;
+  if (!categoryId && !hasTags && !item.canEdit) return null;
 
   function searchForTag(text: string) {
     navigation.dispatch(
@@ -54,7 +55,8 @@ export default function CategoryCard({ item }: { item: Item }) {
           <Button
             variant="text"
             icon={Pencil}
-            label={item.tags.length > 0 ? 'Edit tags' : 'Add tags'}
+            label={hasTags ? 'Edit' : 'Add tags'}
+            accessibilityLabel={hasTags ? 'Edit tags' : 'Add tags'}
             onPress={tagSheet.open}
             style={styles.editButton}
           />

@@ -60,15 +60,22 @@ export default function EditItemForm({ item }: { item: Item }) {
     <Screen header={<ScreenHeader title="Edit" actions={saveButton} />}>
       {isRestored && <Banner message="Your unsaved changes were restored." />}
       <View style={styles.fields}>
-        <FormTextField control={control} name="title" label="Title" />
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          multiline
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          style={styles.title}
+        />
         <FormTextField
           control={control}
           name="body"
           label="Note"
           placeholder="Why is this worth keeping?"
           hint="You can use Markdown, like **bold** or # Heading."
-          multiline
-          style={styles.note}
+          isTextArea
         />
       </View>
       <DiscardChangesDialog
@@ -80,7 +87,6 @@ export default function EditItemForm({ item }: { item: Item }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.lg, paddingTop: spacing.sm },
-  // At a fixed height the field scrolls by itself, which keeps the cursor above the keyboard.
-  note: { height: 240 },
+  fields: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm },
+  title: { maxHeight: 120 },
 });

@@ -1,11 +1,12 @@
 import type { Item } from '@tuckaway/contract';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useAuthenticatedSource } from '../../api/useAuthenticatedSource';
-import ErrorState from '../../components/ErrorState';
+import { useColors, useStyles, type Palette } from '../../theme';
+import FileErrorState from './FileErrorState';
 import { useFileSource } from './itemFile';
 import { useZoom } from './useZoom';
 
@@ -14,16 +15,19 @@ import { useZoom } from './useZoom';
 const OVERSAMPLING = 2;
 
 export default function ImageViewer({ item }: { item: Item }) {
+  const colors = useColors();
+  const styles = useStyles(createStyles);
   const { gesture, zoomStyle, handleLayout } = useZoom();
   const fileSource = useFileSource(item);
   const thumbnailSource = useAuthenticatedSource(item.thumbnailPath);
+  const [isLoaded, setIsLoaded] = useState(false);
   const [failureCount, setFailureCount] = useState(0);
   // The thumbnail replaces an original that is offline, or in a format that the phone cannot decode.
   const source = [fileSource, thumbnailSource][failureCount];
 
   if (!source) {
     return (
-      <ErrorState
+      <FileErrorState
         message="The image couldn't be shown. Check your connection and try again."
         onRetry={() => setFailureCount(0)}
       />
@@ -39,21 +43,35 @@ export default function ImageViewer({ item }: { item: Item }) {
             alt={item.title}
             source={source}
             contentFit="contain"
+            onLoad={() => setIsLoaded(true)}
             onError={() => setFailureCount(failureCount + 1)}
             style={styles.image}
           />
         </Animated.View>
+        {!isLoaded && (
+          <ActivityIndicator
+            aria-label="Loading"
+            size="large"
+            color={colors.primary}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden' },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  image: {
-    width: `${OVERSAMPLING * 100}%`,
-    height: `${OVERSAMPLING * 100}%`,
-    transform: [{ scale: 1 / OVERSAMPLING }],
-  },
-});
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    viewport: {
+      flex: 1,
+      overflow: 'hidden',
+      backgroundColor: colors.surfaceVariant,
+    },
+    content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    image: {
+      width: `${OVERSAMPLING * 100}%`,
+      height: `${OVERSAMPLING * 100}%`,
+      transform: [{ scale: 1 / OVERSAMPLING }],
+    },
+  });

@@ -6,10 +6,19 @@ import Text from '../../components/Text';
 import { spacing } from '../../theme';
 import { describeOrigin } from './describeItem';
 
+// A longer title, such as a post's caption, is set in smaller type.
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 export default function ItemHeading({ item }: { item: Item }) {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="title" selectable>
+      <Text
+        role="heading"
+        variant={
+          item.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
+        }
+        selectable
+      >
         {item.title}
       </Text>
       <View style={styles.origin}>

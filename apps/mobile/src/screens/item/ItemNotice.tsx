@@ -7,19 +7,21 @@ import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import { retryItem } from '../../items/itemActions';
+import { selectQueuedSave } from '../../offline/outbox';
 import QueuedSaveStatus from '../../offline/QueuedSaveStatus';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 export default function ItemNotice({ item }: { item: Item }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const queuedSave = useAppSelector(state => selectQueuedSave(state, item.id));
 
   if (item.status === 'queued') {
     return (
       <Card isPadded={false}>
         <ListRow
           icon={CloudUpload}
-          title="Queued"
+          title={queuedSave?.failure ? 'Not saved' : 'Queued'}
           subtitle="This is kept on your phone until it can be sent."
         />
         <QueuedSaveStatus itemId={item.id} />

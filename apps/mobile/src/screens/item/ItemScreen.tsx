@@ -34,7 +34,6 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
 
   if (!item) return <FallbackScreen query={query} />;
 
-  const isNote = item.kind === 'note';
   const isOnServer = item.status !== 'queued';
   const headerActions = (
     <>
@@ -51,7 +50,7 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
       <ItemPreview item={item} />
       <ItemHeading item={item} />
       <ItemNotice item={item} />
-      {isNote ? <NoteCard item={item} /> : <OpenOriginalButton item={item} />}
+      <OpenOriginalButton item={item} />
       <View style={styles.actions}>
         {item.canEdit && <MoveAction item={item} />}
         {isOnServer && <RemindAction item={item} />}
@@ -64,7 +63,7 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
       )}
       {isOnServer && <SharedNotice item={item} />}
       <SummaryCard item={item} />
-      {!isNote && <NoteCard item={item} title="Note" />}
+      <NoteCard item={item} />
       <ItemSpaceCard item={item} />
       <CategoryCard item={item} />
       <ExtractedTextCard item={item} field="ocrText" />

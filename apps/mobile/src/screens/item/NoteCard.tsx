@@ -5,11 +5,6 @@ import Text from '../../components/Text';
 import { getFirstBlock } from '../../utils/splitTextIntoBlocks';
 import ReadAllButton from './ReadAllButton';
 
-interface Props {
-  item: Item;
-  title?: string;
-}
-
 /** An item saved without a title has its body's first line as one. */
 function getBodyWithoutTitle({ body, title }: Item): string {
   if (!body) return '';
@@ -18,18 +13,18 @@ function getBodyWithoutTitle({ body, title }: Item): string {
   return isTitle ? body.slice(firstLine.length).trim() : body;
 }
 
-export default function NoteCard({ item, title }: Props) {
+export default function NoteCard({ item }: { item: Item }) {
   const body = getBodyWithoutTitle(item);
   if (!body) return null;
 
   const excerpt = getFirstBlock(body);
   return (
     <Card>
-      {title ? (
+      {item.kind !== 'note' && (
         <Text role="heading" variant="bodyStrong">
-          {title}
+          Note
         </Text>
-      ) : null}
+      )}
       <MarkdownView markdown={excerpt} />
       {excerpt !== body && <ReadAllButton itemId={item.id} field="body" />}
     </Card>

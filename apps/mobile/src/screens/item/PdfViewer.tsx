@@ -3,10 +3,10 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
-import ErrorState from '../../components/ErrorState';
 import Tag from '../../components/Tag';
 import { useDeviceServices } from '../../device/deviceServices';
 import { spacing, useColors, useStyles, type Palette } from '../../theme';
+import FileErrorState from './FileErrorState';
 import {
   DOWNLOAD_FAILURE_MESSAGE,
   useFileActions,
@@ -46,7 +46,7 @@ export default function PdfViewer({ item }: { item: Item }) {
       );
     case 'downloadFailed':
       return (
-        <ErrorState
+        <FileErrorState
           message={DOWNLOAD_FAILURE_MESSAGE}
           onRetry={() => setState({ status: 'downloading' })}
         />

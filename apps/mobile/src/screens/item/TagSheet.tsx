@@ -3,13 +3,19 @@ import {
   updateItemRequestSchema,
   type Item,
 } from '@tuckaway/contract';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
-import TagInput from '../../components/TagInput';
+import IconButton from '../../components/IconButton';
+import TagButton from '../../components/TagButton';
+import TextField from '../../components/TextField';
 import type { ModalController } from '../../components/useModal';
 import { editItem } from '../../items/itemActions';
 import { useAppDispatch } from '../../store/hooks';
+import { spacing } from '../../theme';
 
 interface Props {
   modal: ModalController;
@@ -50,15 +56,44 @@ export default function TagSheet({ modal, item }: Props) {
       headerAction={
         <Button variant="text" label="Done" onPress={saveDraftAndClose} />
       }
+      footer={
+        <TextField
+          label="New tag"
+          hint="Separate several tags with commas."
+          value={draft}
+          error={update.error?.issues[0]?.message}
+          autoCapitalize="none"
+          enterKeyHint="done"
+          submitBehavior="submit"
+          onChangeText={setDraft}
+          onSubmitEditing={saveDraft}
+          trailing={
+            <IconButton
+              icon={Plus}
+              label="Add tag"
+              color="primary"
+              isDisabled={draft.trim() === ''}
+              onPress={saveDraft}
+            />
+          }
+        />
+      }
     >
-      <TagInput
-        tags={item.tags}
-        draft={draft}
-        error={update.error?.issues[0]?.message}
-        onChangeDraft={setDraft}
-        onSubmitDraft={saveDraft}
-        onRemoveTag={removeTag}
-      />
+      <View style={styles.tags}>
+        {item.tags.map(tag => (
+          <TagButton
+            key={tag}
+            label={tag}
+            trailingIcon={X}
+            accessibilityLabel={`Remove tag ${tag}`}
+            onPress={() => removeTag(tag)}
+          />
+        ))}
+      </View>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

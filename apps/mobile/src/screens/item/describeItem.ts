@@ -1,5 +1,6 @@
 import { SOURCE_LABELS, type Item } from '@tuckaway/contract';
 import { formatDay } from '../../utils/formatDate';
+import { formatFileSize } from '../../utils/formatFileSize';
 import { getOriginLabel } from '../../utils/getOriginLabel';
 
 export const TEXT_FIELD_LABELS = {
@@ -13,7 +14,13 @@ function describeArrival({ agentChannel, savedVia }: Item): string {
   return savedVia === 'extension' ? ' via Chrome' : '';
 }
 
-/** Returns "travel.example · Saved 8 Jan via Telegram". */
+/** Returns "travel.example · Saved 8 Jan via Telegram" or "Document · 12 KB · Saved 8 Jan". */
 export function describeOrigin(item: Item): string {
-  return `${getOriginLabel(item)} · Saved ${formatDay(item.savedAt)}${describeArrival(item)}`;
+  return [
+    getOriginLabel(item),
+    item.kind === 'document' && item.fileSize && formatFileSize(item.fileSize),
+    `Saved ${formatDay(item.savedAt)}${describeArrival(item)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

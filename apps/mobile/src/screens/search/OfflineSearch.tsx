@@ -82,7 +82,7 @@ export default function OfflineSearch({ form, request }: Props) {
           <Banner
             tone="warning"
             icon={CloudOff}
-            message="Offline. Searching the saves on this phone, by exact words only."
+            message="Offline. Searching the saves on this phone by exact words. For dates, sources and likes, use the filters."
             actions={[
               { label: 'Retry', onPress: () => void retryConnection() },
             ]}

@@ -2,17 +2,11 @@ import { MAX_QUERY_LENGTH } from '@tuckaway/contract';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
-import {
-  radii,
-  spacing,
-  typography,
-  useColors,
-  useStyles,
-  type Palette,
-} from '../../theme';
+import TextInput, { type TextInputHandle } from '../../components/TextInput';
+import { radii, spacing, useStyles, type Palette } from '../../theme';
 
 interface Props {
   text: string;
@@ -21,9 +15,8 @@ interface Props {
 }
 
 export default function SearchBar({ text, onChangeText, onSubmit }: Props) {
-  const colors = useColors();
   const styles = useStyles(createStyles);
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<TextInputHandle>(null);
 
   function clearText() {
     onChangeText('');
@@ -38,8 +31,6 @@ export default function SearchBar({ text, onChangeText, onSubmit }: Props) {
         role="searchbox"
         aria-label="Search your saves"
         placeholder="Describe what you saved"
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -73,14 +64,5 @@ const createStyles = (colors: Palette) =>
       borderRadius: radii.full,
       backgroundColor: colors.surfaceVariant,
     },
-    input: {
-      flex: 1,
-      minWidth: 0,
-      minHeight: 56,
-      paddingLeft: spacing.md,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
-      fontSize: typography.body.fontSize,
-      color: colors.text,
-    },
+    input: { flex: 1, minHeight: 56, paddingLeft: spacing.md },
   });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ItemSummary } from '@tuckaway/contract';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -6,9 +6,11 @@ import type { SearchPage } from '../../api/search';
 import Banner from '../../components/Banner';
 import CardList from '../../components/CardList';
 import SectionHeader from '../../components/SectionHeader';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppDispatch } from '../../store/hooks';
 import { addRecentSearch } from '../../store/recentSearches';
 import { spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import NoResults from './NoResults';
 import ResultRow from './ResultRow';
 import { createResultRows, type ResultListRow } from './resultRows';
@@ -44,6 +46,10 @@ export default function SearchResults({
   const rows = useMemo(
     () => (isIdle ? [] : createResultRows(page)),
     [isIdle, page],
+  );
+  const isFocused = useIsFocused();
+  useAnnouncement(
+    isFocused && !isIdle ? formatCount(page.totalCount, 'result') : null,
   );
 
   const openItem = useCallback(

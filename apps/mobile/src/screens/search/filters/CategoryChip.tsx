@@ -1,13 +1,16 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { StyleSheet, View } from 'react-native';
 import { useSpaces } from '../../../api/spaces';
+import CategoryOptions from '../../../categories/CategoryOptions';
 import BottomSheet from '../../../components/BottomSheet';
 import IconTile from '../../../components/IconTile';
 import OptionRow from '../../../components/OptionRow';
+import SectionHeader from '../../../components/SectionHeader';
 import { categoryTiles } from '../../../components/tileAppearances';
 import { useModal } from '../../../components/useModal';
 import { selectCategories } from '../../../store/accountCache';
 import { useAppSelector } from '../../../store/hooks';
-import CategoryOptions from './CategoryOptions';
+import { spacing } from '../../../theme';
 import MenuChip from './MenuChip';
 
 interface Props {
@@ -47,15 +50,24 @@ export default function CategoryChip({ spaceId, categoryId, onChange }: Props) {
           onPress={() => selectCategory(undefined)}
         />
         {spaces.map(space => (
-          <CategoryOptions
-            key={space.id}
-            spaceId={space.id}
-            title={spaces.length > 1 ? space.name : undefined}
-            selectedId={categoryId}
-            onSelect={selectCategory}
-          />
+          <View key={space.id}>
+            {spaces.length > 1 && (
+              <View style={styles.spaceName}>
+                <SectionHeader title={space.name} />
+              </View>
+            )}
+            <CategoryOptions
+              spaceId={space.id}
+              isSelected={({ id }) => id === categoryId}
+              onSelect={({ id }) => selectCategory(id)}
+            />
+          </View>
         ))}
       </BottomSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  spaceName: { paddingHorizontal: spacing.md },
+});

@@ -1,9 +1,9 @@
 import Layers from 'lucide-react-native/icons/layers';
-import User from 'lucide-react-native/icons/user';
-import Users from 'lucide-react-native/icons/users';
 import { useSpaces } from '../../../api/spaces';
+import IconTile from '../../../components/IconTile';
 import OptionSheet from '../../../components/OptionSheet';
 import { useModal } from '../../../components/useModal';
+import { getSpaceTile } from '../../spaces/describeSpace';
 import MenuChip from './MenuChip';
 
 interface Props {
@@ -28,14 +28,14 @@ export default function SpaceChip({ spaceId, onChange }: Props) {
         options={[
           {
             label: 'All Spaces',
-            icon: Layers,
+            leading: <IconTile icon={Layers} />,
             isSelected: spaceId === undefined,
             onPress: () => onChange({ spaceId: undefined }),
           },
           ...spaces.map(({ id, name, isPersonal }) => ({
             id,
             label: name,
-            icon: isPersonal ? User : Users,
+            leading: <IconTile {...getSpaceTile({ id, isPersonal })} />,
             isSelected: id === spaceId,
             onPress: () => onChange({ spaceId: id }),
           })),
