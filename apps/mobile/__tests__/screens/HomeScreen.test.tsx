@@ -10,7 +10,7 @@ test('a save made elsewhere appears sorted, without a refresh', async () => {
   const item = await user.createItem({ body: 'Lemon pasta with garlic' });
 
   expect(
-    await screen.findByText(new RegExp(`^${item.categoryName} · `)),
+    await screen.findByText(new RegExp(`^${item.categoryName} ·`)),
   ).toBeVisible();
 });
 

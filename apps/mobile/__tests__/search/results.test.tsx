@@ -59,7 +59,7 @@ test('a result highlights the matching word and says where it is', async () => {
 
   enterQuery('every morning');
 
-  expect(await screen.findByText(/^In the note · /)).toBeOnTheScreen();
+  expect(await screen.findByText(/^In the note ·/)).toBeOnTheScreen();
   expect(screen.getAllByTestId('highlight').at(-1)).toHaveTextContent(
     /morning$/,
   );

@@ -8,10 +8,10 @@ interface Props extends ComponentProps<typeof QueryFallback> {
 }
 
 /** The early return of a stack screen whose `query` has no data. */
-export default function FallbackScreen({ title, query }: Props) {
+export default function FallbackScreen({ title, ...fallbackProps }: Props) {
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <QueryFallback query={query} />
+      <QueryFallback {...fallbackProps} />
     </Screen>
   );
 }

@@ -1,8 +1,4 @@
-import {
-  truncateText,
-  type ItemSummary,
-  type Source,
-} from '@tuckaway/contract';
+import type { ItemSummary, Source } from '@tuckaway/contract';
 import { StyleSheet, View } from 'react-native';
 import { selectQueuedSave } from '../offline/outbox';
 import { useAppSelector } from '../store/hooks';
@@ -11,9 +7,6 @@ import Icon from './Icon';
 import { sourceGlyphs } from './sourceGlyphs';
 import Text from './Text';
 import { useElapsedTime } from './useElapsedTime';
-
-const NO_BREAK_SPACE = '\u00A0';
-const MAX_LABEL_LENGTH = 22;
 
 const STATUS_CAPTIONS = {
   queued: { label: 'Queued', color: 'onWarningContainer' },
@@ -37,34 +30,38 @@ export default function ItemCaption({ item, caption }: Props) {
   const isRefused = useAppSelector(state =>
     Boolean(selectQueuedSave(state, item.id)?.failure),
   );
-  const elapsedTime = useElapsedTime(item.savedAt).replaceAll(
-    ' ',
-    NO_BREAK_SPACE,
-  );
+  const elapsedTime = useElapsedTime(item.savedAt);
   const status = isRefused ? 'refused' : item.status;
-  const label = truncateText(
-    caption ?? item.categoryName ?? '',
-    MAX_LABEL_LENGTH,
-  );
+  const label = caption ?? item.categoryName;
 
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
-        <Icon
-          icon={sourceGlyphs[getDisplaySource(item)]}
-          size={14}
-          color="textMuted"
-        />
-      </View>
+      <Icon
+        icon={sourceGlyphs[getDisplaySource(item)]}
+        size={14}
+        color="textMuted"
+      />
       {status === 'ready' ? (
-        <Text variant="caption" color="textMuted" style={styles.text}>
-          {[label, elapsedTime].filter(Boolean).join(' · ')}
-        </Text>
+        <>
+          {label ? (
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              style={styles.label}
+            >
+              {label} ·
+            </Text>
+          ) : null}
+          <Text variant="caption" color="textMuted" style={styles.time}>
+            {elapsedTime}
+          </Text>
+        </>
       ) : (
         <Text
           variant="captionStrong"
           color={STATUS_CAPTIONS[status].color}
-          style={styles.text}
+          style={styles.label}
         >
           {STATUS_CAPTIONS[status].label}
         </Text>
@@ -74,8 +71,7 @@ export default function ItemCaption({ item, caption }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  // Centers the icon on the first line.
-  icon: { paddingTop: 1 },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+  time: { flexShrink: 0, maxWidth: '65%' },
 });

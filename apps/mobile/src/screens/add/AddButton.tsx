@@ -36,7 +36,7 @@ const createStyles = (colors: Palette) =>
       paddingVertical: spacing.md,
       borderRadius: radii.fab,
       borderWidth: 1,
-      borderColor: colors.outline,
+      borderColor: colors.surfaceVariant,
       backgroundColor: colors.surface,
       boxShadow: `0 2px 6px ${colors.shadow}`,
     },

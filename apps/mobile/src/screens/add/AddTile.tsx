@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ButtonAction } from '../../components/Button';
 import IconTile, { type TileAppearance } from '../../components/IconTile';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
+
+// Below this width, in units of the user's text size, "Document" does not fit in a half.
+const TWO_COLUMN_MIN_WIDTH = 220;
 
 interface Props extends ButtonAction, TileAppearance {
   description: string;
@@ -17,12 +20,15 @@ export default function AddTile({
   onPress,
 }: Props) {
   const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= TWO_COLUMN_MIN_WIDTH ? '40%' : '100%';
+
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={description}
       onPress={() => onPress()}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis }]}
     >
       <IconTile icon={icon} tint={tint} size={44} style={styles.icon} />
       <Text variant="bodyStrong">{label}</Text>
@@ -35,10 +41,8 @@ export default function AddTile({
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    // Two tiles fit in a wrapping row.
     tile: {
       flexGrow: 1,
-      flexBasis: '40%',
       padding: spacing.lg,
       paddingRight: spacing.sm,
       borderRadius: radii.card,

@@ -20,6 +20,7 @@ import ItemHeading from './ItemHeading';
 import ItemMenu from './ItemMenu';
 import ItemNotice from './ItemNotice';
 import ItemPreview from './ItemPreview';
+import ItemSkeleton from './ItemSkeleton';
 import MoveAction from './MoveAction';
 import NoteCard from './NoteCard';
 import OpenOriginalButton from './OpenOriginalButton';
@@ -32,7 +33,8 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
   const query = useItem(route.params.itemId);
   const item = query.data;
 
-  if (!item) return <FallbackScreen query={query} />;
+  if (!item)
+    return <FallbackScreen query={query} skeleton={<ItemSkeleton />} />;
 
   const isOnServer = item.status !== 'queued';
   const headerActions = (
@@ -62,8 +64,8 @@ export default function ItemScreen({ route }: RootScreenProps<'Item'>) {
         <Banner message="The rest of this save will load when Tuckaway can connect." />
       )}
       {isOnServer && <SharedNotice item={item} />}
-      <SummaryCard item={item} />
       <NoteCard item={item} />
+      <SummaryCard item={item} />
       <ItemSpaceCard item={item} />
       <CategoryCard item={item} />
       <ExtractedTextCard item={item} field="ocrText" />
