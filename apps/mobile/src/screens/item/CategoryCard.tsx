@@ -55,8 +55,7 @@ export default function CategoryCard({ item }: { item: Item }) {
           <Button
             variant="text"
             icon={Pencil}
-            label={hasTags ? 'Edit' : 'Add tags'}
-            accessibilityLabel={hasTags ? 'Edit tags' : 'Add tags'}
+            label={hasTags ? 'Edit tags' : 'Add tags'}
             onPress={tagSheet.open}
             style={styles.editButton}
           />
