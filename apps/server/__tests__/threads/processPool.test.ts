@@ -42,6 +42,19 @@ test("a task's error rejects the call", async () => {
   );
 });
 
+test('consecutive tasks each receive their own bytes', async () => {
+  const pool = createTestPool();
+  const texts = ['a'.repeat(300_000), 'b'];
+  const results = [];
+
+  for (const text of texts)
+    results.push(
+      await pool.runTask('parseJson', Buffer.from(JSON.stringify(text))),
+    );
+
+  expect(results).toEqual(texts);
+});
+
 test('a crash rejects the call with the exit code', async () => {
   await expect(createTestPool().runTask('exitProcess', 3)).rejects.toThrow(
     'exited with 3',

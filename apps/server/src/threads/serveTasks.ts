@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { constants, getPriority, setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import type { WatchdogOptions } from './memoryWatchdog.worker';
@@ -10,16 +11,35 @@ export interface TaskRequest {
   input: unknown;
 }
 
+export type TaskMessage =
+  TaskRequest | { name: string; stdinByteCount: number };
+
 type TaskOutcome = { result: unknown } | { error: Error };
 
 export type TaskResponse = TaskOutcome & { growthBytes: number };
 
 type Tasks = Record<string, (input: never) => unknown>;
 
+async function readStdin(byteCount: number): Promise<Buffer> {
+  const bytes = Buffer.alloc(byteCount);
+  let offset = 0;
+  while (offset < byteCount) {
+    const chunk = process.stdin.read() as Buffer | null;
+    if (chunk) offset += chunk.copy(bytes, offset);
+    else await once(process.stdin, 'readable');
+  }
+  return bytes;
+}
+
 async function runTask(
   tasks: Tasks,
-  { name, input }: TaskRequest,
+  message: TaskMessage,
 ): Promise<TaskOutcome> {
+  const { name } = message;
+  const input =
+    'stdinByteCount' in message
+      ? await readStdin(message.stdinByteCount)
+      : message.input;
   try {
     return { result: await tasks[name]?.(input as never) };
   } catch (error) {
@@ -58,9 +78,11 @@ export async function serveTasks(tasks: Tasks): Promise<void> {
     parentPid: Number(parentPid),
   });
   lowerPriority();
+  // At a memory cap, Linux then kills this process instead of the server. Other systems lack the file.
+  await writeFile('/proc/self/oom_score_adj', '1000').catch(() => undefined);
 
-  process.on('message', (request: TaskRequest) => {
-    void runTask(tasks, request).then(outcome =>
+  process.on('message', (message: TaskMessage) => {
+    void runTask(tasks, message).then(outcome =>
       process.send?.({
         ...outcome,
         growthBytes: process.memoryUsage.rss() - initialBytes,

@@ -1,6 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import pTimeout from 'p-timeout';
-import type { TaskRequest, TaskResponse } from './serveTasks';
+import type { TaskMessage, TaskRequest, TaskResponse } from './serveTasks';
 
 // The watchdog and the kernel send SIGKILL; V8 aborts when its heap is full.
 const MEMORY_LIMIT_SIGNALS = ['SIGKILL', 'SIGABRT'];
@@ -22,14 +22,27 @@ export function startTaskProcess({
   maxGrowthBytes: number;
   signal: AbortSignal;
 }): ChildProcess {
-  return fork(workerUrl, [maxGrowthBytes, process.pid].map(String), {
+  const child = fork(workerUrl, [maxGrowthBytes, process.pid].map(String), {
     env: { ...process.env, ...ALLOCATOR_SETTINGS },
     serialization: 'advanced',
     // Libraries print warnings, which would corrupt the JSON log.
-    stdio: 'ignore',
+    stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
     signal,
     killSignal: 'SIGKILL',
   });
+  // A write fails only if the process has exited, which `sendRequest` reports.
+  child.stdin?.on('error', () => undefined);
+  return child;
+}
+
+/** Bytes go through standard input, because a message is copied several times in both processes. */
+function writeRequest(child: ChildProcess, { name, input }: TaskRequest): void {
+  if (input instanceof Uint8Array) {
+    child.send({ name, stdinByteCount: input.length } satisfies TaskMessage);
+    child.stdin?.write(input);
+  } else {
+    child.send({ name, input } satisfies TaskMessage);
+  }
 }
 
 function receiveResponse(child: ChildProcess) {
@@ -55,7 +68,7 @@ export async function sendRequest(
   timeoutMs: number,
 ): Promise<TaskResponse> {
   try {
-    child.send(request);
+    writeRequest(child, request);
     return await pTimeout(receiveResponse(child), { milliseconds: timeoutMs });
   } catch (error) {
     child.kill('SIGKILL');

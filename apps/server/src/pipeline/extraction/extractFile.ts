@@ -1,7 +1,11 @@
+import { MAX_TEXT_LENGTH } from '@tuckaway/contract';
 import type { DetectedFile } from './detectFileFormat';
 import { extractPdf } from './documents/extractPdf';
 import type { Extraction, ExtractionServices } from './extractedContent';
 import { extractImage } from './images/extractImage';
+
+// A character has at most four bytes.
+const MAX_TEXT_BYTES = 4 * MAX_TEXT_LENGTH;
 
 export async function* extractFile(
   services: ExtractionServices,
@@ -20,9 +24,11 @@ export async function* extractFile(
       yield { pageText, isUnreadable: pageText === undefined };
       break;
     }
-    case 'text':
-      yield { pageText: await contentParser.readPlainText(file) };
+    case 'text': {
+      const bytes = file.bytes.subarray(0, MAX_TEXT_BYTES);
+      yield { pageText: await contentParser.readPlainText({ ...file, bytes }) };
       break;
+    }
     case 'other':
       yield { isVideo: file.mimeType.startsWith('video/') };
   }
