@@ -9,6 +9,8 @@ import Touchable from './Touchable';
 interface Props extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  /** Truncates the title and the subtitle. */
+  numberOfLines?: number;
   icon?: Glyph;
   leading?: ReactNode;
   /** Decoration at the end of the row. A pressable row defaults to a chevron. */
@@ -22,6 +24,7 @@ interface Props extends AccessibilityProps {
 export default function ListRow({
   title,
   subtitle,
+  numberOfLines,
   icon,
   leading,
   onPress,
@@ -42,11 +45,19 @@ export default function ListRow({
       )}
       {leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={numberOfLines}
+          color={isDestructive ? 'error' : 'text'}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="textMuted">
+          <Text
+            variant="secondary"
+            color="textMuted"
+            numberOfLines={numberOfLines}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -76,9 +87,11 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // With large text, a text button wraps below the content.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   content: {
     flex: 1,
+    minWidth: '70%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -88,5 +101,5 @@ const styles = StyleSheet.create({
   },
   beforeAction: { paddingRight: spacing.xs },
   text: { flex: 1, paddingVertical: spacing.xs },
-  action: { paddingRight: spacing.sm },
+  action: { marginLeft: 'auto', paddingRight: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useStyles, type Palette } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useCopyText } from './useCopyText';
 
 interface Props {
@@ -22,6 +23,9 @@ export default function OneTimeCode({
 }: Props) {
   const styles = useStyles(createStyles);
   const copyText = useCopyText();
+  // A screen reader would pronounce the code as two words.
+  const spelledCode = code.split('').join(' ');
+  useAnnouncement(`${instruction}: ${spelledCode}`);
 
   return (
     <View style={styles.panel}>
@@ -30,8 +34,7 @@ export default function OneTimeCode({
       </Text>
       <View style={styles.codeRow}>
         <Text
-          // A screen reader would pronounce the code as two words.
-          aria-label={code.split('').join(' ')}
+          aria-label={spelledCode}
           variant="title"
           align="center"
           style={styles.code}
