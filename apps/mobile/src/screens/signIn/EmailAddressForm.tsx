@@ -35,9 +35,6 @@ export default function EmailAddressForm({ description, onCodeSent }: Props) {
       failure={
         error && { message: toRequestError(error).message, onRetry: submitForm }
       }
-      footer={
-        <Button label="Send code" isLoading={isLoading} onPress={submitForm} />
-      }
     >
       <FormTextField
         control={control}
@@ -53,6 +50,7 @@ export default function EmailAddressForm({ description, onCodeSent }: Props) {
         submitBehavior="submit"
         onSubmitEditing={submitForm}
       />
+      <Button label="Send code" isLoading={isLoading} onPress={submitForm} />
     </SignInStep>
   );
 }

@@ -7,7 +7,7 @@ export default function EmailAddressScreen({
 }: RootScreenProps<'EmailAddress'>) {
   return (
     <EmailAddressForm
-      description={`We'll send you a ${EMAIL_CODE_LENGTH}-digit code to sign in or create your account. No password needed.`}
+      description={`We'll send you a ${EMAIL_CODE_LENGTH}-digit code to sign in or create your account.`}
       onCodeSent={email => navigation.navigate('EmailCode', { email })}
     />
   );

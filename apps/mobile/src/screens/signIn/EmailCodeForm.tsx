@@ -25,16 +25,10 @@ export default function EmailCodeForm({ email, submitLabel, onSubmit }: Props) {
       title="Check your email"
       description={`We sent ${form.resentAt ? 'a new' : 'a'} code to ${email}. It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
       failure={form.failure}
-      footer={
-        <Button
-          label={submitLabel}
-          isLoading={form.isVerifying}
-          onPress={form.submitCode}
-        />
-      }
     >
       <TextField
         label={`${EMAIL_CODE_LENGTH}-digit code`}
+        placeholder={'–'.repeat(EMAIL_CODE_LENGTH)}
         value={form.code}
         error={form.codeError}
         hint="Can't find it? Look in your spam folder."
@@ -44,6 +38,11 @@ export default function EmailCodeForm({ email, submitLabel, onSubmit }: Props) {
         autoComplete="one-time-code"
         autoFocus
         style={styles.code}
+      />
+      <Button
+        label={submitLabel}
+        isLoading={form.isVerifying}
+        onPress={form.submitCode}
       />
       <ResendButton
         key={form.resentAt}

@@ -21,7 +21,7 @@ export default function ResendButton({ isLoading, onPress }: Props) {
   if (remainingSeconds > 0) {
     return (
       <Text
-        variant="label"
+        variant="secondary"
         color="textMuted"
         align="center"
         style={styles.countdown}
@@ -41,5 +41,5 @@ export default function ResendButton({ isLoading, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  countdown: { paddingVertical: spacing.lg },
+  countdown: { paddingVertical: spacing.md },
 });
