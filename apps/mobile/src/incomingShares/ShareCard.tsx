@@ -95,7 +95,7 @@ export default function ShareCard({
   return (
     <BottomSheet
       modal={modal}
-      title="Save to Tuckaway"
+      title={isEditing ? 'Save to' : 'Save to Tuckaway'}
       headerAction={
         isEditing && <SpacePicker spaceId={spaceId} onChange={setSpaceId} />
       }

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SaveOutcome } from '../capture/saveOutcome';
 import Button from '../components/Button';
 import IconTile, { type TileAppearance } from '../components/IconTile';
 import Text from '../components/Text';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { radii, spacing } from '../theme';
 
 const AUTO_CLOSE_DELAY_MS = 1_000;
@@ -53,13 +54,13 @@ function describeOutcome(outcome: SaveOutcome) {
 export default function ShareOutcome({ outcome, onUpgrade, onClose }: Props) {
   const { tile, title, explanation } = describeOutcome(outcome);
   const closeCard = useEffectEvent(onClose);
+  useAnnouncement(title);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
     if (explanation) return;
     const timer = setTimeout(() => closeCard(), AUTO_CLOSE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [title, explanation]);
+  }, [explanation]);
 
   return (
     <>
