@@ -34,6 +34,15 @@ test("a removed member's item is credited to a former member", async () => {
   expect(await screen.findByText(/Added by a former member/)).toBeVisible();
 });
 
+test('only categories with items are listed', async () => {
+  await saveSharedNote(editor);
+
+  await openSpace(owner, space);
+
+  await screen.findByLabelText(/, 1 item$/);
+  expect(screen.queryByLabelText(/, 0 items$/)).toBeNull();
+});
+
 test('Add saves into the Space', async () => {
   await openSpace(editor, space);
 
@@ -62,7 +71,7 @@ test('the Space stays readable offline after a restart', async () => {
   await waitUntilStored(app, 'Bin days');
   await waitUntilStored(app, 'Flat');
 
-  await app.network.disconnect();
+  app.network.disconnect();
   await app.restart({ initialUrl: `tuckaway://space/${space.id}` });
 
   expect(await screen.findByRole('heading', { name: 'Flat' })).toBeVisible();
@@ -75,7 +84,7 @@ test('an item names the member who added it offline after a restart', async () =
   for (const text of ['Bin days', 'Flat', owner.email])
     await waitUntilStored(app, text);
 
-  await app.network.disconnect();
+  app.network.disconnect();
   await app.restart({ initialUrl: `tuckaway://space/${space.id}` });
 
   expect(await findCreatorCaption(owner)).toBeVisible();
@@ -92,12 +101,12 @@ test('an open Space shows "Not found" once the member is removed', async () => {
 test('a save queued before the member was removed can go to Personal', async () => {
   const app = await openSpace(editor, space);
   await writeNote({ title: 'Bin days', body: 'Tuesday' });
-  await app.network.disconnect();
+  app.network.disconnect();
   await pressButton('Save');
   await screen.findByText('Queued');
   await pressButton('Back');
   await removeMember(owner, space, editor);
-  await app.network.connect();
+  app.network.connect();
 
   await pressButton('Save to Personal');
 

@@ -38,11 +38,11 @@ test('a blank name is refused at the field', async () => {
 test('a name typed while offline can be submitted after reconnecting', async () => {
   await pressButton('New Space');
   await enterText('Name', 'Book club');
-  await app.network.disconnect();
+  app.network.disconnect();
   await pressButton('Create Space');
   await screen.findByText(/Can't reach Tuckaway/);
 
-  await app.network.connect();
+  app.network.connect();
   await pressButton('Create Space');
 
   expect(
@@ -58,4 +58,17 @@ test("the counts follow another member's saves", async () => {
   await owner.createItem({ title: 'Bin days', spaceId: space.id });
 
   expect(await screen.findByText('2 members · 1 item')).toBeVisible();
+});
+
+test("a Space's card names its newest item", async () => {
+  const owner = await createUser();
+  const space = await createSharedSpace(owner, user);
+
+  await owner.createItem({ title: 'Bin days', spaceId: space.id });
+  await user.createItem({ title: 'Diary' });
+
+  await screen.findByText('Latest: Diary');
+  expect(
+    await screen.findByRole('button', { name: 'Latest: Bin days' }),
+  ).toHaveTextContent(/^Flat/);
 });

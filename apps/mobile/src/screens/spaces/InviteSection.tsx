@@ -1,47 +1,43 @@
-import { INVITE_LIFETIME_DAYS, type Space } from '@tuckaway/contract';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import { StyleSheet } from 'react-native';
 import {
-  useCreateInviteMutation,
-  useListInvitesQuery,
-} from '../../api/spaceMembers';
+  INVITE_LIFETIME_DAYS,
+  type Invite,
+  type Space,
+} from '@tuckaway/contract';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useCreateInviteMutation } from '../../api/spaceMembers';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
-import QueryFallback from '../../components/QueryFallback';
+import HeaderCard from '../../components/HeaderCard';
+import IconTile from '../../components/IconTile';
 import SectionHeader from '../../components/SectionHeader';
-import Text from '../../components/Text';
 import { useReportOutcome } from '../../components/useReportOutcome';
-import { spacing } from '../../theme';
+import { getSpaceTile } from './describeSpace';
 import InviteCard from './InviteCard';
 
-export default function InviteSection({ space }: { space: Space }) {
-  const query = useListInvitesQuery(space.id);
-  const [createInvite, creation] = useCreateInviteMutation();
+interface Props {
+  space: Space;
+  invites: Invite[];
+}
+
+export default function InviteSection({ space, invites }: Props) {
+  const [createInvite, { isLoading }] = useCreateInviteMutation();
   const reportOutcome = useReportOutcome();
-  const invites = query.currentData?.invites;
   const addInvite = () =>
     reportOutcome(createInvite(space.id), 'Invite link created');
 
-  if (!invites && query.error) return <QueryFallback query={query} />;
-
-  if (!invites?.length) {
+  if (invites.length === 0) {
     return (
-      <Card style={styles.card}>
-        <Text role="heading" variant="bodyStrong">
-          Invite people
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          Anyone with the link can join for {INVITE_LIFETIME_DAYS} days, then
-          add to this Space and search it.
-        </Text>
+      <HeaderCard
+        leading={<IconTile {...getSpaceTile(space)} />}
+        title="Invite people"
+        subtitle={`Anyone with the link can join for ${INVITE_LIFETIME_DAYS} days, then add to this Space and search it.`}
+      >
         <Button
           icon={UserPlus}
           label="Create invite link"
-          isLoading={creation.isLoading || query.isLoading}
+          isLoading={isLoading}
           onPress={addInvite}
-          style={styles.button}
         />
-      </Card>
+      </HeaderCard>
     );
   }
 
@@ -50,9 +46,7 @@ export default function InviteSection({ space }: { space: Space }) {
       <SectionHeader
         title="Invite people"
         action={
-          creation.isLoading
-            ? undefined
-            : { label: 'New link', onPress: addInvite }
+          isLoading ? undefined : { label: 'New link', onPress: addInvite }
         }
       />
       {invites.map(invite => (
@@ -61,8 +55,3 @@ export default function InviteSection({ space }: { space: Space }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
-  button: { marginTop: spacing.md },
-});

@@ -2,16 +2,16 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { useEffect } from 'react';
+import { toRequestError } from '../../api/requestError';
 import {
   useAcceptInviteMutation,
   usePreviewInviteQuery,
 } from '../../api/spaceMembers';
-import { toRequestError } from '../../api/requestError';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import ListRow from '../../components/ListRow';
+import InfoRow from '../../components/InfoRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import type { RootScreenProps } from '../../navigation/types';
@@ -59,21 +59,24 @@ export default function JoinSpaceScreen({
       <EmptyState
         {...getSpaceTile({ id: invite.spaceId, isPersonal: false })}
         title={`Join ${invite.spaceName}`}
-        message={`${invite.ownerName} invited you · ${formatCount(invite.memberCount, 'member')}`}
+        message={`${invite.ownerName} invited you\n ${formatCount(invite.memberCount, 'member')}`}
       />
       <Card isPadded={false}>
-        <ListRow
+        <InfoRow
           icon={BookmarkPlus}
+          tint="orange"
           title="Save and search together"
           subtitle="What you add counts toward your own monthly saves."
         />
-        <ListRow
+        <InfoRow
           icon={Lock}
+          tint="green"
           title="Your other saves stay private"
           subtitle="Members see only what you put in this Space."
         />
-        <ListRow
+        <InfoRow
           icon={Mail}
+          tint="blue"
           title="Members see your email address"
           subtitle="To leave later, ask the owner to remove you."
         />

@@ -1,10 +1,10 @@
 import { getDisplayName, type SpaceMember } from '@tuckaway/contract';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useRemoveMemberMutation } from '../../api/spaceMembers';
+import Card from '../../components/Card';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
-import Tag from '../../components/Tag';
 import { useModal } from '../../components/useModal';
 import { useReportOutcome } from '../../components/useReportOutcome';
 import { selectSession } from '../../session/session';
@@ -24,12 +24,13 @@ export default function MemberRow({ member, canRemove }: Props) {
   const name = getDisplayName(member.email);
 
   return (
-    <>
+    <Card isPadded={false}>
       <ListRow
+        accessible
         leading={<MemberAvatar member={member} />}
         title={isSelf ? 'You' : name}
         subtitle={member.email ?? undefined}
-        trailing={member.role === 'owner' && <Tag label="Owner" />}
+        numberOfLines={1}
         action={
           canRemove && (
             <IconButton
@@ -44,12 +45,12 @@ export default function MemberRow({ member, canRemove }: Props) {
       />
       <ConfirmDialog
         modal={dialog}
-        title={`Remove ${name}?`}
-        message="They lose access at once, and what they saved stays. Invite links are revoked, so that they can't rejoin."
+        title="Remove this member?"
+        message={`${member.email ?? name} loses access at once, and what they saved stays. Invite links are revoked, so that they can't rejoin.`}
         confirmLabel="Remove member"
         isDestructive
         onConfirm={() => reportOutcome(removeMember(member), `${name} removed`)}
       />
-    </>
+    </Card>
   );
 }

@@ -1,11 +1,15 @@
 import type { Space } from '@tuckaway/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
+import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
+import Touchable from '../../components/Touchable';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { describeAudience, getSpaceTile } from './describeSpace';
+import RecentThumbnails from './RecentThumbnails';
 
 interface Props {
   space: Space;
@@ -14,24 +18,21 @@ interface Props {
 
 export default function SpaceCard({ space, onPress }: Props) {
   return (
-    <Card isPadded={false}>
-      <ListRow
-        leading={
-          <IconTile
-            {...getSpaceTile(space)}
-            size={56}
-            iconSize={24}
-            style={styles.tile}
-          />
-        }
-        title={space.name}
-        subtitle={`${describeAudience(space)} · ${formatCount(space.itemCount, 'item')}`}
-        onPress={onPress}
-      />
-    </Card>
+    <Touchable onPress={onPress}>
+      <Card isPadded={false} style={styles.card}>
+        <ListRow
+          leading={<IconTile {...getSpaceTile(space)} size={44} />}
+          title={space.name}
+          subtitle={`${describeAudience(space)} · ${formatCount(space.itemCount, 'item')}`}
+          numberOfLines={2}
+          trailing={<Icon icon={ChevronRight} size={20} color="outline" />}
+        />
+        <RecentThumbnails spaceId={space.id} />
+      </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { marginVertical: spacing.xs },
+  card: { paddingVertical: spacing.xs },
 });

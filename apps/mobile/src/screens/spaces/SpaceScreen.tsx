@@ -2,7 +2,6 @@ import type { ItemSummary } from '@tuckaway/contract';
 import Search from 'lucide-react-native/icons/search';
 import { useCategories } from '../../api/categories';
 import { useSpace } from '../../api/spaces';
-import CategoryGrid from '../../categories/CategoryGrid';
 import EmptyState from '../../components/EmptyState';
 import FallbackScreen from '../../components/FallbackScreen';
 import IconButton from '../../components/IconButton';
@@ -15,6 +14,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import AddButton from '../add/AddButton';
 import { getSpaceTile } from './describeSpace';
 import MembersCard from './MembersCard';
+import SpaceCategories from './SpaceCategories';
 import SpaceMenu from './SpaceMenu';
 import { useMemberNames } from './useMemberNames';
 
@@ -36,7 +36,6 @@ export default function SpaceScreen({
     return name ? `Added by ${name}` : '';
   }
 
-  const hasItems = Boolean(items.data?.length);
   const headerActions = (
     <>
       <IconButton
@@ -66,10 +65,10 @@ export default function SpaceScreen({
         header={
           <>
             {!space.isPersonal && <MembersCard space={space} />}
-            {hasItems && categories.data && (
-              <CategoryGrid spaceId={spaceId} categories={categories.data} />
+            {categories.data && (
+              <SpaceCategories spaceId={spaceId} categories={categories.data} />
             )}
-            {hasItems && <SectionHeader title="Recent" />}
+            {items.data?.length ? <SectionHeader title="Recent" /> : null}
           </>
         }
         empty={
