@@ -65,6 +65,15 @@ test.each([
   },
 );
 
+test('after saving, a button leads to the copy', async () => {
+  await openLink(recipient, await shareItem(NOTE));
+  await pressButton('Save to my Tuckaway');
+
+  await pressButton('See my saves');
+
+  expect(await screen.findByLabelText(`Like ${NOTE.title}`)).toBeVisible();
+});
+
 test('Open original opens the source', async () => {
   const app = await openLink(recipient, await shareItem(LINK));
 

@@ -1,4 +1,5 @@
 import type { ItemSummary, ShareLink } from '@tuckaway/contract';
+import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -8,9 +9,11 @@ import {
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import Footnote from '../../components/Footnote';
+import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import QueryFallback from '../../components/QueryFallback';
-import Text from '../../components/Text';
+import Skeleton from '../../components/Skeleton';
 import { useModal, type ModalController } from '../../components/useModal';
 import { useReportOutcome } from '../../components/useReportOutcome';
 import { spacing, useStyles, type Palette } from '../../theme';
@@ -58,29 +61,33 @@ export default function ShareLinkSheet({ modal, item }: Props) {
         {query.currentData?.shareLinks.map(link => (
           <ListRow
             key={link.id}
+            accessible
+            leading={<IconTile icon={Link} />}
             title={`Shared by ${getMemberName(link.userId) ?? 'a member'}`}
             subtitle={`Link made ${formatDay(link.createdAt)}`}
             action={
               <Button
                 variant="text"
                 label="Revoke"
-                labelColor="error"
+
                 onPress={() => confirmRevocation(link)}
               />
             }
           />
         ))}
         <View style={styles.content}>
-          {preview ? (
+          {preview && (
             <>
-              <Text variant="secondary" color="textMuted">
-                Anyone with the link sees this, and nothing else.
-              </Text>
+              <Footnote>Anyone with the link sees only this.</Footnote>
               <SharePreviewCard preview={preview} style={styles.preview} />
             </>
-          ) : (
-            <QueryFallback query={query} />
           )}
+          {!preview &&
+            (query.error ? (
+              <QueryFallback query={query} />
+            ) : (
+              <Skeleton rowCount={1} />
+            ))}
         </View>
       </BottomSheet>
       {linkToRevoke && (
@@ -101,6 +108,6 @@ export default function ShareLinkSheet({ modal, item }: Props) {
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+    content: { gap: spacing.xs, paddingHorizontal: spacing.md },
     preview: { backgroundColor: colors.background },
   });

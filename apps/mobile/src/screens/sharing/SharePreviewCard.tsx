@@ -38,14 +38,14 @@ export default function SharePreviewCard({ preview, style }: Props) {
         />
       )}
       <View style={styles.text}>
-        <Text variant="bodyStrong">{preview.title}</Text>
+        <Text variant="heading">{preview.title}</Text>
         {preview.excerpt ? (
           <Text variant="secondary" color="textMuted">
             {preview.excerpt}
           </Text>
         ) : null}
         {preview.sourceUrl ? (
-          <Text variant="captionStrong" color="primary">
+          <Text variant="captionStrong" color="textMuted">
             {getDisplayHost(preview.sourceUrl)}
           </Text>
         ) : null}
@@ -57,5 +57,5 @@ export default function SharePreviewCard({ preview, style }: Props) {
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     image: { backgroundColor: colors.surfaceVariant },
-    text: { gap: spacing.xs, padding: spacing.lg },
+    text: { gap: spacing.sm, padding: spacing.lg },
   });

@@ -31,17 +31,24 @@ export default function SharedItemScreen({
     return <LinkFallbackScreen goneTitle="No longer available" query={query} />;
 
   const { sourceUrl } = preview;
-  const isSaved = status === 'saved';
   const footer = (
     <>
       {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
-      <Button
-        icon={isSaved ? BookmarkCheck : BookmarkPlus}
-        label={isSaved ? 'In your Tuckaway' : 'Save to my Tuckaway'}
-        isLoading={status === 'saving'}
-        isDisabled={isSaved}
-        onPress={() => void savePreview(preview)}
-      />
+      {status === 'saved' ? (
+        <Button
+          variant="tonal"
+          icon={BookmarkCheck}
+          label="See my saves"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+        />
+      ) : (
+        <Button
+          icon={BookmarkPlus}
+          label="Save to my Tuckaway"
+          isLoading={status === 'saving'}
+          onPress={() => void savePreview(preview)}
+        />
+      )}
     </>
   );
 
