@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { setHours } from 'date-fns/setHours';
-import { startOfTomorrow } from 'date-fns/startOfTomorrow';
+import { format } from 'date-fns/format';
+import { listReminders } from '../../../../test/support/reminders';
 import { createTelegramChat } from '../channels/createTelegramChat';
 import { openNewItem, pressControl } from '../screens/support/interactions';
-import { pressButton } from '../support';
+import { pressButton, waitUntilGone } from '../support';
 import {
   createUserWithReminder,
   expectStoredReminders,
@@ -11,7 +11,7 @@ import {
   pickTime,
 } from './support';
 
-const CUSTOM_TIME = '2099-05-01T16:30:00.000Z';
+const CUSTOM_TIME = new Date('2099-05-01T09:30').toISOString();
 
 async function openSheet(login = {}) {
   const context = await openNewItem({ title: 'Book the ferry' }, login);
@@ -22,13 +22,12 @@ async function openSheet(login = {}) {
 test('a quick choice sets a push reminder', async () => {
   const { user, item } = await openSheet();
 
-  await pressControl(/^Tomorrow.*9:00/, 'radio');
+  await pressControl('Next week', 'radio');
   await pressButton('Set reminder');
 
-  const fireAt = setHours(startOfTomorrow(), 9).toISOString();
-  await expectStoredReminders(user, [
-    { itemId: item.id, channel: 'push', fireAt },
-  ]);
+  await expectStoredReminders(user, [{ itemId: item.id, channel: 'push' }]);
+  const [{ fireAt }] = await listReminders(user);
+  expect(format(fireAt, 'EEE HH:mm')).toBe('Mon 09:00');
 });
 
 test('a picked time and channel appear on the item', async () => {
@@ -65,6 +64,21 @@ test('the choices survive a failed attempt', async () => {
   await pressButton('Set reminder');
 
   await expectStoredReminders(user, [{ fireAt: CUSTOM_TIME }]);
+});
+
+test('a failure after the sheet has closed is still reported', async () => {
+  const { app } = await openSheet();
+  const delayedRequest = app.network.delayRequest(
+    ({ method, url }) => method === 'POST' && url === '/v1/reminders',
+  );
+  await pressButton('Set reminder');
+  await delayedRequest;
+  await pressButton('Close');
+  await waitUntilGone('Remind me');
+
+  app.network.disconnect();
+
+  expect(await screen.findByText(/Reminder not saved/)).toBeOnTheScreen();
 });
 
 test('the reminder on the item opens for editing', async () => {

@@ -30,8 +30,19 @@ test('on a Sunday, next week differs from tomorrow', () => {
   );
 });
 
-test('tomorrow is at 9:00 across a change to daylight saving time', () => {
-  expect(describeChoices('2027-03-13T10:00')[1]).toBe('Tomorrow: Sun 14 09:00');
+test('late in the evening, the first choice is after midnight', () => {
+  expect(describeChoices('2027-01-31T23:30')[0]).toBe(
+    'In an hour: Mon 1 00:30',
+  );
+});
+
+test.each([
+  ['the start of daylight saving time', '2027-03-13T10:00', 'Sun 14'],
+  ['the end of daylight saving time', '2027-11-06T10:00', 'Sun 7'],
+  ['the end of a month', '2027-02-28T23:59', 'Mon 1'],
+  ['the end of a year', '2027-12-31T23:59', 'Sat 1'],
+])('tomorrow is at 9:00 across %s', (_boundary, now, expectedDay) => {
+  expect(describeChoices(now)[1]).toBe(`Tomorrow: ${expectedDay} 09:00`);
 });
 
 test.each([

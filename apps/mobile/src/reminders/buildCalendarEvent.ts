@@ -6,8 +6,9 @@ import {
   type Reminder,
 } from '@tuckaway/contract';
 import { addMinutes } from 'date-fns/addMinutes';
-import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { minutesInHour } from 'date-fns/constants';
 import type { CalendarEvent } from '../device/calendar';
+import { truncateToMinute } from './reminderTimes';
 
 const EVENT_DURATION_MINUTES = 30;
 
@@ -17,10 +18,8 @@ interface EventContext {
   now: Date;
 }
 
-/** `startOfHour` is wrong in the hour that repeats when daylight saving time ends. */
 function getNextFullHour(now: Date): Date {
-  const minuteStart = now.getTime() - (now.getTime() % millisecondsInMinute);
-  return addMinutes(minuteStart, minutesInHour - now.getMinutes());
+  return addMinutes(truncateToMinute(now), minutesInHour - now.getMinutes());
 }
 
 export function buildCalendarEvent(

@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { nextMonday } from 'date-fns/nextMonday';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
-import { startOfMinute } from 'date-fns/startOfMinute';
 import { formatDay } from '../utils/formatDate';
 
 const MORNING_HOUR = 9;
@@ -24,11 +24,16 @@ export interface QuickChoice {
   time: Date;
 }
 
+/** `startOfMinute` is wrong in the hour that repeats when daylight saving time ends. */
+export function truncateToMinute(time: Date): Date {
+  return new Date(time.getTime() - (time.getTime() % millisecondsInMinute));
+}
+
 export function getEarliestChoice(now: Date): QuickChoice {
   const evening = setHours(startOfDay(now), EVENING_HOUR);
   return differenceInMinutes(evening, now) >= MIN_MINUTES_BEFORE_EVENING
     ? { label: 'This evening', time: evening }
-    : { label: 'In an hour', time: addHours(startOfMinute(now), 1) };
+    : { label: 'In an hour', time: addHours(truncateToMinute(now), 1) };
 }
 
 /** "Next week" is the first Monday after tomorrow, so that no two choices coincide. */
@@ -41,17 +46,28 @@ export function listQuickChoices(now: Date): QuickChoice[] {
   ];
 }
 
-/** Returns "Tomorrow, 9:00 AM" or "Mon 11 Jan, 9:00 AM", with the clock of the device's locale. */
+/** Uses the 12- or 24-hour clock of the device's locale. */
+function formatClockTime(time: Date | string): string {
+  return new Date(time)
+    .toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
+    .replace(/\s/g, '\u00A0');
+}
+
+/** Returns "Mon 11 Jan, 9:00 AM". */
+export function formatDayAndTime(
+  time: Date | string,
+  now = new Date(),
+): string {
+  return `${format(time, 'EEE')} ${formatDay(time, now)}, ${formatClockTime(time)}`;
+}
+
+/** Like `formatDayAndTime`, but names a day near `now`: "Tomorrow, 9:00 AM". */
 export function formatReminderTime(
   time: Date | string,
   now = new Date(),
 ): string {
-  const day =
-    NAMES_BY_DAY_OFFSET.get(differenceInCalendarDays(time, now)) ??
-    `${format(time, 'EEE')} ${formatDay(time, now)}`;
-  const clockTime = new Date(time).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-  return `${day}, ${clockTime.replace(/\s/g, '\u00A0')}`;
+  const dayName = NAMES_BY_DAY_OFFSET.get(differenceInCalendarDays(time, now));
+  return dayName
+    ? `${dayName}, ${formatClockTime(time)}`
+    : formatDayAndTime(time, now);
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Reminder } from '@tuckaway/contract';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useSaveReminderMutation } from '../../api/reminders';
 import { toRequestError } from '../../api/requestError';
 import Banner from '../../components/Banner';
@@ -47,6 +47,14 @@ export default function ReminderForm({
       option => option.channel === preferredChannel && !option.requiresUpgrade,
     )?.channel ?? 'push';
 
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   async function submitForm() {
     if (channel === 'push') await dispatch(requestNotificationPermission());
     const fireAt = time.toISOString();
@@ -56,11 +64,16 @@ export default function ReminderForm({
       fireAt,
       channel,
     });
-    if (result.error) return;
-    modal.close();
-    dispatch(
-      showSnackbar({ text: `Reminder set: ${formatReminderTime(time)}` }),
-    );
+    if (!result.error) {
+      modal.close();
+      dispatch(
+        showSnackbar({ text: `Reminder set: ${formatReminderTime(time)}` }),
+      );
+    } else if (!isMountedRef.current) {
+      // The sheet, and with it the error banner, was closed during the request.
+      const { message } = toRequestError(result.error);
+      dispatch(showSnackbar({ text: `Reminder not saved. ${message}` }));
+    }
   }
 
   function openUpgrade() {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeviceServices } from '../../device/deviceServices';
 import { spacing } from '../../theme';
-import { formatReminderTime, type QuickChoice } from '../reminderTimes';
+import { formatDayAndTime, type QuickChoice } from '../reminderTimes';
 import TimeTile from './TimeTile';
 
 interface Props {
@@ -28,7 +28,7 @@ export default function TimeChoices({ quickChoices, value, onChange }: Props) {
         <TimeTile
           key={label}
           label={label}
-          description={formatReminderTime(time)}
+          description={formatDayAndTime(time)}
           isSelected={isEqual(time, value)}
           onPress={() => onChange(time)}
         />
@@ -36,7 +36,7 @@ export default function TimeChoices({ quickChoices, value, onChange }: Props) {
       <TimeTile
         label="Pick a time"
         description={
-          isCustomTime ? formatReminderTime(value) : 'Any day and time'
+          isCustomTime ? formatDayAndTime(value) : 'Any day and time'
         }
         isSelected={isCustomTime}
         onPress={() => setIsPickerVisible(true)}

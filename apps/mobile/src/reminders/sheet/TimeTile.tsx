@@ -1,8 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ButtonAction } from '../../components/Button';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
+
+// Fits "This evening". It scales with the text, so the tiles stack before a label breaks.
+const BASE_WIDTH = 128;
 
 interface Props extends ButtonAction {
   description: string;
@@ -16,12 +19,17 @@ export default function TimeTile({
   onPress,
 }: Props) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[
+        styles.tile,
+        { flexBasis: BASE_WIDTH * fontScale },
+        isSelected && styles.selected,
+      ]}
     >
       <Text
         variant="bodyStrong"
@@ -43,7 +51,8 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     tile: {
       flexGrow: 1,
-      flexBasis: '40%',
+      flexShrink: 1,
+      minWidth: '40%',
       padding: spacing.md,
       borderRadius: radii.field,
       borderWidth: 1,

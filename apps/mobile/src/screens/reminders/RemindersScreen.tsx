@@ -1,4 +1,3 @@
-import type { Reminder } from '@tuckaway/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
@@ -12,15 +11,9 @@ import NotificationNotice from '../../reminders/notifications/NotificationNotice
 import EditReminderSheet from '../../reminders/sheet/EditReminderSheet';
 import { useReminderEditor } from '../../reminders/sheet/useReminderEditor';
 import { useReminderList } from '../../reminders/useReminderList';
+import { buildSection } from '../../utils/buildSection';
 import ReminderRow from './ReminderRow';
 import { useLinkedReminder } from './useLinkedReminder';
-
-/** A string is a section's title. */
-type Row = string | Reminder;
-
-function buildSection(title: string, reminders: Reminder[] = []): Row[] {
-  return reminders.length > 0 ? [title, ...reminders] : [];
-}
 
 export default function RemindersScreen({
   navigation,
