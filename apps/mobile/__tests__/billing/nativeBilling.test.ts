@@ -97,12 +97,17 @@ test("a purchase listener is subscribed to the module's event until it is remove
 test.each(['apple', 'android'])(
   'autolinking finds the module for %s',
   platform => {
-    const cliPath =
-      require.resolve('expo-modules-autolinking/bin/expo-modules-autolinking');
-
     const output = execFileSync(
-      process.execPath,
-      [cliPath, 'resolve', '--platform', platform, '--json'],
+      'npx',
+      [
+        '--no',
+        '--',
+        'expo-modules-autolinking',
+        'resolve',
+        '--platform',
+        platform,
+        '--json',
+      ],
       {
         cwd: resolveProjectPath('.'),
         encoding: 'utf8',

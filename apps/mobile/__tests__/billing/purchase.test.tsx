@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { STORES } from '@tuckaway/contract';
+import { AccessibilityInfo } from 'react-native';
 import { pressControl } from '../screens/support/interactions';
 import { pressButton } from '../support';
 import {
@@ -50,6 +51,19 @@ test.each(STORES)('a purchase from %s makes the account Pro', async store => {
 
   await findProHeadline();
   expect((await user.getAccount()).plan).toBe('pro');
+});
+
+test('a screen reader announces the upgrade', async () => {
+  await openUpgrade();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('Subscribe');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "You're on Pro",
+    ),
+  );
 });
 
 test('the selected plan is the one that is bought', async () => {

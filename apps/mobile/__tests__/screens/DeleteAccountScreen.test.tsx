@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { writeNote } from '../capture/support';
 import { createSharedSpace } from '../../../../test/support/sharing';
+import { writeNote } from '../capture/support';
 import {
   createUser,
   faults,
@@ -78,6 +78,14 @@ test('the subscription warning leads to the plan', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Plan and usage' }),
   ).toBeOnTheScreen();
+});
+
+test("the subscription warning names only this phone's store", async () => {
+  await renderApp({ user });
+
+  await openDeleteAccount();
+
+  expect(await screen.findByText(/cancel in the App Store,/)).toBeOnTheScreen();
 });
 
 test('the screen offers an export', async () => {

@@ -38,6 +38,17 @@ test('Privacy states that browsing history is not read', async () => {
   expect(await screen.findByText('No browsing history')).toBeVisible();
 });
 
+test('Privacy links to the privacy policy', async () => {
+  const app = await openSettings();
+
+  await pressButton('Privacy');
+  await pressButton('Privacy policy');
+
+  expect(app.services.inAppBrowser.openedUrls).toEqual([
+    'https://tuckaway.example/privacy',
+  ]);
+});
+
 test('signing out leads to Welcome', async () => {
   await openSettings();
 

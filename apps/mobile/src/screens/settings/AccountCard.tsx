@@ -23,6 +23,8 @@ export default function AccountCard({ user }: { user: User }) {
   return (
     <Card isPadded={false}>
       <ListRow
+        accessible
+        numberOfLines={2}
         leading={<IconTile icon={UserRound} />}
         title={user.email ?? 'Your account'}
         subtitle={`Signed up with ${PROVIDER_LABELS[user.authProvider]}`}

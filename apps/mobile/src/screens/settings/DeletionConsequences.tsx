@@ -7,7 +7,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useSpaces } from '../../api/spaces';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
+import InfoRow from '../../components/InfoRow';
 import ListRow from '../../components/ListRow';
+import { useStoreName } from '../upgrade/useStoreName';
 
 function describeOwnedSpaces(spaces: Space[] = []): string {
   const sentences = spaces
@@ -25,24 +27,25 @@ function describeOwnedSpaces(spaces: Space[] = []): string {
 export default function DeletionConsequences() {
   const navigation = useNavigation();
   const spaces = useSpaces().data;
+  const storeName = useStoreName();
 
   return (
     <Card isPadded={false}>
-      <ListRow
-        accessible
-        leading={<IconTile icon={Trash2} tint="red" />}
+      <InfoRow
+        icon={Trash2}
+        tint="red"
         title="Your saves are removed"
         subtitle="Also from shared Spaces. So are your files, categories, reminders, share links and chat connections."
       />
       <ListRow
         leading={<IconTile icon={CreditCard} tint="yellow" />}
         title="Cancel Pro separately"
-        subtitle="If you subscribe, cancel in the App Store or Google Play, or the store keeps charging you."
+        subtitle={`If you subscribe, cancel in ${storeName}, or it keeps charging you.`}
         onPress={() => navigation.navigate('Plan')}
       />
-      <ListRow
-        accessible
-        leading={<IconTile icon={Users} tint="blue" />}
+      <InfoRow
+        icon={Users}
+        tint="blue"
         title="Spaces you own"
         subtitle={describeOwnedSpaces(spaces)}
       />

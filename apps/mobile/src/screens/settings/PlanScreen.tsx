@@ -1,24 +1,31 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useAccount } from '../../api/account';
 import SubscriptionSection from '../../billing/SubscriptionSection';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import FallbackScreen from '../../components/FallbackScreen';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeader from '../../components/SectionHeader';
-import Text from '../../components/Text';
 import UsageMeter from '../../components/UsageMeter';
 import type { RootScreenProps } from '../../navigation/types';
 import ConnectionBanner from '../../offline/ConnectionBanner';
 import { formatDay } from '../../utils/formatDate';
+import PlanHeadline from '../upgrade/PlanHeadline';
 import { PLAN_LABELS } from './AccountCard';
 
 const TITLE = 'Plan and usage';
 
-const PLAN_DESCRIPTIONS = {
-  free: 'Automatic sorting and search by meaning are always free.',
-  pro: 'Unlimited saves, summaries and reminders in your chats.',
+const PLAN_HEADLINES = {
+  free: {
+    icon: BookmarkCheck,
+    message: 'Automatic sorting and search by meaning are always free.',
+  },
+  pro: {
+    icon: BadgeCheck,
+    message: 'Unlimited saves, summaries and reminders in your chats.',
+  },
 };
 
 export default function PlanScreen({ navigation }: RootScreenProps<'Plan'>) {
@@ -29,19 +36,15 @@ export default function PlanScreen({ navigation }: RootScreenProps<'Plan'>) {
   return (
     <Screen header={<ScreenHeader title={TITLE} />}>
       <ConnectionBanner error={account.error} />
-      <Card>
-        <Text role="heading" variant="title">
-          {PLAN_LABELS[plan]}
-        </Text>
-        <Text color="textMuted">{PLAN_DESCRIPTIONS[plan]}</Text>
-      </Card>
-      {plan === 'free' && (
-        <Button
-          icon={Sparkles}
-          label="Upgrade"
-          onPress={() => navigation.navigate('Upgrade')}
-        />
-      )}
+      <PlanHeadline title={PLAN_LABELS[plan]} {...PLAN_HEADLINES[plan]}>
+        {plan === 'free' && (
+          <Button
+            icon={Sparkles}
+            label="Upgrade"
+            onPress={() => navigation.navigate('Upgrade')}
+          />
+        )}
+      </PlanHeadline>
       <SubscriptionSection />
 
       <SectionHeader title="Usage" />

@@ -110,7 +110,7 @@ export default function SettingsScreen() {
         Tuckaway {appInfo.version}
       </Text>
       <Text variant="caption" color="textMuted" align="center">
-        Icons by Lucide. Brand marks by Font Awesome, CC BY 4.0.
+        {'Icons by Lucide.\nBrand marks by Font Awesome, CC BY 4.0.'}
       </Text>
     </Screen>
   );

@@ -1,39 +1,40 @@
 import { describeRoutingRule, type RoutingRule } from '@tuckaway/contract';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useDeleteRoutingRuleMutation } from '../../api/routing';
-import Card from '../../components/Card';
 import CategoryIcon from '../../components/CategoryIcon';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import HeaderCard from '../../components/HeaderCard';
 import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
 import { useModal } from '../../components/useModal';
 import { useReportOutcome } from '../../components/useReportOutcome';
 import { formatCount } from '../../utils/formatCount';
 
 export default function SortingRuleRow({ rule }: { rule: RoutingRule }) {
   const dialog = useModal();
-  const [deleteRule] = useDeleteRoutingRuleMutation();
+  const [deleteRule, { isLoading }] = useDeleteRoutingRuleMutation();
   const reportOutcome = useReportOutcome();
   const description = describeRoutingRule(rule);
   const origin =
     rule.moveCount > 0 ? formatCount(rule.moveCount, 'move') : 'a suggestion';
 
   return (
-    <Card isPadded={false}>
-      <ListRow
-        leading={<CategoryIcon icon={rule.toCategoryIcon} />}
-        title={description}
-        subtitle={`${rule.spaceName} · From ${origin}`}
-        action={
-          <IconButton
-            icon={Trash2}
-            size={20}
-            color="textMuted"
-            label={`Remove: ${description}`}
-            onPress={dialog.open}
-          />
-        }
-      />
+    <HeaderCard
+      leading={<CategoryIcon icon={rule.toCategoryIcon} />}
+      title={rule.toCategoryName}
+      subtitle={`${rule.spaceName} · From ${origin}`}
+      action={
+        <IconButton
+          icon={Trash2}
+          size={20}
+          color="textMuted"
+          label={`Remove: ${description}`}
+          isLoading={isLoading}
+          onPress={dialog.open}
+        />
+      }
+    >
+      <Text>{description}.</Text>
       <ConfirmDialog
         modal={dialog}
         title="Remove this rule?"
@@ -42,6 +43,6 @@ export default function SortingRuleRow({ rule }: { rule: RoutingRule }) {
         isDestructive
         onConfirm={() => reportOutcome(deleteRule(rule.id), 'Rule removed')}
       />
-    </Card>
+    </HeaderCard>
   );
 }

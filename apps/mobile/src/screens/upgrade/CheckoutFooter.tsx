@@ -11,6 +11,7 @@ function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome }) {
     case 'pending':
       return (
         <Banner
+          tone="warning"
           icon={Hourglass}
           message="Your purchase is waiting for approval or payment. Pro starts as soon as it goes through."
         />
@@ -54,14 +55,18 @@ export default function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   }
 
   if (!selectedProduct) {
-    return (
-      !checkout.isLoading && (
-        <Banner
-          tone="warning"
-          message={checkout.unavailableMessage}
-          actions={[{ label: 'Retry', onPress: checkout.reloadProducts }]}
-        />
-      )
+    return checkout.isLoading ? (
+      <Button
+        label="Loading prices…"
+        isLoading
+        onPress={checkout.reloadProducts}
+      />
+    ) : (
+      <Banner
+        tone="warning"
+        message={checkout.unavailableMessage}
+        actions={[{ label: 'Retry', onPress: checkout.reloadProducts }]}
+      />
     );
   }
 

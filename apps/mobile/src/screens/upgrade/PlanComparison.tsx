@@ -40,7 +40,7 @@ const FEATURES: { name: string; free: Allowance; pro: Allowance }[] = [
   { name: 'Search by meaning', free: true, pro: true },
 ];
 
-const PRO_COLUMN_WIDTH = '28%';
+const PRO_COLUMN_WIDTH = '30%';
 
 function describeAllowance(allowance: Allowance): string {
   if (typeof allowance !== 'boolean') return String(allowance);
@@ -69,6 +69,20 @@ function AllowanceValue({
   );
 }
 
+function AllowanceCells(allowances: { free: Allowance; pro: Allowance }) {
+  const styles = useStyles(createStyles);
+  return (
+    <>
+      <View style={styles.freeCell}>
+        <AllowanceValue allowance={allowances.free} color="textMuted" />
+      </View>
+      <View style={styles.proCell}>
+        <AllowanceValue allowance={allowances.pro} color="onPrimaryContainer" />
+      </View>
+    </>
+  );
+}
+
 export default function PlanComparison() {
   const styles = useStyles(createStyles);
 
@@ -78,22 +92,7 @@ export default function PlanComparison() {
         <View style={styles.proHighlight} />
         <View aria-hidden style={styles.row}>
           <View style={styles.nameCell} />
-          <Text
-            variant="bodyStrong"
-            color="textMuted"
-            align="center"
-            style={styles.freeCell}
-          >
-            Free
-          </Text>
-          <Text
-            variant="bodyStrong"
-            color="onPrimaryContainer"
-            align="center"
-            style={styles.proCell}
-          >
-            Pro
-          </Text>
+          <AllowanceCells free="Free" pro="Pro" />
         </View>
         {FEATURES.map(feature => (
           <View
@@ -105,15 +104,7 @@ export default function PlanComparison() {
             <Text variant="secondary" style={styles.nameCell}>
               {feature.name}
             </Text>
-            <View style={styles.freeCell}>
-              <AllowanceValue allowance={feature.free} color="textMuted" />
-            </View>
-            <View style={styles.proCell}>
-              <AllowanceValue
-                allowance={feature.pro}
-                color="onPrimaryContainer"
-              />
-            </View>
+            <AllowanceCells free={feature.free} pro={feature.pro} />
           </View>
         ))}
       </View>
@@ -140,6 +131,10 @@ const createStyles = (colors: Palette) =>
       paddingVertical: spacing.xs,
     },
     nameCell: { flex: 1, paddingLeft: spacing.sm },
-    freeCell: { width: '20%', alignItems: 'center' },
-    proCell: { width: PRO_COLUMN_WIDTH, alignItems: 'center' },
+    freeCell: { width: '18%', alignItems: 'center' },
+    proCell: {
+      width: PRO_COLUMN_WIDTH,
+      alignItems: 'center',
+      paddingHorizontal: spacing.xs,
+    },
   });

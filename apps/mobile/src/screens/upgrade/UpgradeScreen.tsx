@@ -1,18 +1,16 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../api/account';
 import { useBilling } from '../../api/billing';
 import SubscriptionSection from '../../billing/SubscriptionSection';
 import Button from '../../components/Button';
-import IconTile from '../../components/IconTile';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import Text from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { RootScreenProps } from '../../navigation/types';
-import { radii, spacing } from '../../theme';
 import CheckoutFooter from './CheckoutFooter';
 import PlanComparison from './PlanComparison';
+import PlanHeadline from './PlanHeadline';
 import ProductPicker from './ProductPicker';
 import RenewalTerms from './RenewalTerms';
 import { UPGRADE_REASONS } from './upgradeReasons';
@@ -41,12 +39,13 @@ export default function UpgradeScreen({
   const reason = route.params?.reason;
   const freeHeadline = reason ? UPGRADE_REASONS[reason] : DEFAULT_HEADLINE;
   const { title, message } = isPro ? PRO_HEADLINE : freeHeadline;
+  useAnnouncement(isPro ? title : null);
 
   return (
     <Screen
-      // Remounting scrolls back to the headline, which announces the upgrade.
+      // Remounting scrolls back to the headline.
       key={String(isPro)}
-      header={<ScreenHeader title="Upgrade" />}
+      header={<ScreenHeader title={isPro ? 'Your plan' : 'Upgrade'} />}
       footer={
         canSubscribe ? (
           <CheckoutFooter checkout={checkout} />
@@ -55,17 +54,11 @@ export default function UpgradeScreen({
         )
       }
     >
-      <View style={styles.headline}>
-        <IconTile
-          icon={isPro ? BadgeCheck : Sparkles}
-          size={56}
-          style={styles.icon}
-        />
-        <Text role="heading" aria-live="polite" variant="title">
-          {title}
-        </Text>
-        <Text color="textMuted">{message}</Text>
-      </View>
+      <PlanHeadline
+        icon={isPro ? BadgeCheck : Sparkles}
+        title={title}
+        message={message}
+      />
       {canSubscribe ? (
         <ProductPicker checkout={checkout} />
       ) : (
@@ -77,12 +70,3 @@ export default function UpgradeScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
-  icon: { marginBottom: spacing.sm, borderRadius: radii.fab },
-});
