@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PLAN_LIMITS } from '@tuckaway/contract';
 import { Linking } from 'react-native';
+import { pressControl } from '../screens/support/interactions';
 import {
   createUser,
   faults,
@@ -9,24 +10,14 @@ import {
   waitUntilGone,
 } from '../support';
 import { createTelegramChat } from './createTelegramChat';
-
-const CODE_PATTERN = /^[A-Z\d]{4}-[A-Z\d]{4}$/;
-const getRealTime = Date.now;
-
-afterEach(() => {
-  Date.now = getRealTime;
-});
-
-function setDeviceClockOffset(minutes) {
-  Date.now = () => getRealTime() + minutes * 60_000;
-}
+import { CODE_PATTERN, findCode, setDeviceClockOffset } from './oneTimeCodes';
 
 async function openSaveFromChat(options = {}) {
   const app = await renderApp({
     ...options,
     user: options.user ?? (await createUser()),
   });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressControl('Settings', 'tab');
   await pressButton(/^Save from chat/);
   return app;
 }
@@ -55,7 +46,7 @@ function openWithEnabledChannels(names) {
 
 async function requestCode(channelName = 'Telegram') {
   await pressButton(`Connect ${channelName}`);
-  return (await screen.findByText(CODE_PATTERN)).props.children;
+  return findCode();
 }
 
 describe('the channel list', () => {
@@ -74,7 +65,7 @@ describe('the channel list', () => {
 
   test('replaces the offline screen when the connection returns', async () => {
     const app = await renderApp({ user: await createUser() });
-    fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+    await pressControl('Settings', 'tab');
     app.network.disconnect();
     await pressButton(/^Save from chat/);
     await screen.findByText("You're offline");

@@ -1,5 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PAIRING_CODE_LIFETIME_MINUTES } from '@tuckaway/contract';
+import { AccessibilityInfo } from 'react-native';
+import {
+  CODE_PATTERN,
+  findCode,
+  setDeviceClockOffset,
+} from '../channels/oneTimeCodes';
+import { pressControl } from '../screens/support/interactions';
 import {
   createUser,
   faults,
@@ -8,18 +15,12 @@ import {
   serverApi,
 } from '../support';
 
-const CODE_PATTERN = /^[A-Z\d]{4}-[A-Z\d]{4}$/;
 const BROWSER_NAME = 'Chrome on macOS';
-const getRealTime = Date.now;
-
-afterEach(() => {
-  Date.now = getRealTime;
-});
 
 async function openScreen() {
   const user = await createUser();
   const app = await renderApp({ user });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressControl('Settings', 'tab');
   await pressButton(/^Browser extension/);
   await screen.findByText('Paired browsers');
   return { app, user };
@@ -27,7 +28,7 @@ async function openScreen() {
 
 async function requestCode(label = 'Get a pairing code') {
   await pressButton(label);
-  return (await screen.findByText(CODE_PATTERN)).props.children;
+  return findCode();
 }
 
 async function pairBrowser() {
@@ -57,11 +58,23 @@ test('a code is shown with a countdown', async () => {
   expect(screen.getByText(/^Expires in (10:00|9:\d\d)$/)).toBeOnTheScreen();
 });
 
+test('a screen reader spells out a new code', async () => {
+  await openScreen();
+
+  const code = await requestCode();
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining([...code].join(' ')),
+    ),
+  );
+});
+
 test('an expired code can be replaced', async () => {
   await openScreen();
   const expiredCode = await requestCode();
 
-  Date.now = () => getRealTime() + PAIRING_CODE_LIFETIME_MINUTES * 60_000;
+  setDeviceClockOffset(PAIRING_CODE_LIFETIME_MINUTES);
 
   expect(await requestCode('Get a new code')).not.toBe(expiredCode);
 });

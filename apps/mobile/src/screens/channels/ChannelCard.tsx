@@ -42,12 +42,16 @@ export default function ChannelCard({
           accessible
           aria-label={`${name}: ${status}`}
           aria-live="polite"
-          style={styles.text}
+          style={styles.summary}
         >
           <Text variant="bodyStrong">{name}</Text>
           <View style={styles.status}>
             {statusIcon && <Icon icon={statusIcon} size={16} color="primary" />}
-            <Text variant="secondary" color="textMuted" style={styles.text}>
+            <Text
+              variant="secondary"
+              color="textMuted"
+              style={styles.statusText}
+            >
               {status}
             </Text>
           </View>
@@ -61,13 +65,16 @@ export default function ChannelCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  // With large text, the action wraps below the name.
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     minHeight: MIN_TOUCH_TARGET,
   },
-  text: { flex: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, maxWidth: '78%' },
+  statusText: { flexShrink: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  action: { marginHorizontal: -spacing.sm },
+  action: { marginLeft: 'auto', marginRight: -spacing.sm },
 });

@@ -11,16 +11,19 @@ export default function ChatTips() {
       <SectionHeader title="In the chat" />
       <Card isPadded={false}>
         <ListRow
+          accessible
           icon={Forward}
           title="Forward it"
           subtitle="Links, screenshots, photos and documents"
         />
         <ListRow
+          accessible
           icon={NotebookPen}
           title="Write it down"
           subtitle="A plain message becomes a note"
         />
         <ListRow
+          accessible
           icon={Search}
           title="Find it again"
           subtitle="Send “/find pasta” for the best matches"

@@ -1,9 +1,7 @@
 import { SOURCE_LABELS, type Channel } from '@tuckaway/contract';
 import Check from 'lucide-react-native/icons/check';
 import { useDisconnectChannelMutation } from '../../api/channels';
-import Button from '../../components/Button';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import { useModal } from '../../components/useModal';
+import ConfirmButton from '../../components/ConfirmButton';
 import { useReportOutcome } from '../../components/useReportOutcome';
 import ChannelCard from './ChannelCard';
 
@@ -14,35 +12,24 @@ interface Props {
 export default function ConnectedChannel({ channel }: Props) {
   const [disconnectChannel, { isLoading }] = useDisconnectChannelMutation();
   const reportOutcome = useReportOutcome();
-  const dialog = useModal();
   const name = SOURCE_LABELS[channel];
 
   return (
-    <>
-      <ChannelCard
-        channel={channel}
-        status="Connected"
-        statusIcon={Check}
-        action={
-          <Button
-            variant="text"
-            label="Disconnect"
-            accessibilityLabel={`Disconnect ${name}`}
-            isLoading={isLoading}
-            onPress={dialog.open}
-          />
-        }
-      />
-      <ConfirmDialog
-        modal={dialog}
-        title={`Disconnect ${name}?`}
-        message={`What you forward from ${name} will no longer be saved. Everything you've already saved stays.`}
-        confirmLabel="Disconnect"
-        isDestructive
-        onConfirm={() =>
-          reportOutcome(disconnectChannel(channel), `${name} disconnected`)
-        }
-      />
-    </>
+    <ChannelCard
+      channel={channel}
+      status="Connected"
+      statusIcon={Check}
+      action={
+        <ConfirmButton
+          label="Disconnect"
+          target={name}
+          message={`What you forward from ${name} will no longer be saved. Everything you've already saved stays.`}
+          isLoading={isLoading}
+          onConfirm={() =>
+            reportOutcome(disconnectChannel(channel), `${name} disconnected`)
+          }
+        />
+      }
+    />
   );
 }

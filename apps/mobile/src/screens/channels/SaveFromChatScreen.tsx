@@ -26,7 +26,7 @@ export default function SaveFromChatScreen() {
         <EmptyState
           icon={MessageCircleOff}
           title="No chat apps yet"
-          message="This server isn't connected to Telegram or WhatsApp. You can still save from them with the Share button."
+          message="Tuckaway isn't on Telegram or WhatsApp yet. You can still save from them with the Share button."
         />
       </Screen>
     );

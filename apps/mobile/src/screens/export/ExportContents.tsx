@@ -2,12 +2,10 @@ import type { ExportSummary } from '@tuckaway/contract';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Globe from 'lucide-react-native/icons/globe';
 import Images from 'lucide-react-native/icons/images';
-import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
+import Footnote from '../../components/Footnote';
 import InfoRow from '../../components/InfoRow';
-import SectionHeader from '../../components/SectionHeader';
-import Text from '../../components/Text';
-import { spacing } from '../../theme';
+import ScreenIntroduction from '../../components/ScreenIntroduction';
 import { formatCount } from '../../utils/formatCount';
 import { formatFileSize } from '../../utils/formatFileSize';
 
@@ -18,7 +16,9 @@ export default function ExportContents({
 }) {
   return (
     <>
-      <SectionHeader title="One ZIP file with" />
+      <ScreenIntroduction>
+        Download everything you saved as one ZIP file.
+      </ScreenIntroduction>
       <Card isPadded={false}>
         <InfoRow
           icon={Bookmark}
@@ -41,14 +41,10 @@ export default function ExportContents({
           subtitle="For a browser or another bookmark app."
         />
       </Card>
-      <Text variant="secondary" color="textMuted" style={styles.footnote}>
+      <Footnote>
         You can import the file into any Tuckaway account. Reminders, sorting
         rules and other people's saves aren't in it.
-      </Text>
+      </Footnote>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { padding: spacing.xs },
-});

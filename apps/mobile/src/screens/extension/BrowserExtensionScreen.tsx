@@ -1,15 +1,15 @@
-import { StyleSheet } from 'react-native';
+import Laptop from 'lucide-react-native/icons/laptop';
 import { useListBrowsersQuery } from '../../api/browsers';
 import { toQueryResult } from '../../api/queryResult';
 import Card from '../../components/Card';
 import FallbackScreen from '../../components/FallbackScreen';
+import Footnote from '../../components/Footnote';
+import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScreenIntroduction from '../../components/ScreenIntroduction';
 import SectionHeader from '../../components/SectionHeader';
-import Text from '../../components/Text';
 import ConnectionBanner from '../../offline/ConnectionBanner';
-import { spacing } from '../../theme';
 import PairedBrowserRow from './PairedBrowserRow';
 import PairingCard from './PairingCard';
 
@@ -33,27 +33,23 @@ export default function BrowserExtensionScreen() {
       <PairingCard browsers={browsers.data} />
 
       <SectionHeader title="Paired browsers" />
-      {browsers.data.length === 0 ? (
-        <Card>
-          <Text color="textMuted">
-            None yet. A browser appears here as soon as you enter the code.
-          </Text>
-        </Card>
-      ) : (
-        <Card isPadded={false}>
-          {browsers.data.map(browser => (
-            <PairedBrowserRow key={browser.id} browser={browser} />
-          ))}
-        </Card>
-      )}
-      <Text variant="caption" color="textMuted" style={styles.footnote}>
+      <Card isPadded={false}>
+        {browsers.data.length === 0 && (
+          <ListRow
+            accessible
+            icon={Laptop}
+            title="None yet"
+            subtitle="Yours appears once you enter the code"
+          />
+        )}
+        {browsers.data.map(browser => (
+          <PairedBrowserRow key={browser.id} browser={browser} />
+        ))}
+      </Card>
+      <Footnote>
         A paired browser can save and search. It cannot export, buy or delete
         your account, and it never reads your browsing history.
-      </Text>
+      </Footnote>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
-});

@@ -3,10 +3,11 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import FileX from 'lucide-react-native/icons/file-x';
 import Banner from '../../components/Banner';
+import HeaderCard from '../../components/HeaderCard';
+import IconTile from '../../components/IconTile';
 import ProgressBar from '../../components/ProgressBar';
 import Text from '../../components/Text';
 import { formatElapsedTime } from '../../utils/formatDate';
-import FileCard from './FileCard';
 import ImportCounts from './ImportCounts';
 import ImportProblems from './ImportProblems';
 
@@ -34,10 +35,10 @@ export default function ImportCard({ storedImport }: { storedImport: Import }) {
   };
 
   return (
-    <FileCard
-      fileName={fileName}
-      status={statusByState[state]}
-      tile={TILE_BY_STATE[state]}
+    <HeaderCard
+      leading={<IconTile {...TILE_BY_STATE[state]} />}
+      title={fileName}
+      subtitle={statusByState[state]}
     >
       {state === 'running' && (
         <>
@@ -59,6 +60,6 @@ export default function ImportCard({ storedImport }: { storedImport: Import }) {
         />
       )}
       <ImportProblems storedImport={storedImport} />
-    </FileCard>
+    </HeaderCard>
   );
 }

@@ -39,6 +39,7 @@ const createStyles = (colors: Palette) =>
     counts: {
       flexDirection: 'row',
       flexWrap: 'wrap',
+      rowGap: spacing.md,
       paddingVertical: spacing.md,
       borderRadius: radii.field,
       backgroundColor: colors.background,

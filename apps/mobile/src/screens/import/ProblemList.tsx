@@ -1,6 +1,8 @@
 import type { ImportProblem } from '@tuckaway/contract';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Card from '../../components/Card';
 import Text from '../../components/Text';
+import { spacing, useStyles, type Palette } from '../../theme';
 
 interface Props {
   title: string;
@@ -10,11 +12,12 @@ interface Props {
 }
 
 export default function ProblemList({ title, problems, totalCount }: Props) {
+  const styles = useStyles(createStyles);
   if (problems.length === 0) return null;
 
   const omittedCount = totalCount - problems.length;
   return (
-    <>
+    <Card style={styles.card}>
       <Text role="heading" variant="label" color="textMuted">
         {title}
       </Text>
@@ -35,6 +38,11 @@ export default function ProblemList({ title, problems, totalCount }: Props) {
           And {omittedCount.toLocaleString('en-US')} more.
         </Text>
       )}
-    </>
+    </Card>
   );
 }
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    card: { gap: spacing.md, backgroundColor: colors.background },
+  });

@@ -1,11 +1,12 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
 import X from 'lucide-react-native/icons/x';
+import HeaderCard from '../../components/HeaderCard';
 import IconButton from '../../components/IconButton';
+import IconTile from '../../components/IconTile';
 import ProgressBar from '../../components/ProgressBar';
 import { useAppDispatch } from '../../store/hooks';
 import { clearImportUpload, type ImportUpload } from '../../store/importUpload';
-import FileCard from './FileCard';
 import UploadErrorBanner from './UploadErrorBanner';
 import { uploadImportFile } from './uploadImportFile';
 
@@ -19,17 +20,21 @@ export default function UploadCard({
   if (!error) {
     const status = fraction < 1 ? 'Uploading…' : 'Reading the file…';
     return (
-      <FileCard fileName={file.name} status={status} tile={{ icon: FileUp }}>
+      <HeaderCard
+        leading={<IconTile icon={FileUp} />}
+        title={file.name}
+        subtitle={status}
+      >
         <ProgressBar label="Upload progress" value={fraction} max={1} />
-      </FileCard>
+      </HeaderCard>
     );
   }
 
   return (
-    <FileCard
-      fileName={file.name}
-      status="Not imported"
-      tile={{ icon: FileX, tint: 'red' }}
+    <HeaderCard
+      leading={<IconTile icon={FileX} tint="red" />}
+      title={file.name}
+      subtitle="Not imported"
       action={
         <IconButton
           icon={X}
@@ -42,6 +47,6 @@ export default function UploadCard({
         error={error}
         onRetry={() => void dispatch(uploadImportFile(file))}
       />
-    </FileCard>
+    </HeaderCard>
   );
 }
