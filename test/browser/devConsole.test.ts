@@ -21,7 +21,7 @@ async function connectChat(channelLabel) {
   await page.getByText(/^Connected\./).waitFor();
 }
 
-it('the Telegram chat saves a note, and its Like button works', async () => {
+it('the Telegram chat likes a saved note through the button of its reply', async () => {
   await connectChat('Telegram');
 
   await page.getByLabel('Message').fill('Buy stamps');
