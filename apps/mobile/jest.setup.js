@@ -5,6 +5,13 @@ if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 const nodePerformance = require('node:perf_hooks').performance;
 performance.now = () => nodePerformance.now();
 
+// react-native-modal causes this warning in every test file.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated'))
+    printWarning(message, ...details);
+};
+
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );
