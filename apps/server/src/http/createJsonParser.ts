@@ -2,7 +2,6 @@ import { finished } from 'node:stream/promises';
 import { BYTES_PER_MEGABYTE } from '@tuckaway/contract';
 import { Semaphore } from 'async-mutex';
 import express, { type Request, type RequestHandler } from 'express';
-import pLimit from 'p-limit';
 
 // Fits a body and a page text of the greatest length, with every character escaped.
 const MAX_BODY_BYTES = 12 * BYTES_PER_MEGABYTE;
@@ -19,36 +18,41 @@ function getMaxByteCount({ headers }: Request): number {
   return isSizeKnown ? Number(headers['content-length']) : MAX_BODY_BYTES;
 }
 
-/** Like `express.json`, but large requests wait for each other, leaving memory and connections to the rest. */
-export function createJsonParser(): RequestHandler {
-  const parseJson = express.json({ limit: MAX_BODY_BYTES });
-  const largeBodyBytes = new Semaphore(MAX_TOTAL_LARGE_BODY_BYTES);
-  const limitLargeRequests = pLimit(MAX_CONCURRENT_LARGE_REQUESTS);
-
-  const handleLargeRequest: RequestHandler = async (
-    request,
-    response,
-    next,
-  ) => {
-    const timer = setTimeout(() => request.destroy(), LARGE_BODY_TIMEOUT_MS);
-    const error = await new Promise(resolve =>
-      parseJson(request, response, resolve),
-    );
-    clearTimeout(timer);
-    await limitLargeRequests(() => {
-      next(error);
-      // It rejects if the client has disconnected.
-      return finished(response).catch(() => undefined);
-    });
-  };
-
-  return (request, response, next) => {
+/** A large request holds its weight of `capacity` until its response ends. */
+function createLargeRequestLimiter(
+  capacity: number,
+  getWeight: (byteCount: number) => number,
+): RequestHandler {
+  const semaphore = new Semaphore(capacity);
+  return async (request, response, next) => {
     const byteCount = request.is('json') ? getMaxByteCount(request) : 0;
-    if (byteCount <= MAX_ORDINARY_BODY_BYTES || byteCount > MAX_BODY_BYTES)
-      return parseJson(request, response, next);
-    return largeBodyBytes.runExclusive(
-      () => handleLargeRequest(request, response, next),
-      { weight: byteCount },
-    );
+    if (byteCount <= MAX_ORDINARY_BODY_BYTES || byteCount > MAX_BODY_BYTES) {
+      next();
+      return;
+    }
+
+    const [, releaseWeight] = await semaphore.acquire({
+      weight: getWeight(byteCount),
+    });
+    const timer = setTimeout(() => {
+      if (!request.complete) request.destroy();
+    }, LARGE_BODY_TIMEOUT_MS);
+    next();
+    // It rejects if the client has disconnected.
+    await finished(response).catch(() => undefined);
+    clearTimeout(timer);
+    releaseWeight();
   };
+}
+
+/** Like `express.json`, but large requests wait for each other, leaving memory and connections to the rest. */
+export function createJsonParser(): RequestHandler[] {
+  return [
+    createLargeRequestLimiter(
+      MAX_TOTAL_LARGE_BODY_BYTES,
+      byteCount => byteCount,
+    ),
+    express.json({ limit: MAX_BODY_BYTES }),
+    createLargeRequestLimiter(MAX_CONCURRENT_LARGE_REQUESTS, () => 1),
+  ];
 }
