@@ -1,6 +1,7 @@
 import { cp, readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 import sharp from 'sharp';
+import sql from 'sql-template-tag';
 import { beforeAll, expect, it } from 'vitest';
 import { connectClient } from '../../apps/server/src/db/migrateDatabase';
 import { createFakeClock } from '../fakes/createFakeClock';
@@ -20,6 +21,8 @@ const SESSION_TOKEN = 'zEzRsUesgs5CjdrketHJ1LhiPVtwklOpSHAqAQ0v4Cg';
 const BROWSER_TOKEN = 'Zun9hmpHWyzb35pp-V3o8SQBd010F2-kHQ_r4jY2NcY';
 const SHARE_PATH = '/s/bEAA5i4SoF';
 const INVITE_TOKEN = '105920ef2cb8e6533a1fc98453da5fee';
+// A job of the release that has no handler now.
+const REPLACED_JOB_NAME = 'delete_expired_credentials';
 
 let server;
 let user;
@@ -28,6 +31,7 @@ async function restoreRelease({ DATABASE_URL, FILE_DIRECTORY }) {
   const dump = await readFile(`${RELEASE_DIRECTORY}/database.sql.gz`);
   const client = await connectClient(DATABASE_URL);
   await client.query(gunzipSync(dump).toString());
+  await client.query(sql`SELECT graphile_worker.add_job(${REPLACED_JOB_NAME})`);
   await client.end();
   await cp(`${RELEASE_DIRECTORY}/files`, FILE_DIRECTORY, { recursive: true });
 }
@@ -162,6 +166,14 @@ it('saves a waiting chat message', async () => {
 
 it('continues a waiting import', async () => {
   expect((await waitForItem('Cycle routes')).savedVia).toBe('import');
+});
+
+it('deletes a waiting job that has been replaced', async () => {
+  const jobs = await server.database.queryRows(
+    sql`SELECT id FROM graphile_worker.jobs WHERE task_identifier = ${REPLACED_JOB_NAME}`,
+  );
+
+  expect(jobs).toEqual([]);
 });
 
 it('sends a due reminder', async () => {
