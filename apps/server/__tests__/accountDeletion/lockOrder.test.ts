@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import { expect, it } from 'vitest';
 import {
   createSharedSpace,
@@ -6,19 +5,11 @@ import {
   removeMember,
 } from '../../../../test/support/sharing';
 import { useTestServer } from '../../../../test/support/useTestServer';
-import { waitUntil } from '../../../../test/support/waitUntil';
+import { waitUntilQueryIsBlocked } from '../../../../test/support/waitUntilQueryIsBlocked';
 import { deleteMember } from '../../src/spaces/memberQueries';
 import { lockSpace } from '../../src/spaces/queries';
 
 const server = useTestServer({ environment: { ROLE: 'api' } });
-
-function waitUntilQueryIsBlocked() {
-  return waitUntil(() =>
-    server.database.queryFirstRow(sql`
-      SELECT FROM pg_stat_activity
-      WHERE datname = current_database() AND wait_event_type = 'Lock'`),
-  );
-}
 
 it('does not deadlock with a member who leaves a current and a former Space of the user', async () => {
   const user = await server.createUser();
@@ -37,7 +28,7 @@ it('does not deadlock with a member who leaves a current and a former Space of t
     await lockSpace(transaction, owner.id, formerSpace.id);
     await deleteMember(transaction, membership);
     deletion = user.api.delete('/v1/me', { data: { confirmation: 'DELETE' } });
-    await waitUntilQueryIsBlocked();
+    await waitUntilQueryIsBlocked(server.database);
     await lockSpace(transaction, owner.id, currentSpace.id);
   });
 

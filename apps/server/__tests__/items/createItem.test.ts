@@ -76,6 +76,15 @@ describe('a new save', () => {
     expect(item.id).not.toBe(otherItem.id);
     expect(item.body).toBe('Mine');
   });
+
+  it('into the Personal Space does not wait for the lock that sorting holds', async () => {
+    const response = await server.database.runTransaction(async transaction => {
+      await lockSpaceCategories(transaction, user.personalSpaceId);
+      return user.postItem({ body: 'Note' });
+    });
+
+    expect(response.status).toBe(201);
+  });
 });
 
 describe('an invalid save', () => {
@@ -109,15 +118,6 @@ describe('an invalid save', () => {
       expect(await getSaveCount()).toBe(0);
     },
   );
-
-  it('into the Personal Space does not wait for the lock that sorting holds', async () => {
-    const response = await server.database.runTransaction(async transaction => {
-      await lockSpaceCategories(transaction, user.personalSpaceId);
-      return user.postItem({ body: 'Note' });
-    });
-
-    expect(response.status).toBe(201);
-  });
 
   it("into another user's Space is not found", async () => {
     const otherUser = await server.createUser();

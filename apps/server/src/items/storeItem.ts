@@ -5,6 +5,7 @@ import {
   type Item,
 } from '@tuckaway/contract';
 import type { UserRecord } from '../account/user';
+import { lockSpaceCategories } from '../categories/queries';
 import type { Transaction } from '../db/database';
 import { ApiError } from '../http/ApiError';
 import { indexItemKeywords } from '../search/indexing/indexItemKeywords';
@@ -12,17 +13,28 @@ import { requireLockedSpace } from '../spaces/access';
 import { tryConsumeUsage } from '../usage/usage';
 import { editItemText } from './editItemText';
 import { assertHasContent, buildItemRow, type NewItem } from './newItem';
-import { requireLockedItem } from './requireItem';
+import { findItem, lockItem } from './readQueries';
 import { findDuplicate, insertItem, type NewItemRow } from './saveQueries';
+
+/** Returns nothing if `row` has no duplicate, or if that is deleted before its lock is granted. */
+async function lockDuplicate(
+  transaction: Transaction,
+  row: NewItemRow,
+): Promise<Item | undefined> {
+  const duplicate = await findDuplicate(transaction, row);
+  if (!duplicate) return undefined;
+  // An import or a message locks several duplicates, and a category change several items.
+  await lockSpaceCategories(transaction, row.spaceId);
+  await lockItem(transaction, duplicate.id);
+  return findItem(transaction, row.creatorId, duplicate.id);
+}
 
 /** Returns the existing item, with the new text appended if the saver may edit it. */
 async function mergeIntoDuplicate(
   transaction: Transaction,
   row: NewItemRow,
-  itemId: string,
+  item: Item,
 ): Promise<Item> {
-  const userId = row.creatorId;
-  const item = await requireLockedItem(transaction, userId, itemId);
   if (!row.body || !item.canEdit || item.body?.includes(row.body)) return item;
 
   const body = item.body ? `${item.body}\n\n${row.body}` : row.body;
@@ -32,7 +44,11 @@ async function mergeIntoDuplicate(
       `This is already saved, and its note would pass the limit of ${MAX_TEXT_LENGTH.toLocaleString('en-US')} characters.`,
     );
   }
-  return editItemText(transaction, { userId, itemId, edit: { body } });
+  return editItemText(transaction, {
+    userId: row.creatorId,
+    itemId: item.id,
+    edit: { body },
+  });
 }
 
 async function consumeSave(
@@ -59,15 +75,15 @@ export async function storeItem(
 ): Promise<CreateItemResponse> {
   assertHasContent(newItem);
   const spaceId = newItem.spaceId ?? user.personalSpaceId;
-  // The user's lock covers the Personal Space, so a save there never waits for the pipeline.
+  // The user's lock covers the Personal Space, so a new item there never waits for the pipeline.
   if (spaceId !== user.personalSpaceId)
     await requireLockedSpace(transaction, user.id, spaceId);
   const row = buildItemRow(newItem, { creatorId: user.id, spaceId, now });
 
   const duplicate =
-    row.kind === 'note' ? undefined : await findDuplicate(transaction, row);
+    row.kind === 'note' ? undefined : await lockDuplicate(transaction, row);
   if (duplicate) {
-    const item = await mergeIntoDuplicate(transaction, row, duplicate.id);
+    const item = await mergeIntoDuplicate(transaction, row, duplicate);
     return { item, isDuplicate: true };
   }
 
