@@ -111,6 +111,14 @@ describe('a snippet', async () => {
     expect(snippet.text).toBe('Buy lantern <b>');
   });
 
+  it('of a Markdown file has no markers', async () => {
+    const file = new File(['Buy a **lantern**'], 'list.md');
+
+    const snippet = await searchForSnippet({ file }, 'lantern');
+
+    expect(snippet.text).toBe('Buy a lantern');
+  });
+
   it('highlights the original spelling in a short, well-formed text, whatever surrounds it', () => {
     const texts = fc.string({ unit: 'binary', maxLength: 300, size: 'max' });
 

@@ -81,14 +81,12 @@ export function createAppLinkRouter({
 
   const incompletePaths = DEEP_LINK_TARGETS.map(target => `/${target}{/*rest}`);
   router.get(incompletePaths, (_request, response) => {
-    response
-      .status(404)
-      .send(
-        renderTemplate('pages/notice', {
-          ...INCOMPLETE_LINK_PAGE,
-          installLinks,
-        }),
-      );
+    response.status(404).send(
+      renderTemplate('pages/notice', {
+        ...INCOMPLETE_LINK_PAGE,
+        installLinks,
+      }),
+    );
   });
 
   return router;

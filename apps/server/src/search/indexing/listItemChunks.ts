@@ -1,6 +1,7 @@
 import { unescape } from 'node:querystring';
 import {
   collapseWhitespace,
+  isMarkdownFileName,
   removeMarkdownMarkers,
   sanitizeText,
   type Item,
@@ -43,12 +44,18 @@ export function listLabelChunks(item: IndexableItem): Chunk[] {
   return chunks.filter(chunk => chunk.text !== '');
 }
 
+function getPlainPageText({ pageText, fileName = null }: IndexableItem) {
+  return pageText && isMarkdownFileName(fileName)
+    ? removeMarkdownMarkers(pageText)
+    : pageText;
+}
+
 /** All of the item's text, the user's own words first. */
 export function listTextChunks(item: IndexableItem): Chunk[] {
   const texts: [SnippetField, IndexableItem[OptionalField]][] = [
     ['body', item.body && removeMarkdownMarkers(item.body)],
     ['pageText', item.description],
-    ['pageText', item.pageText],
+    ['pageText', getPlainPageText(item)],
     ['ocrText', item.ocrText],
   ];
   return texts
