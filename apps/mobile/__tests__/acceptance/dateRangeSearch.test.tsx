@@ -6,7 +6,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import {
   enterQuery,
   openSearch,
-  pressControl,
+  pressSearchControl,
   waitForResults,
 } from '../search/searchScreen';
 import { createUser } from '../support';
@@ -30,7 +30,7 @@ test('acceptance check 6: Date-range search', async () => {
   enterQuery('last week');
   await waitForResults(['Boiler service', 'Lemon pasta']);
 
-  await pressControl(
+  await pressSearchControl(
     `Remove ${format(lastMonday, 'd MMM')} – ${format(lastSunday, 'd MMM')} filter`,
   );
   expect(await screen.findByLabelText('Date range')).toBeOnTheScreen();

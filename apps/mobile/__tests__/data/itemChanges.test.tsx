@@ -71,10 +71,10 @@ test('a refused move does not undo a later like of the same item', async () => {
 });
 
 test('a move made offline changes the row and the category count at once', async () => {
-  const money = await user.getCategory('Money');
+  const moneyCategory = await user.getCategory('Money');
   app.network.disconnect();
 
-  await app.dispatch(updateItem(soup, { categoryId: money.id }));
+  await app.dispatch(updateItem(soup, { categoryId: moneyCategory.id }));
 
   expect(await screen.findByText(/^Money ·/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Money' })).toHaveTextContent(

@@ -32,7 +32,7 @@ describe("Apple's native sheet", () => {
     const credential = { identityToken: 'token', authorizationCode: 'code' };
     signInAsync.mockResolvedValue({
       ...credential,
-      email: 'ana@users.example',
+      email: 'user@users.example',
     });
 
     expect(await signIn.requestAppleCredential('nonce')).toEqual(credential);

@@ -4,7 +4,7 @@ import {
   enterQuery,
   listResultTitles,
   openSearch,
-  pressControl,
+  pressSearchControl,
   waitForResults,
 } from './searchScreen';
 
@@ -99,7 +99,7 @@ test('offline, a chip filters the cached saves', async () => {
   app.network.disconnect();
   await screen.findByText(OFFLINE_MESSAGE);
 
-  await pressControl('Liked, 1 result');
+  await pressSearchControl('Liked, 1 result');
 
   await waitForResults(['Boiler service']);
 });

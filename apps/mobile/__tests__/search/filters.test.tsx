@@ -11,7 +11,7 @@ import {
   enterQuery,
   getSearchField,
   openSearch,
-  pressControl,
+  pressSearchControl,
   selectOption,
   waitForResults,
 } from './searchScreen';
@@ -25,7 +25,7 @@ beforeAll(async () => {
 });
 
 async function pickDay(fieldLabel, day) {
-  await pressControl(fieldLabel);
+  await pressSearchControl(fieldLabel);
   fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', day);
 }
 
@@ -48,7 +48,7 @@ describe('chips', () => {
   test('Liked with no text lists the liked saves', async () => {
     await openSearch(user);
 
-    await pressControl('Liked, 1 result');
+    await pressSearchControl('Liked, 1 result');
 
     await waitForResults([TIKTOK_TITLE]);
   });
@@ -56,10 +56,10 @@ describe('chips', () => {
   test('several sources can be chosen at once', async () => {
     await openSearch(user);
 
-    await pressControl('Source');
-    await pressControl('TikTok, 1 result');
-    await pressControl('Notes, 1 result');
-    await pressControl('Done');
+    await pressSearchControl('Source');
+    await pressSearchControl('TikTok, 1 result');
+    await pressSearchControl('Notes, 1 result');
+    await pressSearchControl('Done');
 
     await waitForResults([TIKTOK_TITLE, NOTE_TITLE]);
     expect(screen.getByLabelText('Source: TikTok, Notes')).toBeSelected();
@@ -68,8 +68,8 @@ describe('chips', () => {
   test('the source counts take the other filters into account', async () => {
     await openSearch(user);
 
-    await pressControl('Liked, 1 result');
-    await pressControl('Source');
+    await pressSearchControl('Liked, 1 result');
+    await pressSearchControl('Source');
 
     expect(
       await screen.findByLabelText('Instagram, 0 results'),
@@ -83,7 +83,7 @@ describe('chips', () => {
     await member.createItem({ title: 'Diary' });
     await openSearch(member);
 
-    await pressControl('Space');
+    await pressSearchControl('Space');
     await selectOption(space.name);
 
     await waitForResults(['Bin days']);
@@ -95,7 +95,7 @@ describe('chips', () => {
       const { owner } = await createLibraryWithSubcategory();
       await openSearch(owner);
 
-      await pressControl('Category');
+      await pressSearchControl('Category');
       await selectOption(name);
 
       await waitForResults([NOTE_TITLE]);
@@ -106,7 +106,7 @@ describe('chips', () => {
     const { owner, subcategory } = await createLibraryWithSubcategory();
     await openSearch(owner);
     enterQuery('pasta');
-    await pressControl('Category');
+    await pressSearchControl('Category');
     await selectOption('Canteen');
     await waitForResults([NOTE_TITLE]);
 
@@ -118,7 +118,7 @@ describe('chips', () => {
   test('a date preset leaves out older saves', async () => {
     await openSearch(user);
 
-    await pressControl('Date range');
+    await pressSearchControl('Date range');
     await selectOption('Past 7 days');
 
     await waitForResults([TIKTOK_TITLE, INSTAGRAM_TITLE]);
@@ -127,11 +127,11 @@ describe('chips', () => {
   test('a custom range includes the whole of its last day', async () => {
     await openSearch(user);
 
-    await pressControl('Date range');
+    await pressSearchControl('Date range');
     await selectOption('Custom range');
     await pickDay(/^From /, new Date(2025, 2, 1));
     await pickDay(/^To /, new Date(2025, 2, 10));
-    await pressControl('Apply');
+    await pressSearchControl('Apply');
 
     await waitForResults([NOTE_TITLE]);
   });
@@ -139,7 +139,7 @@ describe('chips', () => {
   test('an end before the start of a custom range moves the start', async () => {
     await openSearch(user);
 
-    await pressControl('Date range');
+    await pressSearchControl('Date range');
     await selectOption('Custom range');
     await pickDay(/^To /, new Date(2025, 2, 10));
 
@@ -151,10 +151,10 @@ describe('chips', () => {
   test('Clear filters resets the chips and keeps the text', async () => {
     await openSearch(user);
     enterQuery('pasta');
-    await pressControl('Liked, 1 result');
+    await pressSearchControl('Liked, 1 result');
     await waitForResults([TIKTOK_TITLE]);
 
-    await pressControl('Clear filters');
+    await pressSearchControl('Clear filters');
 
     await waitForResults(ALL_TITLES);
   });
@@ -177,7 +177,7 @@ describe('filter words', () => {
     await openSearch(owner);
     enterQuery('yesterday');
 
-    await pressControl(/^Remove .+ filter$/);
+    await pressSearchControl(/^Remove .+ filter$/);
 
     await waitForResults(['Yesterday chords']);
   });
@@ -185,7 +185,7 @@ describe('filter words', () => {
   test('are a filter again when they are typed anew', async () => {
     await openSearch(user);
     enterQuery('pasta from tiktok');
-    await pressControl('Remove TikTok filter');
+    await pressSearchControl('Remove TikTok filter');
     await screen.findByLabelText('Source');
 
     enterQuery('pasta');
@@ -210,7 +210,7 @@ describe('filter words', () => {
     await openSearch(user);
     enterQuery('pasta from youtube');
 
-    await pressControl('Clear filters');
+    await pressSearchControl('Clear filters');
 
     await waitForResults(ALL_TITLES);
     expect(getSearchField()).toHaveDisplayValue('pasta');

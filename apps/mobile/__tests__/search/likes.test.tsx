@@ -10,7 +10,7 @@ import {
   enterQuery,
   openSearch,
   openTab,
-  pressControl,
+  pressSearchControl,
   waitForResults,
 } from './searchScreen';
 
@@ -27,7 +27,7 @@ test('liking a result raises the Liked count at once', async () => {
   const { user } = await createPastaLibrary();
   await searchWithoutSavingLikes(user, 'pasta');
 
-  await pressControl(`Like ${NOTE_TITLE}`);
+  await pressSearchControl(`Like ${NOTE_TITLE}`);
 
   expect(screen.getByLabelText('Liked, 2 results')).toBeOnTheScreen();
 });
@@ -36,7 +36,7 @@ test('liking a result shows on Home at once', async () => {
   const { user } = await createPastaLibrary();
   await searchWithoutSavingLikes(user, 'pasta');
 
-  await pressControl(`Like ${NOTE_TITLE}`);
+  await pressSearchControl(`Like ${NOTE_TITLE}`);
   await openTab('Home');
 
   const home = within(screen.UNSAFE_getByType(HomeScreen));
@@ -48,10 +48,10 @@ test('unliking under the Liked filter removes the result from the list and the c
   await user.api.patch(`/v1/items/${note.id}`, { liked: true });
   await searchWithoutSavingLikes(user, 'liked pasta');
 
-  await pressControl(`Unlike ${NOTE_TITLE}`);
+  await pressSearchControl(`Unlike ${NOTE_TITLE}`);
 
   expect(screen.getByText('1 result')).toBeOnTheScreen();
   await waitForResults([TIKTOK_TITLE]);
-  await pressControl('Source');
+  await pressSearchControl('Source');
   expect(await screen.findByLabelText('Notes, 0 results')).toBeOnTheScreen();
 });

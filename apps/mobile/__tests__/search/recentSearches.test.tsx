@@ -11,7 +11,7 @@ import {
   getSearchScreen,
   openSearch,
   openTab,
-  pressControl,
+  pressSearchControl,
   waitForResults,
 } from './searchScreen';
 
@@ -56,7 +56,7 @@ test('opening a result records its search', async () => {
 
   fireEvent.press(await getSearchScreen().findByText('Boiler service'));
   await pressButton('Back');
-  await pressControl('Clear search');
+  await pressSearchControl('Clear search');
 
   expect(await listRecentSearches()).toEqual(['boiler']);
 });
@@ -76,7 +76,7 @@ test('one recent search can be removed', async () => {
   await openSearch(await createUser());
   submitQueries('pasta', 'boiler');
 
-  await pressControl('Remove pasta from recent searches');
+  await pressSearchControl('Remove pasta from recent searches');
 
   expect(await listRecentSearches()).toEqual(['boiler']);
 });
@@ -85,7 +85,7 @@ test('Clear all removes every recent search', async () => {
   await openSearch(await createUser());
   submitQueries('pasta', 'boiler');
 
-  await pressControl('Clear all');
+  await pressSearchControl('Clear all');
 
   expect(await listRecentSearches()).toEqual([]);
 });

@@ -9,7 +9,7 @@ import {
   getSearchField,
   getSearchScreen,
   openSearch,
-  pressControl,
+  pressSearchControl,
   waitForResults,
 } from './searchScreen';
 
@@ -100,7 +100,7 @@ test('Start over empties the field after a search without results', async () => 
   await openSearch(user);
   enterQuery('xqzvk wjfhg');
 
-  await pressControl('Start over');
+  await pressSearchControl('Start over');
 
   expect(getSearchField()).toHaveDisplayValue('');
 });
@@ -119,7 +119,7 @@ test('clearing the field brings the suggestions back', async () => {
   enterQuery('boiler');
   await waitUntilGone('Try searching for');
 
-  await pressControl('Clear search');
+  await pressSearchControl('Clear search');
 
   expect(await screen.findByText('Try searching for')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ export function enterQuery(text) {
   fireEvent.changeText(getSearchField(), text);
 }
 
-export async function pressControl(label) {
+export async function pressSearchControl(label) {
   fireEvent.press(await getSearchScreen().findByLabelText(label));
 }
 

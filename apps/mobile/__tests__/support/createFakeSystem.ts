@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { act } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
-/** Plays the operating system: it opens links and moves the app to the background. */
+/** Simulates the operating system: it opens links and moves the app to the background. */
 export function createFakeSystem() {
   const events = new EventEmitter().setMaxListeners(0);
 

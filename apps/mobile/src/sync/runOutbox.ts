@@ -47,7 +47,7 @@ async function attemptOperation(
 }
 
 /** An outage or a rate limit would have failed any other operation too. */
-async function isOperationAtFault(
+async function isCausedByOperation(
   { store, signal }: OutboxContext,
   failure: RequestError,
 ): Promise<boolean> {
@@ -75,7 +75,7 @@ async function deliverOperation(
 
     failureCount++;
     const isRefused = isRefusal(failure);
-    if (!isRefused && (await isOperationAtFault(context, failure)))
+    if (!isRefused && (await isCausedByOperation(context, failure)))
       faultCount++;
     if (!isActive(context)) return;
 

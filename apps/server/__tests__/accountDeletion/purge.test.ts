@@ -58,13 +58,13 @@ async function populateAccount(user) {
   await connectServices(user);
 
   const ownSpace = await createSharedSpace(user);
-  const survivingSpace = await createSharedSpace(
+  const remainingSpace = await createSharedSpace(
     user,
     await server.createUser(),
   );
   await createInvite(user, ownSpace);
   await user.saveItem({ body: PRIVATE_WORD, spaceId: ownSpace.id });
-  await user.saveItem({ body: PRIVATE_WORD, spaceId: survivingSpace.id });
+  await user.saveItem({ body: PRIVATE_WORD, spaceId: remainingSpace.id });
 
   await runImport(
     user,

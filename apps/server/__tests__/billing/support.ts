@@ -18,7 +18,7 @@ export const getPlan = async user => (await user.getAccount()).plan;
 export const getSubscription = async user =>
   (await user.api.get('/v1/billing')).data.subscription;
 
-/** A test server with functions that play `store`. */
+/** A test server with functions that simulate `store`. */
 export function useStoreServer(store) {
   const server = useTestServer();
   afterEach(() => server.standIns.stores.interceptRequests(null));

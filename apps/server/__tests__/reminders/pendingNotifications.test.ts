@@ -21,7 +21,7 @@ async function sendPush(device) {
   return reminder;
 }
 
-async function listPending(device) {
+async function listPendingNotifications(device) {
   return (await device.api.get('/v1/push/notifications')).data.notifications;
 }
 
@@ -29,12 +29,14 @@ it('keeps a notification for each device until that device acknowledges it', asy
   const phone = await registerDevice();
   const tablet = await registerDevice({ email: phone.email });
   await sendPush(phone);
-  const [{ id }] = await listPending(phone);
+  const [{ id }] = await listPendingNotifications(phone);
 
   await phone.api.post('/v1/push/acknowledgements', { ids: [id] });
 
-  expect(await listPending(phone)).toEqual([]);
-  expect(await listPending(tablet)).toMatchObject([{ body: 'Book the ferry' }]);
+  expect(await listPendingNotifications(phone)).toEqual([]);
+  expect(await listPendingNotifications(tablet)).toMatchObject([
+    { body: 'Book the ferry' },
+  ]);
 });
 
 it('does not give a notification to another user', async () => {
@@ -42,7 +44,7 @@ it('does not give a notification to another user', async () => {
 
   await sendPush(await registerDevice());
 
-  expect(await listPending(otherPhone)).toEqual([]);
+  expect(await listPendingNotifications(otherPhone)).toEqual([]);
 });
 
 it('does not repeat a notification after a new sign-in', async () => {
@@ -50,7 +52,9 @@ it('does not repeat a notification after a new sign-in', async () => {
   await sendPush(phone);
 
   expect(
-    await listPending(await registerDevice({ email: phone.email })),
+    await listPendingNotifications(
+      await registerDevice({ email: phone.email }),
+    ),
   ).toEqual([]);
 });
 
@@ -60,7 +64,7 @@ it('deletes a pending notification with its item', async () => {
 
   await phone.api.delete(`/v1/items/${itemId}`);
 
-  expect(await listPending(phone)).toEqual([]);
+  expect(await listPendingNotifications(phone)).toEqual([]);
 });
 
 it('deletes a pending notification when its reminder is set again', async () => {
@@ -69,7 +73,7 @@ it('deletes a pending notification when its reminder is set again', async () => 
 
   await phone.api.patch(`/v1/reminders/${id}`, { fireAt: getTimeInHours(3) });
 
-  expect(await listPending(phone)).toEqual([]);
+  expect(await listPendingNotifications(phone)).toEqual([]);
 });
 
 it.each([
@@ -83,5 +87,5 @@ it.each([
   const [expiryHandler] = createExpiredDataJobHandlers(server.services);
   await expiryHandler.run({}, { attempt: 1, isLastAttempt: false });
 
-  expect(await listPending(phone)).toHaveLength(expectedCount);
+  expect(await listPendingNotifications(phone)).toHaveLength(expectedCount);
 });

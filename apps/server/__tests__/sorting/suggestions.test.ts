@@ -23,7 +23,7 @@ async function saveFitnessNotes(count, hashtags, fields = {}) {
   return items;
 }
 
-async function raiseSuggestion(hashtags) {
+async function createSuggestion(hashtags) {
   await saveFitnessNotes(5, hashtags);
   const [suggestion] = await sorting.listSuggestions('Fitness');
   return suggestion;
@@ -38,7 +38,7 @@ const answerSuggestion = ({ id }, answer) =>
 
 describe('a suggestion', () => {
   it('is raised when five items of a category share a tag', async () => {
-    expect(await raiseSuggestion('#running')).toMatchObject({
+    expect(await createSuggestion('#running')).toMatchObject({
       proposedName: 'Running',
       state: 'open',
       itemCount: 5,
@@ -100,19 +100,19 @@ describe('a suggestion', () => {
   });
 
   it("does not repeat the category's own name", async () => {
-    expect(await raiseSuggestion('#fitness')).toBeUndefined();
+    expect(await createSuggestion('#fitness')).toBeUndefined();
   });
 
   it('is not proposed again after a dismissal', async () => {
-    await answerSuggestion(await raiseSuggestion('#running'), 'dismiss');
+    await answerSuggestion(await createSuggestion('#running'), 'dismiss');
 
-    expect(await raiseSuggestion('#running #trail')).toMatchObject({
+    expect(await createSuggestion('#running #trail')).toMatchObject({
       proposedName: 'Trail',
     });
   });
 
   it('is not offered at the sub-category limit', async () => {
-    await raiseSuggestion('#running');
+    await createSuggestion('#running');
 
     for (const name of ['Yoga', 'Swimming', 'Cycling'])
       await sorting.createCategory(name, 'Fitness');
@@ -125,7 +125,7 @@ describe('a suggestion', () => {
 
     await user.api.delete(`/v1/items/${item.id}`);
 
-    expect(await raiseSuggestion('#yoga')).toMatchObject({
+    expect(await createSuggestion('#yoga')).toMatchObject({
       proposedName: 'Yoga',
     });
   });
@@ -149,7 +149,7 @@ describe('accepting a suggestion', () => {
   it('moves only the tagged items into a new sub-category', async () => {
     const [{ categoryId }] = await saveFitnessNotes(1, '#yoga');
 
-    await answerSuggestion(await raiseSuggestion('#running'), 'accept');
+    await answerSuggestion(await createSuggestion('#running'), 'accept');
 
     expect(await sorting.getCategory('Running')).toMatchObject({
       parentId: categoryId,
@@ -159,7 +159,7 @@ describe('accepting a suggestion', () => {
   });
 
   it('routes later items with the tag, from any source', async () => {
-    await answerSuggestion(await raiseSuggestion('#running'), 'accept');
+    await answerSuggestion(await createSuggestion('#running'), 'accept');
 
     const [item] = await saveFitnessNotes(1, '#running', {
       savedVia: 'extension',
@@ -172,7 +172,7 @@ describe('accepting a suggestion', () => {
   });
 
   it('works only once', async () => {
-    const suggestion = await raiseSuggestion('#running');
+    const suggestion = await createSuggestion('#running');
 
     const responses = await Promise.all([
       answerSuggestion(suggestion, 'accept'),

@@ -16,7 +16,7 @@ const PARAMETER = /:([a-z]\w+)(?=["/]|$)/g;
 const BOOKMARK_FILE =
   '<!DOCTYPE NETSCAPE-Bookmark-file-1><DL><DT><A HREF="https://soup.example/">Soup</A></DL>';
 
-async function raiseSuggestion({ owner, space }) {
+async function createSuggestion({ owner, space }) {
   for (const title of ['One', 'Two', 'Three', 'Four', 'Five']) {
     await owner.saveItem({ title, body: 'A recipe #pasta', spaceId: space.id });
   }
@@ -65,7 +65,7 @@ const PARAMETER_FACTORIES = {
   rule: async fixture => (await createRoutingRule(fixture)).id,
   browser: async fixture => (await pairBrowser(fixture)).id,
   import: async ({ owner }) => (await runImport(owner, BOOKMARK_FILE)).id,
-  suggestion: async fixture => (await raiseSuggestion(fixture)).id,
+  suggestion: async fixture => (await createSuggestion(fixture)).id,
   category: async ({ owner, space }) =>
     (await createSortingClient(owner, space.id).getCategory('Recipes')).id,
 };

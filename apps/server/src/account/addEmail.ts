@@ -2,7 +2,7 @@ import type { AddEmailRequest } from '@tuckaway/contract';
 import { redeemEmailCode } from '../auth/redeemEmailCode';
 import type { EmailCodeDependencies } from '../auth/sendEmailCode';
 import { ApiError } from '../http/ApiError';
-import { isEmailTaken, trySetEmail } from './queries';
+import { isEmailInUse, trySetEmail } from './queries';
 import type { UserRecord } from './user';
 
 /** Gives an address to an account whose identity provider has proven none. */
@@ -15,7 +15,7 @@ export async function addEmail(
   if (user.email === email) return;
 
   await redeemEmailCode(dependencies, { email, code }, async transaction => {
-    if (await isEmailTaken(transaction, email)) {
+    if (await isEmailInUse(transaction, email)) {
       throw new ApiError(
         'conflict',
         'That address already has a Tuckaway account. Go back and use another one.',

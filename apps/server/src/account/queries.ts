@@ -63,7 +63,7 @@ export function insertUser(
     RETURNING id`);
 }
 
-export async function isEmailTaken(
+export async function isEmailInUse(
   queryable: Queryable,
   email: string,
 ): Promise<boolean> {

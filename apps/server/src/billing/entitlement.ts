@@ -3,7 +3,7 @@ import { addDuration } from '../time/addDuration';
 import type { PlanFields } from './queries';
 
 // A store can charge a renewal, and report it, some hours after the period ends.
-const RENEWAL_LEEWAY = { hours: 24 };
+const MAX_RENEWAL_DELAY = { hours: 24 };
 
 type SubscriptionState = Pick<
   Subscription,
@@ -17,7 +17,7 @@ function getAccessEnd({
 }: SubscriptionState): Date {
   const periodEnd = new Date(expiresAt);
   return status === 'active' && isRenewing
-    ? addDuration(periodEnd, RENEWAL_LEEWAY)
+    ? addDuration(periodEnd, MAX_RENEWAL_DELAY)
     : periodEnd;
 }
 
@@ -33,19 +33,19 @@ export function derivePlan(
   subscriptions: Subscription[],
   now: Date,
 ): PlanFields {
-  const granting = subscriptions.filter(subscription =>
+  const proSubscriptions = subscriptions.filter(subscription =>
     grantsPro(subscription, now),
   );
-  if (granting.length === 0)
+  if (proSubscriptions.length === 0)
     return { plan: 'free', proExpiresAt: null, isProRenewing: false };
 
-  const endTimes = granting.map(subscription =>
+  const endTimes = proSubscriptions.map(subscription =>
     getAccessEnd(subscription).getTime(),
   );
   return {
     plan: 'pro',
     proExpiresAt: new Date(Math.max(...endTimes)).toISOString(),
-    isProRenewing: granting.some(({ isRenewing }) => isRenewing),
+    isProRenewing: proSubscriptions.some(({ isRenewing }) => isRenewing),
   };
 }
 

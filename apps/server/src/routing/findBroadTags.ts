@@ -13,10 +13,10 @@ export function findBroadTags(
   { categories, targetId }: { categories: Category[]; targetId: string },
 ): string[] {
   // Moves to Yoga tagged "yoga" and "workout" must not redirect every workout.
-  const userMadeTargets = categories.filter(
+  const userCreatedTargets = categories.filter(
     ({ id, createdBy }) => id === targetId && createdBy !== 'system',
   );
-  const otherTags = tags.filter(tag => !isNameOf(userMadeTargets, tag));
+  const otherTags = tags.filter(tag => !isNameOf(userCreatedTargets, tag));
   if (otherTags.length < tags.length) return otherTags;
 
   // Moves to Honeymoon tagged "japan" and "travel" must not redirect all of Travel.

@@ -9,7 +9,7 @@ export const TEXT_FIELD_LABELS = {
   pageText: 'Saved text',
 };
 
-function describeArrival({ agentChannel, savedVia }: Item): string {
+function describeSavedVia({ agentChannel, savedVia }: Item): string {
   if (agentChannel) return ` via ${SOURCE_LABELS[agentChannel]}`;
   return savedVia === 'extension' ? ' via Chrome' : '';
 }
@@ -19,7 +19,7 @@ export function describeOrigin(item: Item): string {
   return [
     getOriginLabel(item),
     item.kind === 'document' && item.fileSize && formatFileSize(item.fileSize),
-    `Saved ${formatDay(item.savedAt)}${describeArrival(item)}`,
+    `Saved ${formatDay(item.savedAt)}${describeSavedVia(item)}`,
   ]
     .filter(Boolean)
     .join(' · ');

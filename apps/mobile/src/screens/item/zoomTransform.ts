@@ -46,10 +46,10 @@ export function scaleTransform(
 ): ZoomTransform {
   'worklet';
   const scale = clampValue(transform.scale * factor, 1, MAX_SCALE);
-  const growth = scale / transform.scale - 1;
+  const relativeScaleChange = scale / transform.scale - 1;
   const delta = {
-    x: (viewport.width / 2 + transform.x - focalPoint.x) * growth,
-    y: (viewport.height / 2 + transform.y - focalPoint.y) * growth,
+    x: (viewport.width / 2 + transform.x - focalPoint.x) * relativeScaleChange,
+    y: (viewport.height / 2 + transform.y - focalPoint.y) * relativeScaleChange,
   };
   return panTransform({ ...transform, scale }, delta, viewport);
 }

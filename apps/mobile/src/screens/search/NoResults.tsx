@@ -7,20 +7,20 @@ import { formatCount } from '../../utils/formatCount';
 interface Props {
   unfilteredCount: number | null;
   clearAction: ButtonAction | undefined;
-  onStartOver: () => void;
+  onReset: () => void;
 }
 
 export default function NoResults({
   unfilteredCount,
   clearAction,
-  onStartOver,
+  onReset,
 }: Props) {
   if (!unfilteredCount) {
     return (
       <EmptyState
         icon={SearchX}
         message="Nothing matched. Try describing it differently."
-        action={{ label: 'Start over', onPress: onStartOver }}
+        action={{ label: 'Start over', onPress: onReset }}
       />
     );
   }

@@ -107,7 +107,7 @@ export default function SearchResults({
           <NoResults
             unfilteredCount={page.unfilteredCount}
             clearAction={clearAction}
-            onStartOver={() => form.resetForm('')}
+            onReset={() => form.resetForm('')}
           />
         )
       }

@@ -30,10 +30,10 @@ export function createNameScorer(
   /** Every word must fit. For "trip" in "Japan trip", it is enough that the item is about travel. */
   function scorePhrase(phrase: string): number {
     const wordKeys = getWordKeys(phrase).filter(key => !isGenericWord(key));
-    const isFitting = (key: string) =>
+    const isMatchingWord = (key: string) =>
       scoreWord(key) > 0 ||
       findTerms(key).some(({ topic }) => topic.subject === subject);
-    return wordKeys.every(isFitting)
+    return wordKeys.every(isMatchingWord)
       ? Math.max(0, ...wordKeys.map(scoreWord))
       : 0;
   }

@@ -6,7 +6,7 @@ import { SUBJECTS, TOPICS, type Subject, type Topic } from './topics';
 // One unambiguous term is worth about 0.09 of similarity. Accuracy is flat from 0.1 to 0.15.
 const LEXICAL_WEIGHT = 0.125;
 // Texts with no topic, and texts in other languages, reach about this similarity by chance.
-const CHANCE_SIMILARITY = 0.35;
+const BASELINE_SIMILARITY = 0.35;
 const MIN_SCORE_WITH_TERMS = 0.42;
 const MIN_SCORE_WITHOUT_TERMS = 0.54;
 
@@ -28,7 +28,7 @@ export interface TopicAnalysis {
 
 function combineEvidence(similarity: number, termWeight: number): number {
   return (
-    Math.max(similarity, CHANCE_SIMILARITY) +
+    Math.max(similarity, BASELINE_SIMILARITY) +
     LEXICAL_WEIGHT * Math.log1p(termWeight)
   );
 }

@@ -3,12 +3,12 @@ import type { Database, Transaction } from '../../db/database';
 import {
   deleteWords,
   listWordsAndTerms,
-  takeStaleSpaceId,
+  dequeueStaleSpaceId,
 } from './vocabularyQueries';
 
 /** Returns false when no vocabulary is stale. */
 async function pruneNextVocabulary(transaction: Transaction): Promise<boolean> {
-  const spaceId = await takeStaleSpaceId(transaction);
+  const spaceId = await dequeueStaleSpaceId(transaction);
   if (!spaceId) return false;
 
   const { words, terms } = await listWordsAndTerms(transaction, spaceId);

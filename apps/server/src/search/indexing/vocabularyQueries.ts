@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/database';
 
 /** Removes the marks of one Space with a stale vocabulary, and returns its id. */
-export async function takeStaleSpaceId(
+export async function dequeueStaleSpaceId(
   queryable: Queryable,
 ): Promise<string | undefined> {
   const row = await queryable.queryFirstRow<{ spaceId: string }>(sql`

@@ -116,8 +116,8 @@ export function resolveNumericDate(groups: MatchGroups, now: DateTime): Period {
   if (Number(second) > 12 || Number(first) === Number(second)) {
     return resolveDate(monthFirst, now);
   }
-  const readings = [dayFirst, monthFirst].map(reading =>
-    resolveDate(reading, now).start.toFormat('d MMMM'),
+  const candidateLabels = [dayFirst, monthFirst].map(candidate =>
+    resolveDate(candidate, now).start.toFormat('d MMMM'),
   );
-  throw new InvalidDateError(`it could mean ${readings.join(' or ')}`);
+  throw new InvalidDateError(`it could mean ${candidateLabels.join(' or ')}`);
 }
