@@ -40,7 +40,7 @@ async function queueSaveOverQuota() {
   return itemId;
 }
 
-test('a save that always gets a 500 stays visible and does not block later saves', async () => {
+test('a save that always gets a 500 does not block later saves', async () => {
   app.network.disconnect();
   for (const title of ['Note A', 'Note B', 'Note C'])
     await saveNote(app, title);
@@ -49,8 +49,15 @@ test('a save that always gets a 500 stays visible and does not block later saves
   app.network.connect();
 
   await waitForServerTitles(user, ['Note C', 'Note B']);
+});
+
+test('a save that always gets a 500 stays visible with its reason and actions', async () => {
+  interceptSave('Note A', SERVER_ERROR);
+
+  await saveNote(app, 'Note A');
+
+  expect(await screen.findByText('The server failed.')).toBeOnTheScreen();
   expect(screen.getByText('Note A')).toBeOnTheScreen();
-  expect(screen.getByText('The server failed.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Remove' })).toBeOnTheScreen();
 });

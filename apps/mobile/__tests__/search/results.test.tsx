@@ -54,12 +54,20 @@ test('a screen reader hears the number of results', async () => {
   );
 });
 
-test('a result highlights the matching word and says where it is', async () => {
+test('a result says where the match is', async () => {
   await openSearch(user);
 
   enterQuery('every morning');
 
   expect(await screen.findByText(/^In the note ·/)).toBeOnTheScreen();
+});
+
+test('a result highlights the matching word', async () => {
+  await openSearch(user);
+
+  enterQuery('every morning');
+
+  await screen.findByText(/^In the note ·/);
   expect(screen.getAllByTestId('highlight').at(-1)).toHaveTextContent(
     /morning$/,
   );

@@ -92,10 +92,15 @@ describe('a button of the edited reply', () => {
     itemId = (await user.listItems())[0].id;
   });
 
-  it('likes the item, and counts as no message', async () => {
+  it('likes the item', async () => {
     await tapButton('Like');
 
     expect((await user.getItem(itemId)).liked).toBe(true);
+  });
+
+  it('counts as no message', async () => {
+    await tapButton('Like');
+
     expect((await getUsageCounts(user)).agentMessageCount).toBe(1);
   });
 

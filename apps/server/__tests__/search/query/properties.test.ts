@@ -47,13 +47,22 @@ test('no text causes an error', () => {
   );
 });
 
-test('a date range is never empty and never starts in the future', () => {
+test('a date range never starts in the future', () => {
   assertProperty(queryArbitrary, (query, options) => {
     const { dateRange } = parseTestQuery(query, options);
     fc.pre(dateRange !== null);
     const from = dateRange.from ? Date.parse(dateRange.from) : 0;
 
     expect(from).toBeLessThanOrEqual(options.now.getTime());
+  });
+});
+
+test('a date range is never empty', () => {
+  assertProperty(queryArbitrary, (query, options) => {
+    const { dateRange } = parseTestQuery(query, options);
+    fc.pre(dateRange !== null);
+    const from = dateRange.from ? Date.parse(dateRange.from) : 0;
+
     expect(from).toBeLessThan(
       dateRange.to ? Date.parse(dateRange.to) : Infinity,
     );

@@ -1,4 +1,4 @@
-import { hasLemma, type PartOfSpeech } from './wordNet';
+import { hasLemma, PARTS_OF_SPEECH, type PartOfSpeech } from './wordNet';
 
 /** Regular inflections, as pairs of a suffix and its replacement. */
 const SUFFIX_RULES: Record<PartOfSpeech, [string, string][]> = {
@@ -48,4 +48,8 @@ export function findLemma(
   return [word, ...baseForms, ...undoubledForms].find(form =>
     hasLemma(form, partOfSpeech),
   );
+}
+
+export function isWordNetWord(word: string): boolean {
+  return PARTS_OF_SPEECH.some(partOfSpeech => findLemma(word, partOfSpeech));
 }

@@ -1,10 +1,9 @@
 import pluralize from 'pluralize';
-import { findLemma } from '../../nlp/wordnet/findLemma';
+import { findLemma, isWordNetWord } from '../../nlp/wordnet/findLemma';
 import {
   findSynsets,
   followPointers,
   hasLemma,
-  PARTS_OF_SPEECH,
   type PartOfSpeech,
   type Synset,
 } from '../../nlp/wordnet/wordNet';
@@ -53,15 +52,11 @@ export function getBaseForm(word: string): string {
     : word;
 }
 
-function isEnglishWord(word: string): boolean {
-  return PARTS_OF_SPEECH.some(partOfSpeech => findLemma(word, partOfSpeech));
-}
-
 /** Whether `word` is unknown but starts with a known one, like the hashtag "easydinner". */
 export function isConcatenation(word: string): boolean {
   return (
-    !isEnglishWord(word) &&
-    LEADING_WORD_LENGTHS.some(length => isEnglishWord(word.slice(0, length)))
+    !isWordNetWord(word) &&
+    LEADING_WORD_LENGTHS.some(length => isWordNetWord(word.slice(0, length)))
   );
 }
 

@@ -1,5 +1,4 @@
-import { findLemma } from '../../nlp/wordnet/findLemma';
-import { PARTS_OF_SPEECH } from '../../nlp/wordnet/wordNet';
+import { isWordNetWord } from '../../nlp/wordnet/findLemma';
 import { isStopWord } from './stopWords';
 
 /** Shorter dictionary words also occur in random letters. */
@@ -10,10 +9,7 @@ const PREFIXES = new Set(
 
 export function isEnglishWord(word: string): boolean {
   if (isStopWord(word)) return true;
-  return (
-    /^[a-z]+$/.test(word) &&
-    PARTS_OF_SPEECH.some(partOfSpeech => findLemma(word, partOfSpeech))
-  );
+  return /^[a-z]+$/.test(word) && isWordNetWord(word);
 }
 
 function isEnglishRoot(part: string): boolean {
