@@ -5,7 +5,7 @@ import { createAccountDeletionRouter } from './accountDeletion/routes';
 import { createInboundRouter } from './agent/inbound/routes';
 import { createChannelRouter } from './agent/linking/routes';
 import { createAppLinkRouter } from './appLinks/routes';
-import { createAuthenticator } from './auth/authenticate';
+import { createAuthenticator, getSession } from './auth/authenticate';
 import { createEmailSignInRouter, createSignOutRouter } from './auth/routes';
 import { createStoreNotificationRouter } from './billing/notificationRoutes';
 import { createBillingRouter } from './billing/routes';
@@ -18,8 +18,8 @@ import {
 } from './extension/routes';
 import { createExtensionScopeGuard } from './extension/tokenScope';
 import { createExportRouter } from './exports/routes';
-import { createJsonParser } from './http/createJsonParser';
 import { ApiError } from './http/ApiError';
+import { createJsonParser } from './http/createJsonParser';
 import { createErrorHandler } from './http/errorHandler';
 import { createHealthRouter } from './http/healthRoutes';
 import { createRequestLogger } from './http/requestLogger';
@@ -71,7 +71,7 @@ export function createApp(services: Services, changeFeed: ChangeFeed): Express {
     '/v1',
     createAuthenticator(services),
     createExtensionScopeGuard(services),
-    createJsonParser(),
+    createJsonParser(request => getSession(request).user.id),
     createItemRouter(services),
     createItemFileRouter(services),
     createChangeRouter(services, changeFeed),
