@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 import type { Sql } from 'sql-template-tag';
 import { hashText } from '../crypto/secrets';
@@ -24,12 +23,6 @@ function convertToCamelCase(columnName: string): string {
   );
 }
 
-const nameByStatementText = new LRUCache({ max: 1000, memoMethod: hashText });
-const keyByColumnName = new LRUCache({
-  max: 1000,
-  memoMethod: convertToCamelCase,
-});
-
 export function createQueryable(
   runQuery: (query: pg.QueryConfig) => Promise<pg.QueryArrayResult<unknown[]>>,
 ): Queryable {
@@ -39,7 +32,7 @@ export function createQueryable(
     { text, values }: Sql,
     { isPrepared = true }: QueryOptions = {},
   ) {
-    const name = isPrepared ? nameByStatementText.memo(text) : undefined;
+    const name = isPrepared ? hashText(text) : undefined;
     return runQuery({ name, text, values });
   }
 
@@ -48,7 +41,7 @@ export function createQueryable(
     options?: QueryOptions,
   ): Promise<Row[]> {
     const { fields, rows } = await runStatement(statement, options);
-    const keys = fields.map(field => keyByColumnName.memo(field.name));
+    const keys = fields.map(field => convertToCamelCase(field.name));
     return rows.map(
       values =>
         Object.fromEntries(
