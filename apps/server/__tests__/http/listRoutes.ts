@@ -6,8 +6,9 @@ function listStackRoutes(stack, mountPath) {
       return Object.keys(route.methods).map(
         method => `${method.toUpperCase()} ${mountPath}${route.path}`,
       );
+    if (!handle.stack) return [];
     return listStackRoutes(
-      handle.stack ?? [],
+      handle.stack,
       mountPath + rawPath.replace(/\/$/, ''),
     );
   });

@@ -104,6 +104,7 @@ const PUBLIC_ROUTES = [
   ['GET /s/:slug', 200],
   ['GET /s/:photoSlug/image', 200],
   ['GET /invite/:inviteToken', 200],
+  ['GET /', 200],
   ['GET /item/:item', 200],
   ['GET /category/:category', 200],
   ['GET /space/:space', 200],

@@ -79,8 +79,8 @@ export function createAppLinkRouter({
     });
   }
 
-  const incompletePaths = DEEP_LINK_TARGETS.map(target => `/${target}{/*rest}`);
-  router.get(incompletePaths, (_request, response) => {
+  const linkPrefixes = DEEP_LINK_TARGETS.map(target => `/${target}`);
+  router.use(linkPrefixes, (_request, response) => {
     response.status(404).send(
       renderTemplate('pages/notice', {
         ...INCOMPLETE_LINK_PAGE,
