@@ -51,6 +51,22 @@ async function uploadLinks(links, plan = 'pro') {
   return { user, importId, isUploadStored };
 }
 
+/** Saves every batch without a worker, and returns the user. */
+async function importLinks(links) {
+  const { user, importId } = await uploadLinks(links);
+  let isRunning = true;
+  while (isRunning) isRunning = await saveNextBatch(server.services, importId);
+  return user;
+}
+
+function waitForFirstProcessedItem(user) {
+  return waitUntil(() =>
+    server.database.queryFirstRow(
+      sql`SELECT FROM items WHERE creator_id = ${user.id} AND status <> 'processing'`,
+    ),
+  );
+}
+
 it('reports progress after each batch', async () => {
   const { user, importId } = await uploadLinks(renderNumberedLinks(30));
 
@@ -109,6 +125,20 @@ it('ends as failed when a batch keeps failing, and keeps what it has saved', asy
     createdCount: MAX_BATCH_ENTRY_COUNT,
     failedCount: 5,
   });
+});
+
+it('starts sorting a later import before an earlier one is sorted', async () => {
+  const earlierUser = await importLinks(renderNumberedLinks(400));
+  const worker = await spawnWorker();
+  await waitForFirstProcessedItem(earlierUser);
+  await worker.stop();
+
+  const laterUser = await importLinks(renderNumberedLinks(200));
+  await spawnWorker();
+  await waitForFirstProcessedItem(laterUser);
+
+  const waitingItems = await earlierUser.listItems({ status: 'processing' });
+  expect(waitingItems.length).toBeGreaterThan(MAX_BATCH_ENTRY_COUNT);
 });
 
 it('deletes the upload when the import has ended', async () => {

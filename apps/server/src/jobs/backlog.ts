@@ -9,7 +9,10 @@ import type { Job } from './job';
 const BURST_INTERVAL = sql`interval '50 ms'`;
 const MAX_BURST_DELAY = sql`interval '5 s'`;
 
-/** A lower `priority` runs first. In a transaction, the job commits with the other writes. */
+/**
+ * The job runs after those that `enqueueJob` has added to the backlog pool,
+ * whatever their priority. Among backlog jobs, a lower `priority` runs first.
+ */
 export async function enqueueBacklogJob<Payload>(
   queryable: Queryable,
   job: Job<Payload>,

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database';
-import { enqueueJob } from '../../jobs/job';
+import { enqueueBacklogJob } from '../../jobs/backlog';
 import { enqueueImportedItemsJob } from '../jobs';
 import { deleteSavedBatches, markImportEnded } from './batchQueries';
 
@@ -22,7 +22,7 @@ export function endImport(
         FIRST_BATCH_PRIORITY + index,
         LAST_BATCH_PRIORITY,
       );
-      await enqueueJob(transaction, enqueueImportedItemsJob, batch, {
+      await enqueueBacklogJob(transaction, enqueueImportedItemsJob, batch, {
         priority,
       });
     }
