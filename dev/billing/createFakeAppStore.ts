@@ -48,7 +48,7 @@ function buildSubscription(
   };
 }
 
-/** Plays the App Store. `router`, served at `baseUrl`, is its Server API. */
+/** Simulates the App Store. `router`, served at `baseUrl`, is its Server API. */
 export function createFakeAppStore(baseUrl: string) {
   const authority = createFakeCertificateAuthority(baseUrl);
   const apiKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });

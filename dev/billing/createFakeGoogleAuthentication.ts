@@ -22,7 +22,7 @@ const tokenRequestSchema = z.object({
 // RSA keys are slow to generate, so one serves the service account and Google, in every test.
 const keyPair = generateKeyPair('RS256', { extractable: true });
 
-/** Plays Google's OAuth token endpoint and the signer of Pub/Sub's push tokens. */
+/** Simulates Google's OAuth token endpoint and the signer of Pub/Sub's push tokens. */
 export async function createFakeGoogleAuthentication(baseUrl: string) {
   const { publicKey, privateKey } = await keyPair;
   const accessToken = randomUUID();

@@ -26,7 +26,7 @@ function buildSubscription(order: Order) {
   };
 }
 
-/** Plays Google Play. `router`, served at `baseUrl`, is its Developer API. */
+/** Simulates Google Play. `router`, served at `baseUrl`, is its Developer API. */
 export async function createFakeGooglePlay(baseUrl: string) {
   const authentication = await createFakeGoogleAuthentication(baseUrl);
   const subscriptions = new Map<string, ReturnType<typeof buildSubscription>>();

@@ -15,7 +15,7 @@ const WEBHOOK_BUILDERS = {
 };
 const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png'];
 
-/** Plays one person's chat app: each action reaches the server as the provider's webhook. */
+/** Simulates one person's chat app: each action reaches the server as the provider's webhook. */
 export function createFakeChatClient(
   serverUrl: string,
   state: ProviderState,

@@ -5,9 +5,9 @@ import type {
   SignInWebViewProps,
 } from '../../apps/mobile/src/device/signIn';
 import {
-  answerConsentPage,
+  submitConsentPage,
   browserClient,
-} from '../identity/answerConsentPage';
+} from '../identity/submitConsentPage';
 
 /** Requests `url` with the app's user agent, and reports a redirect. */
 function FakeWebView({ url, shouldLoadUrl }: SignInWebViewProps) {
@@ -28,7 +28,7 @@ function FakeWebView({ url, shouldLoadUrl }: SignInWebViewProps) {
 export function createFakeSignIn(email?: string): SignIn {
   return {
     requestAppleCredential: null,
-    openAuthSheet: async url => (email ? answerConsentPage(url, email) : null),
+    openAuthSheet: async url => (email ? submitConsentPage(url, email) : null),
     WebView: FakeWebView,
   };
 }

@@ -55,7 +55,7 @@ export function createTestChat(
     listReplyTexts: () => listMessages('reply').map(reply => reply.text),
     readReply,
     requestReply,
-    linkTo: async (user: TestUser) =>
+    linkToUser: async (user: TestUser) =>
       requestReply((await requestLinkCode(user, channel)).code),
   };
 }
@@ -79,6 +79,6 @@ export async function createLinkedChat(
   channel?: Channel,
 ): Promise<TestChat> {
   const chat = createTestChat(server, channel);
-  await chat.linkTo(user);
+  await chat.linkToUser(user);
   return chat;
 }

@@ -15,10 +15,10 @@ function hasModalDialog(content: Document): boolean {
 }
 
 function findArticle(content: Document): Element | undefined {
-  const isSmallEnough =
+  const isWithinElementLimit =
     content.getElementsByTagName('*').length <= MAX_READABILITY_ELEMENT_COUNT;
   if (
-    !isSmallEnough ||
+    !isWithinElementLimit ||
     hasModalDialog(content) ||
     !isProbablyReaderable(content)
   ) {

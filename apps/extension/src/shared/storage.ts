@@ -50,9 +50,9 @@ function defineStoredValue<Value>(
   key: string,
   defaultValue: Value,
 ): StoredValue<Value> {
-  const toValue = (stored: unknown) => (stored ?? defaultValue) as Value;
+  const applyDefault = (stored: unknown) => (stored ?? defaultValue) as Value;
   return {
-    read: async () => toValue((await area.get(key))[key]),
+    read: async () => applyDefault((await area.get(key))[key]),
     write: value => area.set({ [key]: value }),
     remove: () => area.remove(key),
     subscribe(listener) {
@@ -60,7 +60,7 @@ function defineStoredValue<Value>(
         changes: Record<string, chrome.storage.StorageChange>,
       ) {
         const change = changes[key];
-        if (change) listener(toValue(change.newValue));
+        if (change) listener(applyDefault(change.newValue));
       }
       area.onChanged.addListener(handleChanges);
       return () => area.onChanged.removeListener(handleChanges);

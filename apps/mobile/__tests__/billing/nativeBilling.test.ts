@@ -9,7 +9,7 @@ jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 const PURCHASE = { receipt: 'signed-transaction', transactionId: '42' };
 const COMPLETED = { status: 'completed', purchases: [PURCHASE] };
 
-function createBillingOver(nativeModule) {
+function createBillingWithModule(nativeModule) {
   requireNativeModule.mockImplementation(
     name => ({ StoreBilling: nativeModule })[name],
   );
@@ -24,13 +24,13 @@ test.each([
 ])('the store on %s is %s', (platform, expectedStore) => {
   jest.replaceProperty(Platform, 'OS', platform);
 
-  expect(createBillingOver({}).store).toBe(expectedStore);
+  expect(createBillingWithModule({}).store).toBe(expectedStore);
 });
 
 test('getProducts asks for both plans', async () => {
   const getProducts = jest.fn();
 
-  await createBillingOver({ getProducts }).getProducts();
+  await createBillingWithModule({ getProducts }).getProducts();
 
   expect(getProducts).toHaveBeenCalledWith([
     'app.tuckaway.pro.yearly',
@@ -41,7 +41,7 @@ test('getProducts asks for both plans', async () => {
 test('purchase attaches the account id', async () => {
   const purchase = jest.fn();
 
-  await createBillingOver({ purchase }).purchase(
+  await createBillingWithModule({ purchase }).purchase(
     'app.tuckaway.pro.yearly',
     'account-id',
   );
@@ -57,7 +57,7 @@ test.each([
   ['restore', COMPLETED],
   ['listUnfinishedPurchases', [PURCHASE]],
 ])("%s returns the module's result", async (name, result) => {
-  const billing = createBillingOver({ [name]: async () => result });
+  const billing = createBillingWithModule({ [name]: async () => result });
 
   expect(await billing[name]()).toEqual(result);
 });
@@ -65,7 +65,7 @@ test.each([
 test("finishPurchase finishes Apple's transaction", async () => {
   const finishTransaction = jest.fn();
 
-  await createBillingOver({ finishTransaction }).finishPurchase(PURCHASE);
+  await createBillingWithModule({ finishTransaction }).finishPurchase(PURCHASE);
 
   expect(finishTransaction).toHaveBeenCalledWith('42');
 });
@@ -73,7 +73,7 @@ test("finishPurchase finishes Apple's transaction", async () => {
 test("finishPurchase leaves Google's purchase to the server", async () => {
   const finishTransaction = jest.fn();
 
-  await createBillingOver({ finishTransaction }).finishPurchase({
+  await createBillingWithModule({ finishTransaction }).finishPurchase({
     receipt: 'purchase-token',
   });
 
@@ -85,9 +85,9 @@ test("a purchase listener is subscribed to the module's event until it is remove
   const addListener = jest.fn(() => ({ remove }));
   const listener = jest.fn();
 
-  const removeListener = createBillingOver({ addListener }).addPurchaseListener(
-    listener,
-  );
+  const removeListener = createBillingWithModule({
+    addListener,
+  }).addPurchaseListener(listener);
   removeListener();
 
   expect(addListener).toHaveBeenCalledWith('onPurchasesChanged', listener);

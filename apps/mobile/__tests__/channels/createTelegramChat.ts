@@ -4,7 +4,7 @@ import { serverApi } from '../support';
 
 const HEADERS = { 'X-Telegram-Bot-Api-Secret-Token': 'dev-webhook-secret' };
 
-/** Plays a Telegram user: each action reaches the test server as Telegram's webhook. */
+/** Simulates a Telegram user: each action reaches the test server as Telegram's webhook. */
 export function createTelegramChat() {
   const chatId = randomInt(2 ** 47);
 
@@ -30,7 +30,7 @@ export function createTelegramChat() {
     sendText,
     blockBot: () => setBotStatus('kicked'),
     unblockBot: () => setBotStatus('member'),
-    async linkTo(user) {
+    async linkToUser(user) {
       const { data } = await user.api.post('/v1/channel-link-codes', {
         channel: 'telegram',
       });

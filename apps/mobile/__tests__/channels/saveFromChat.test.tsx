@@ -25,7 +25,7 @@ async function openSaveFromChat(options = {}) {
 async function openWithLinkedChat() {
   const user = await createUser();
   const chat = createTelegramChat();
-  await chat.linkTo(user);
+  await chat.linkToUser(user);
   const app = await openSaveFromChat({ user });
   await screen.findByLabelText('Telegram: Connected');
   return { app, chat };

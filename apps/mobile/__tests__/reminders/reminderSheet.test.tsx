@@ -98,7 +98,7 @@ describe('chat channels', () => {
   test('only a linked one appears', async () => {
     const { user } = await openSheet({ plan: 'pro' });
 
-    await createTelegramChat().linkTo(user);
+    await createTelegramChat().linkToUser(user);
 
     await screen.findByRole('button', { name: 'Telegram' });
     expect(screen.queryByText(/WhatsApp/)).toBeNull();
@@ -106,7 +106,7 @@ describe('chat channels', () => {
 
   test('a Pro user can choose one', async () => {
     const { user } = await openSheet({ plan: 'pro' });
-    await createTelegramChat().linkTo(user);
+    await createTelegramChat().linkToUser(user);
 
     await pressButton('Telegram');
     await pressButton('Set reminder');
@@ -116,7 +116,7 @@ describe('chat channels', () => {
 
   test('a free user is led to Upgrade', async () => {
     const { user } = await openSheet();
-    await createTelegramChat().linkTo(user);
+    await createTelegramChat().linkToUser(user);
 
     await pressButton('Telegram · Pro');
 

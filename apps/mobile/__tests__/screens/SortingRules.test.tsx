@@ -33,8 +33,8 @@ test('the second similar move announces the learned rule', async () => {
 test('a rule listed in Settings can be removed', async () => {
   const user = await createUser();
   const item = await prepareRule(user);
-  const work = await user.getCategory('Work');
-  await user.api.patch(`/v1/items/${item.id}`, { categoryId: work.id });
+  const workCategory = await user.getCategory('Work');
+  await user.api.patch(`/v1/items/${item.id}`, { categoryId: workCategory.id });
   await renderApp({ user });
   await pressControl('Settings', 'tab');
   await pressButton('Sorting rules');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeSignIn } from '../../../../dev/device/createFakeSignIn';
-import { answerConsentPage } from '../../../../dev/identity/answerConsentPage';
+import { submitConsentPage } from '../../../../dev/identity/submitConsentPage';
 import { pressControl } from '../screens/support/interactions';
 import {
   createUser,
@@ -127,20 +127,20 @@ describe('a web view that Google does not redirect to its refusal', () => {
     await screen.findByText('Sign in with Google');
   });
 
-  async function answerInWebView(address) {
-    const redirectUrl = await answerConsentPage(webView.url, address);
+  async function submitConsentInWebView(address) {
+    const redirectUrl = await submitConsentPage(webView.url, address);
     act(() => void webView.shouldLoadUrl(redirectUrl));
   }
 
   test('signs in without the sheet', async () => {
-    await answerInWebView(email);
+    await submitConsentInWebView(email);
 
     await expectSignedInWith('Google');
     expect(signIn.openAuthSheet).not.toHaveBeenCalled();
   });
 
   test('closes silently when the user declines', async () => {
-    await answerInWebView();
+    await submitConsentInWebView();
 
     await expectWelcomeWithoutBanner();
   });

@@ -21,7 +21,7 @@ export default function ShareCardHost() {
 
   function openUpgrade() {
     inbox.removeShare(share);
-    inbox.dismissSenders();
+    inbox.cancelReturnToSender();
     navigation.navigate('Upgrade', { reason: 'saveLimit' });
   }
 
@@ -38,7 +38,7 @@ export default function ShareCardHost() {
     <KeptShareCard
       key={share.id}
       entry={entry}
-      onSignIn={inbox.dismissSenders}
+      onSignIn={inbox.cancelReturnToSender}
       onPostpone={inbox.returnToSender}
       onDiscard={closeShare}
     />

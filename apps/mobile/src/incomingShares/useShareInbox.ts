@@ -65,10 +65,10 @@ export function useShareInbox() {
     setEntries(current => current.filter(entry => entry.share !== share));
   }
 
-  const dismissSenders = () => setEntries(clearWaitingSenders);
+  const cancelReturnToSender = () => setEntries(clearWaitingSenders);
 
   function returnToSender() {
-    dismissSenders();
+    cancelReturnToSender();
     incomingShares?.returnToSender();
   }
 
@@ -86,7 +86,7 @@ export function useShareInbox() {
     closeShare,
     removeShare,
     deleteStoredShare: storage.deleteShare,
-    dismissSenders,
+    cancelReturnToSender,
     returnToSender,
   };
 }

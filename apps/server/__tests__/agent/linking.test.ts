@@ -126,11 +126,11 @@ describe('a link code', () => {
     await exhaustAttempts();
     server.clock.advanceTime({ minutes: 10 });
 
-    expect(await chat.linkTo(user)).toMatch(/^Connected/);
+    expect(await chat.linkToUser(user)).toMatch(/^Connected/);
   });
 
   it('does not take over a chat of another account, and stays usable', async () => {
-    await chat.linkTo(await server.createUser());
+    await chat.linkToUser(await server.createUser());
 
     expect(await chat.requestReply(code)).toMatch(/another account/);
     expect(await createTestChat(server).requestReply(code)).toMatch(
@@ -157,7 +157,7 @@ describe('a linked chat', () => {
     for (let count = 2; count < 7; count++)
       await chat.requestReply(`Buy ${count} eggs`);
 
-    expect(await chat.linkTo(user)).toMatch(/^Connected/);
+    expect(await chat.linkToUser(user)).toMatch(/^Connected/);
   });
 
   it('is asked for a code again after it is disconnected', async () => {

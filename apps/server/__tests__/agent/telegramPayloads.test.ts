@@ -56,7 +56,7 @@ describe('an update from an unlinked Telegram user', () => {
 });
 
 describe('an update from a linked Telegram user', () => {
-  beforeEach(() => chat.linkTo(user));
+  beforeEach(() => chat.linkToUser(user));
 
   it('saves a forwarded link with its words', async () => {
     await deliverFixture('forwarded-link-from-channel');

@@ -62,7 +62,7 @@ describe('a link code on WhatsApp', () => {
 describe('a webhook from a linked WhatsApp user', () => {
   beforeEach(async () => {
     chat = createTestChat(server, 'whatsapp', FIRST_USER_ID);
-    await chat.linkTo(user);
+    await chat.linkToUser(user);
   });
 
   it('saves a forwarded link whose signed body has escaped characters', async () => {
@@ -105,7 +105,9 @@ describe('a webhook from a linked WhatsApp user', () => {
 
   it('saves each message of a batch for its own sender, in order', async () => {
     const secondUser = await server.createUser();
-    await createTestChat(server, 'whatsapp', SECOND_USER_ID).linkTo(secondUser);
+    await createTestChat(server, 'whatsapp', SECOND_USER_ID).linkToUser(
+      secondUser,
+    );
 
     await deliverFixture('batch-three-messages-and-a-status');
     await waitUntilQueuesEmpty(server);
@@ -147,7 +149,7 @@ describe('a webhook from a linked WhatsApp user', () => {
 describe('a WhatsApp user who hides their phone number', () => {
   beforeEach(async () => {
     chat = createTestChat(server, 'whatsapp', SECOND_USER_ID);
-    await chat.linkTo(user);
+    await chat.linkToUser(user);
   });
 
   it('saves and gets the reply', async () => {

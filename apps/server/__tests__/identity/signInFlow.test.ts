@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { answerConsentPage } from '../../../../dev/identity/answerConsentPage';
+import { submitConsentPage } from '../../../../dev/identity/submitConsentPage';
 import { listTablesContaining } from '../../../../test/support/listTablesContaining';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { createEmail, createSignInClient, parseRedirect } from './support';
@@ -13,7 +13,7 @@ describe.each(['apple', 'google'])('the %s web flow', provider => {
     const email = createEmail();
     const { authorizationUrl, verifier } = await client.startAttempt();
     const { code } = parseRedirect(
-      await answerConsentPage(authorizationUrl, email),
+      await submitConsentPage(authorizationUrl, email),
     );
 
     const { data } = await client.redeemCode({
@@ -32,7 +32,7 @@ describe.each(['apple', 'google'])('the %s web flow', provider => {
   it('tells the app of a cancellation', async () => {
     const { authorizationUrl } = await client.startAttempt();
 
-    expect(await answerConsentPage(authorizationUrl)).toBe(
+    expect(await submitConsentPage(authorizationUrl)).toBe(
       'tuckaway://sign-in?error=cancelled',
     );
   });
@@ -51,7 +51,7 @@ describe.each(['apple', 'google'])('the %s web flow', provider => {
     onTestFinished(() => issuer.setAvailable(true));
     const { authorizationUrl } = await client.startAttempt();
 
-    expect(await answerConsentPage(authorizationUrl, createEmail())).toBe(
+    expect(await submitConsentPage(authorizationUrl, createEmail())).toBe(
       'tuckaway://sign-in?error=failed',
     );
   });

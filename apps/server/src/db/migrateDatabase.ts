@@ -59,7 +59,7 @@ async function createVectorExtension(client: pg.Client): Promise<void> {
   }
 }
 
-/** Processes that start together take turns: the lock lasts until `client` disconnects. */
+/** Serializes processes that start together: the lock lasts until `client` disconnects. */
 export async function migrateDatabase(
   databaseUrl: string,
   logger: Logger,

@@ -43,7 +43,7 @@ export async function createItem(
   const { item, isDuplicate } = await storeItem(transaction, {
     user,
     // Only another user's item can have the id of a new request.
-    newItem: request.isIdTaken ? { ...newItem, id: randomUUID() } : newItem,
+    newItem: request.isIdInUse ? { ...newItem, id: randomUUID() } : newItem,
     now,
   });
   const outcome = { ...requestKey, itemId: item.id, isDuplicate };

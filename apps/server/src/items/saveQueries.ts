@@ -21,7 +21,7 @@ interface SaveOutcome {
 
 type SaveRequestState = (SaveOutcome | { itemId: null }) & {
   /** Whether an item of any user has the request's id. */
-  isIdTaken: boolean;
+  isIdInUse: boolean;
 };
 
 /** `itemId` is null for a new request. */
@@ -30,8 +30,8 @@ export function getSaveRequestState(
   { userId, requestId }: SaveRequestKey,
 ): Promise<SaveRequestState> {
   return queryable.queryOneRow(sql`
-    SELECT item_id, is_duplicate, is_id_taken
-    FROM (SELECT EXISTS (SELECT FROM items WHERE id = ${requestId})) AS request (is_id_taken)
+    SELECT item_id, is_duplicate, is_id_in_use
+    FROM (SELECT EXISTS (SELECT FROM items WHERE id = ${requestId})) AS request (is_id_in_use)
     LEFT JOIN save_requests ON user_id = ${userId} AND request_id = ${requestId}`);
 }
 

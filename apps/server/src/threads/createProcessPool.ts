@@ -66,7 +66,7 @@ export function createProcessPool(
   }
 
   /** Takes the most recently used, so that a surplus process reaches its idle timeout. */
-  function takeIdleChild(module: ProcessModule): ChildProcess | undefined {
+  function acquireIdleChild(module: ProcessModule): ChildProcess | undefined {
     const [child] =
       [...idleChildren].findLast(([, idle]) => idle.module === module) ?? [];
     return child && removeIdleChild(child);
@@ -86,7 +86,7 @@ export function createProcessPool(
 
   async function runSharedTask(module: ProcessModule, request: TaskRequest) {
     const child =
-      takeIdleChild(module) ?? startChild(module, maxSharedGrowthBytes);
+      acquireIdleChild(module) ?? startChild(module, maxSharedGrowthBytes);
     const response = await sendRequest(child, request, module.taskTimeoutMs);
     if (response.growthBytes > maxSharedGrowthBytes * MAX_REUSED_GROWTH_SHARE) {
       killChild(child);

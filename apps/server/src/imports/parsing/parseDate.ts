@@ -62,12 +62,12 @@ function parseYear(token: string): number {
 
 /** Reads 2024/03/05, 5 March 2024, Mar 5th, 2024, 05-Mar-24, 5.3.2024 and the like. */
 function parseCalendarDay(text: string, isDayFirst: boolean) {
-  const [first, second, third, ...rest] =
+  const [first, second, third, ...extraParts] =
     text
       .replace(WEEKDAY, '')
       .replace(ORDINAL_SUFFIX, '')
       .match(/\d+|\p{L}+/gu) ?? [];
-  if (!first || !second || !third || rest.length > 0) return undefined;
+  if (!first || !second || !third || extraParts.length > 0) return undefined;
 
   if (/^\d{4}$/.test(first)) {
     return {

@@ -29,7 +29,7 @@ export function createExportError(reason: string): ApiError {
   );
 }
 
-function describeDamage({ issues: [issue] }: ZodError): string {
+function describeSchemaError({ issues: [issue] }: ZodError): string {
   const field = issue?.path.join('.');
   return field ? `has an invalid “${field}”` : 'is damaged';
 }
@@ -46,7 +46,7 @@ export function parseManifest(bytes: Uint8Array): Manifest {
 
   const { data: manifest, error } = manifestSchema.safeParse(json);
   if (error)
-    throw createExportError(`${MANIFEST_PATH} ${describeDamage(error)}`);
+    throw createExportError(`${MANIFEST_PATH} ${describeSchemaError(error)}`);
   return manifest;
 }
 
@@ -95,7 +95,10 @@ function parseLine(line: string, lineNumber: number): ImportEntry {
     label: item?.title ?? '',
   });
   if (error)
-    return { origin, failureReason: `This line ${describeDamage(error)}.` };
+    return {
+      origin,
+      failureReason: `This line ${describeSchemaError(error)}.`,
+    };
   return { origin, item: convertItem(item), contentHash: getContentHash(item) };
 }
 

@@ -1,6 +1,6 @@
 import { collapseWhitespace, sanitizeText } from '@tuckaway/contract';
 
-/** Makes `text` storable and tidy, and keeps its line and paragraph breaks. */
+/** Sanitizes `text` and collapses its whitespace, but keeps its line and paragraph breaks. */
 export function normalizeText(text: string): string {
   return sanitizeText(text)
     .split('\n')

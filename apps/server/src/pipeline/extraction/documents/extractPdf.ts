@@ -31,7 +31,7 @@ async function* extractPdfFile(
     .slice(0, MAX_OCR_PAGE_COUNT);
 
   // One page at a time, so that a document occupies only one process and
-  // other items get a turn between its pages.
+  // other items' tasks run between its pages.
   let ocrText = '';
   for (const { text, pageNumber } of scannedPages) {
     const image = pageNumber === 1 ? firstPage : await renderPage(pageNumber);

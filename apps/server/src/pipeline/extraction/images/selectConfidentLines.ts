@@ -10,7 +10,7 @@ const MIN_ANCHOR_CONFIDENCE = 80;
 const ANCHOR_WORD = /[\p{L}\d]{3}|\d[\d.:]/u;
 const ALPHANUMERIC_WORD = /[\p{L}\d&]/u;
 // Tesseract often reads the edge of a capital as an opening quote.
-const STRAY_QUOTE = /^‘/;
+const SPURIOUS_QUOTE = /^‘/;
 
 function isAnchorWord({ text, confidence }: Word): boolean {
   return confidence >= MIN_ANCHOR_CONFIDENCE && ANCHOR_WORD.test(text);
@@ -24,7 +24,7 @@ function convertLine(line: Line, imageWidth: number): OcrLine {
   return {
     text: line.words
       .filter(isConfidentWord)
-      .map(word => word.text.replace(STRAY_QUOTE, ''))
+      .map(word => word.text.replace(SPURIOUS_QUOTE, ''))
       .join(' '),
     top: line.bbox.y0 / imageWidth,
     height: line.rowAttributes.rowHeight / imageWidth,

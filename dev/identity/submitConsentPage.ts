@@ -32,7 +32,7 @@ function submitFormPost(html: string) {
  * Acts as the browser on a fake provider's consent page: signs in as `email`,
  * or cancels without one. Returns the URL that would open the app.
  */
-export async function answerConsentPage(
+export async function submitConsentPage(
   authorizationUrl: string,
   email?: string,
 ): Promise<string> {
