@@ -111,7 +111,7 @@ describe('screenshots', () => {
 describe('photos', () => {
   const PORTRAIT = { width: 600, height: 800 };
 
-  test('a HEIC photo has a JPEG thumbnail and is found by its words', async () => {
+  test('a HEIC photo has a JPEG thumbnail', async () => {
     const item = await saveImage(
       await readFixture('garden-plan.heic'),
       'IMG_0001.HEIC',
@@ -121,6 +121,14 @@ describe('photos', () => {
       format: 'jpeg',
       width: 800,
     });
+  });
+
+  test('a HEIC photo is found by its words', async () => {
+    const item = await saveImage(
+      await readFixture('garden-plan.heic'),
+      'IMG_0001.HEIC',
+    );
+
     expect(await searchItemIds('garden')).toEqual([item.id]);
   });
 

@@ -69,15 +69,11 @@ it("finds a link by its folder's name", async () => {
   expect(await searchTitles(user, 'woodwork')).toEqual(['Joints']);
 });
 
-it('counts a final slash as a duplicate, and the result can be edited', async () => {
-  const { user, result, items } = await importBookmarks(
+it('counts a final slash as a duplicate', async () => {
+  const { result, items } = await importBookmarks(
     renderLink('https://shop.example'),
     renderLink('https://shop.example/'),
   );
-
-  const edit = await user.api.patch(`/v1/items/${items[0].id}`, {
-    title: 'Shop',
-  });
 
   expect(result).toMatchObject({
     state: 'completed',
@@ -86,6 +82,18 @@ it('counts a final slash as a duplicate, and the result can be edited', async ()
     failedCount: 0,
   });
   expect(items).toHaveLength(1);
+});
+
+it('can edit an item that was imported with and without a final slash', async () => {
+  const { user, items } = await importBookmarks(
+    renderLink('https://shop.example'),
+    renderLink('https://shop.example/'),
+  );
+
+  const edit = await user.api.patch(`/v1/items/${items[0].id}`, {
+    title: 'Shop',
+  });
+
   expect(edit.data).toMatchObject({
     title: 'Shop',
     url: 'https://shop.example',

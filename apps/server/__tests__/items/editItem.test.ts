@@ -43,13 +43,18 @@ it('stores each tag once, in lower case and without #', async () => {
   expect(item.tags).toEqual(['pasta', 'city break']);
 });
 
-it('likes and unlikes', async () => {
-  expect((await user.api.patch(itemPath, { liked: true })).data.liked).toBe(
-    true,
-  );
-  expect((await user.api.patch(itemPath, { liked: false })).data.liked).toBe(
-    false,
-  );
+it('likes an item', async () => {
+  const { data: item } = await user.api.patch(itemPath, { liked: true });
+
+  expect(item.liked).toBe(true);
+});
+
+it('unlikes a liked item', async () => {
+  await user.api.patch(itemPath, { liked: true });
+
+  const { data: item } = await user.api.patch(itemPath, { liked: false });
+
+  expect(item.liked).toBe(false);
 });
 
 it('no longer finds a deleted item', async () => {
