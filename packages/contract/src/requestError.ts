@@ -1,4 +1,8 @@
-import { isErrorResponse, type ErrorCode } from './errors';
+import {
+  ERROR_STATUS_BY_CODE,
+  isErrorResponse,
+  type ErrorCode,
+} from './errors';
 
 /** A failed request, as a client stores and shows it. */
 export interface RequestError {
@@ -34,4 +38,14 @@ export function parseErrorResponse(
     return { code, message, isUnreachable: false };
   }
   return GATEWAY_STATUSES.includes(status) ? UNREACHABLE_ERROR : UNKNOWN_ERROR;
+}
+
+/** Whether the server rejected the request itself, so that resending cannot help. */
+export function isRefusal({ code }: RequestError): boolean {
+  return (
+    code !== null &&
+    code !== 'rate_limited' &&
+    code !== 'unauthenticated' &&
+    ERROR_STATUS_BY_CODE[code] < 500
+  );
 }

@@ -1,5 +1,5 @@
+import { isRefusal } from '@tuckaway/contract';
 import { lightPalette } from '../../../mobile/src/theme/palette';
-import { isRefusal } from '../shared/requestError';
 import {
   getStoredRequest,
   readSession,

@@ -12,14 +12,3 @@ export class ApiRequestError extends Error {
 export function toRequestError(error: unknown): RequestError {
   return error instanceof ApiRequestError ? error.requestError : UNKNOWN_ERROR;
 }
-
-/** Whether the server refused the request itself, so that an automatic retry is pointless. */
-export function isRefusal({ code }: RequestError): boolean {
-  return ![
-    null,
-    'unauthenticated',
-    'rate_limited',
-    'internal_error',
-    'service_unavailable',
-  ].includes(code);
-}

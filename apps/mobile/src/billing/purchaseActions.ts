@@ -1,8 +1,7 @@
-import type { ErrorCode, ProductId } from '@tuckaway/contract';
+import { isRefusal, type ErrorCode, type ProductId } from '@tuckaway/contract';
 import { postPurchase } from '../api/billing';
 import { toRequestError } from '../api/requestError';
 import type { Billing, Purchase, StoreResult } from '../device/billing';
-import { isRefusal } from '../offline/isRefusal';
 import type { AppThunk } from '../store/types';
 import { setPurchaseUnconfirmed } from './purchaseState';
 

@@ -1,10 +1,9 @@
-import { truncateText } from '@tuckaway/contract';
+import { isRefusal, truncateText } from '@tuckaway/contract';
 import type { RequestError } from '../api/requestError';
 import Banner from '../components/Banner';
 import ConfirmDialog from '../components/ConfirmDialog';
 import { useModal } from '../components/useModal';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { isRefusal } from './isRefusal';
 import {
   removeOperations,
   selectOperations,

@@ -1,4 +1,4 @@
-import { describeRoutingRule, type Item } from '@tuckaway/contract';
+import { describeRoutingRule, isRefusal, type Item } from '@tuckaway/contract';
 import { api } from '../api/baseApi';
 import type { RequestError } from '../api/requestError';
 import { cacheCategoryChange } from '../store/accountCache';
@@ -9,7 +9,6 @@ import {
 } from '../store/itemCache';
 import { showSnackbar } from '../store/snackbar';
 import type { AppThunk, RootState } from '../store/types';
-import { isRefusal } from './isRefusal';
 import {
   hasContent,
   putOperations,

@@ -1,6 +1,6 @@
+import { isRefusal } from '@tuckaway/contract';
 import { createAuthorizationHeaders } from '../api/httpClient';
 import { toRequestError, type RequestError } from '../api/requestError';
-import { isRefusal } from '../offline/isRefusal';
 import type { Operation } from '../offline/outbox';
 import { selectNextOperation } from '../offline/selectNextOperation';
 import { sendOperation } from '../offline/sendOperation';

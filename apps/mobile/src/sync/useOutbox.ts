@@ -1,7 +1,7 @@
+import { isRefusal } from '@tuckaway/contract';
 import { useEffect } from 'react';
 import type { RequestError } from '../api/requestError';
 import { hasSaveQuota } from '../offline/hasSaveQuota';
-import { isRefusal } from '../offline/isRefusal';
 import { retryFailedOperations } from '../offline/outboxActions';
 import { selectSession } from '../session/session';
 import { selectUser } from '../store/accountCache';

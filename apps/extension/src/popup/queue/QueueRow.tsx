@@ -1,5 +1,5 @@
+import { isRefusal } from '@tuckaway/contract';
 import { RotateCw, Trash2 } from 'lucide-preact';
-import { isRefusal } from '../../shared/requestError';
 import type { QueueEntry } from '../../shared/storage';
 import { useEntryActions } from './useEntryActions';
 

@@ -1,7 +1,6 @@
-import { PLAN_LIMITS, type RequestError } from '@tuckaway/contract';
+import { isRefusal, PLAN_LIMITS, type RequestError } from '@tuckaway/contract';
 import { CircleAlert, CloudOff, Gauge } from 'lucide-preact';
 import type { ComponentProps } from 'preact';
-import { isRefusal } from '../../shared/requestError';
 import type { ClipPreview } from '../../shared/storage';
 import Notice from '../components/Notice';
 import { useEntryActions } from '../queue/useEntryActions';
