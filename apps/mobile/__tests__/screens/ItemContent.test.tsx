@@ -107,6 +107,17 @@ test('a note is rendered from Markdown', async () => {
   });
 });
 
+test.each([
+  ['- [ ] Passport', 'Not done'],
+  ['- [x] Passport', 'Done'],
+  ['1. [X] Passport', 'Done'],
+])('the task "%s" shows a box labelled "%s"', async (body, label) => {
+  await openNewItem({ title: 'Packing', body });
+
+  expect(await screen.findByRole('img', { name: label })).toBeVisible();
+  expect(screen.getByText('Passport')).toBeVisible();
+});
+
 test('a web link in a note opens in the in-app browser', async () => {
   const { app } = await openNewItem({
     title: 'Packing',

@@ -9,14 +9,14 @@ import {
   View,
 } from 'react-native';
 import Markdown, {
-  MarkdownIt,
+  renderRules,
   type RenderRules,
 } from 'react-native-markdown-display';
 import { radii, spacing, typography, useStyles, type Palette } from '../theme';
+import { markdownParser } from './markdownParser';
+import TaskListItem from './TaskListItem';
 import { getMaxFontScale } from './Text';
 import { useOpenLink } from './useOpenLink';
-
-const parser = new MarkdownIt({ linkify: true });
 
 const MIN_COLUMN_WIDTH = 104;
 
@@ -41,6 +41,17 @@ const rules: RenderRules = {
       </Text>
     );
   },
+  list_item: (node, children, ...context) =>
+    'checked' in node.attributes ? (
+      <TaskListItem
+        key={node.key}
+        isChecked={node.attributes.checked === 'true'}
+      >
+        {children}
+      </TaskListItem>
+    ) : (
+      renderRules.list_item?.(node, children, ...context)
+    ),
   // The library narrows a table's columns until their words break.
   table: (node, children) => {
     const headerRow = node.children[0]?.children[0];
@@ -87,7 +98,7 @@ function MarkdownView({ markdown }: Props) {
 
   return (
     <Markdown
-      markdownit={parser}
+      markdownit={markdownParser}
       rules={rules}
       style={styles}
       onLinkPress={handleLinkPress}
