@@ -11,6 +11,7 @@ import {
   isSaveRequest,
   pressButton,
   renderApp,
+  waitUntilStored,
 } from '../support';
 import {
   exhaustQuota,
@@ -107,6 +108,28 @@ test.each([
     });
 
     await saveAndLeaveUpgrade();
+
+    expect(await screen.findByDisplayValue(text)).toBeVisible();
+  },
+);
+
+test.each([
+  ['Note', 'Note text', 'One more idea'],
+  ['Link', 'Web address', 'soup.example/leek'],
+])(
+  'with the quota used up, a %s draft opens from Upgrade',
+  async (option, label, text) => {
+    const user = await createUser();
+    const app = await renderApp({ user });
+    await openAddOption(option);
+    await enterText(label, text);
+    await waitUntilStored(app, text);
+    await exhaustQuota(user);
+    await app.restart();
+    await screen.findByText('40 / 40 saves this month');
+    await pressButton('Add');
+
+    await pressButton(/^Your unsaved/);
 
     expect(await screen.findByDisplayValue(text)).toBeVisible();
   },

@@ -8,6 +8,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { RootScreenProps } from '../../navigation/types';
+import DraftCard from '../add/DraftCard';
 import CheckoutFooter from './CheckoutFooter';
 import PlanComparison from './PlanComparison';
 import PlanHeadline from './PlanHeadline';
@@ -59,6 +60,12 @@ export default function UpgradeScreen({
         title={title}
         message={message}
       />
+      {reason === 'saveLimit' && (
+        <>
+          <DraftCard kind="note" />
+          <DraftCard kind="link" />
+        </>
+      )}
       {canSubscribe ? (
         <ProductPicker checkout={checkout} />
       ) : (
