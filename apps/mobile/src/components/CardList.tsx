@@ -19,6 +19,7 @@ import {
 } from 'react-native';
 import { spacing, useColors } from '../theme';
 import { FAB_CLEARANCE } from './Fab';
+import ListCell from './ListCell';
 
 // FlashList otherwise keeps the first visible row in place, which scrolls a new save out of view.
 const SCROLL_ANCHORING = { disabled: true };
@@ -81,6 +82,7 @@ export default function CardList<Row>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReachedThreshold={1}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={<ListHeader>{header}</ListHeader>}
       ListEmptyComponent={empty}
