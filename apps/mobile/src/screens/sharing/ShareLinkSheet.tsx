@@ -69,25 +69,20 @@ export default function ShareLinkSheet({ modal, item }: Props) {
               <Button
                 variant="text"
                 label="Revoke"
-
                 onPress={() => confirmRevocation(link)}
               />
             }
           />
         ))}
         <View style={styles.content}>
-          {preview && (
+          {preview ? (
             <>
               <Footnote>Anyone with the link sees only this.</Footnote>
               <SharePreviewCard preview={preview} style={styles.preview} />
             </>
+          ) : (
+            <QueryFallback query={query} skeleton={<Skeleton rowCount={1} />} />
           )}
-          {!preview &&
-            (query.error ? (
-              <QueryFallback query={query} />
-            ) : (
-              <Skeleton rowCount={1} />
-            ))}
         </View>
       </BottomSheet>
       {linkToRevoke && (

@@ -59,7 +59,7 @@ export default function JoinSpaceScreen({
       <EmptyState
         {...getSpaceTile({ id: invite.spaceId, isPersonal: false })}
         title={`Join ${invite.spaceName}`}
-        message={`${invite.ownerName} invited you\n ${formatCount(invite.memberCount, 'member')}`}
+        message={`${invite.ownerName} invited you\n${formatCount(invite.memberCount, 'member')}`}
       />
       <Card isPadded={false}>
         <InfoRow
