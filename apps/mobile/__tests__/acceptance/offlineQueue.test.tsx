@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { writeNote } from '../capture/support';
-import { createUser, pressButton, renderApp, waitUntilGone } from '../support';
+import {
+  createUser,
+  pressButton,
+  renderApp,
+  waitUntilRemoved,
+} from '../support';
 
 test('acceptance check 11: Offline queue', async () => {
   const user = await createUser();
@@ -16,7 +21,7 @@ test('acceptance check 11: Offline queue', async () => {
 
   app.network.connect();
 
-  await waitUntilGone(/Queued|Sorting/);
+  await waitUntilRemoved(/Queued|Sorting/);
   expect(screen.getByText('Lentil soup')).toBeOnTheScreen();
   expect(await user.listItems()).toMatchObject([
     { title: 'Lentil soup', status: 'ready' },

@@ -6,7 +6,7 @@ import {
   pressButton,
   renderApp,
   signInByEmail,
-  waitUntilGone,
+  waitUntilRemoved,
   waitUntilStored,
 } from '../support';
 import { openAddOption, waitForItems, writeNote } from './support';
@@ -123,7 +123,7 @@ test('a discarded draft does not come back', async () => {
 
   await pressButton('Discard draft');
   await pressButton('Discard');
-  await waitUntilGone('Discard this draft?');
+  await waitUntilRemoved('Discard this draft?');
   await screen.findByRole('button', { name: 'Save', disabled: true });
   await pressButton('Close');
 

@@ -5,7 +5,7 @@ import {
   pressButton,
   renderApp,
   signInByEmail,
-  waitUntilGone,
+  waitUntilRemoved,
 } from '../support';
 import {
   addPhoto,
@@ -66,11 +66,11 @@ test('signing in from the card stays in the app after the save', async () => {
   const app = await renderApp();
   app.services.incomingShares.deliverShare({ text: 'Buy lentils' });
   await pressButton('Sign in');
-  await waitUntilGone(KEPT_NOTICE);
+  await waitUntilRemoved(KEPT_NOTICE);
 
   await signInByEmail(user.email);
   await pressButton('Save');
-  await waitUntilGone('Save to Tuckaway');
+  await waitUntilRemoved('Save to Tuckaway');
 
   expect(await waitForItems(user, 1)).toMatchObject([{ body: 'Buy lentils' }]);
   expect(app.services.incomingShares.getReturnCount()).toBe(0);

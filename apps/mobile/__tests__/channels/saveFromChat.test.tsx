@@ -7,7 +7,7 @@ import {
   faults,
   pressButton,
   renderApp,
-  waitUntilGone,
+  waitUntilRemoved,
 } from '../support';
 import { createTelegramChat } from './createTelegramChat';
 import { CODE_PATTERN, findCode, setDeviceClockOffset } from './oneTimeCodes';
@@ -187,7 +187,7 @@ describe('a linked chat', () => {
 
     await pressButton('Disconnect Telegram');
     await pressButton('Cancel');
-    await waitUntilGone('Disconnect Telegram?');
+    await waitUntilRemoved('Disconnect Telegram?');
 
     expect(app.network.requests.map(({ method }) => method)).not.toContain(
       'DELETE',

@@ -14,7 +14,7 @@ import {
   pressButton,
   renderApp,
   waitForServerTitles,
-  waitUntilGone,
+  waitUntilRemoved,
   waitUntilStored,
 } from '../support';
 
@@ -133,7 +133,7 @@ test('a plain message does not end the time for Undo', async () => {
 
 test('a deletion is sent when the app closes before Undo expires', async () => {
   await app.dispatch(deleteItem(soup));
-  await waitUntilGone('Lentil soup');
+  await waitUntilRemoved('Lentil soup');
 
   await app.restart();
 

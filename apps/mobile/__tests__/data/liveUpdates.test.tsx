@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createUser, renderApp, waitUntilGone } from '../support';
+import { createUser, renderApp, waitUntilRemoved } from '../support';
 
 test('an item saved elsewhere appears and becomes ready by itself', async () => {
   const user = await createUser();
@@ -22,7 +22,7 @@ test('an item deleted elsewhere disappears by itself', async () => {
 
   await user.api.delete(`/v1/items/${item.id}`);
 
-  await waitUntilGone('Lentil soup');
+  await waitUntilRemoved('Lentil soup');
 });
 
 test('changes made while the app is in the background appear on its return', async () => {

@@ -6,7 +6,7 @@ import {
   renderApp,
   saveNote,
   waitForServerTitles,
-  waitUntilGone,
+  waitUntilRemoved,
   waitUntilStored,
 } from '../support';
 
@@ -127,7 +127,7 @@ test('a slow API shows the cached list under a banner whose Retry loads the new 
   await pressButton('Retry');
 
   expect(await screen.findByText('A later note')).toBeOnTheScreen();
-  await waitUntilGone('Tuckaway is slow to respond.');
+  await waitUntilRemoved('Tuckaway is slow to respond.');
 });
 
 test('with nothing cached, the Offline screen appears and recovers when the server returns', async () => {

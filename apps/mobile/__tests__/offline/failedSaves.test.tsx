@@ -10,7 +10,7 @@ import {
   renderApp,
   saveNote,
   waitForServerTitles,
-  waitUntilGone,
+  waitUntilRemoved,
 } from '../support';
 
 const SERVER_ERROR = faults.respondWithError(
@@ -109,7 +109,7 @@ test('Remove discards a refused save for good', async () => {
   await saveNote(app, 'Note A', { spaceId: randomUUID() });
 
   await pressButton('Remove');
-  await waitUntilGone('Note A');
+  await waitUntilRemoved('Note A');
   await app.restart();
 
   await saveNote(app, 'Note B');
@@ -163,7 +163,7 @@ test('a save refused for the quota is sent by itself after an upgrade', async ()
   await createUser({ email: user.email, plan: 'pro' });
   app.setAppState('active');
 
-  await waitUntilGone(/Not saved|Queued/);
+  await waitUntilRemoved(/Not saved|Queued/);
   expect(await user.getItem(itemId)).toMatchObject({ title: 'One too many' });
 });
 

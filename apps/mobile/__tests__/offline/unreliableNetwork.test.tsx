@@ -8,7 +8,7 @@ import {
   renderApp,
   saveNote,
   waitForServerTitles,
-  waitUntilGone,
+  waitUntilRemoved,
   waitUntilOutboxEmpty,
 } from '../support';
 
@@ -25,7 +25,7 @@ test('a late reply to a save does not put a ready item back into processing', as
   const itemId = await saveNote(app, 'Lentil soup');
   const resumeReply = await delayedReply;
   await screen.findByText('Lentil soup');
-  await waitUntilGone(/Queued|Sorting/);
+  await waitUntilRemoved(/Queued|Sorting/);
   // Stops the live updates, which could correct the status.
   app.setAppState('background');
 

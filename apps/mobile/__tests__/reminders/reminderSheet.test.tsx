@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { listReminders } from '../../../../test/support/reminders';
 import { createTelegramChat } from '../channels/createTelegramChat';
 import { openNewItem, pressControl } from '../screens/support/interactions';
-import { pressButton, waitUntilGone } from '../support';
+import { pressButton, waitUntilRemoved } from '../support';
 import {
   createUserWithReminder,
   expectStoredReminders,
@@ -74,7 +74,7 @@ test('a failure after the sheet has closed is still reported', async () => {
   await pressButton('Set reminder');
   await delayedRequest;
   await pressButton('Close');
-  await waitUntilGone('Remind me');
+  await waitUntilRemoved('Remind me');
 
   app.network.disconnect();
 

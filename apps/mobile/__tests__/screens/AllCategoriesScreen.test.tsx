@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { createUser, pressButton, renderApp, waitUntilGone } from '../support';
+import {
+  createUser,
+  pressButton,
+  renderApp,
+  waitUntilRemoved,
+} from '../support';
 import { enterText, pressControl } from './support/interactions';
 
 let user;
@@ -48,7 +53,7 @@ test('closing the sheet keeps the typed name', async () => {
   await pressButton('New category');
   await enterText('Name', 'Garden');
   await pressButton('Close');
-  await waitUntilGone('Create');
+  await waitUntilRemoved('Create');
 
   await pressButton('New category');
 

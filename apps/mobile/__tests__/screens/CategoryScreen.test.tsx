@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createUser, pressButton, waitUntilGone } from '../support';
+import { createUser, pressButton, waitUntilRemoved } from '../support';
 import {
   createNoteInCategory,
   enterText,
@@ -35,7 +35,7 @@ test('a long press moves an item out of the category', async () => {
   await longPressItem(pasta);
   await pressControl('Work', 'radio');
 
-  await waitUntilGone(pasta.title);
+  await waitUntilRemoved(pasta.title);
   await expectStoredItem(user, pasta, { categoryName: 'Work' });
 });
 

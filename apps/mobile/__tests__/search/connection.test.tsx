@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createUser, faults, pressButton, waitUntilGone } from '../support';
+import { createUser, faults, pressButton, waitUntilRemoved } from '../support';
 import {
   enterQuery,
   listResultTitles,
@@ -112,6 +112,6 @@ test('after reconnecting, the server answers the same query by itself', async ()
 
   app.network.connect();
 
-  await waitUntilGone(OFFLINE_MESSAGE);
+  await waitUntilRemoved(OFFLINE_MESSAGE);
   await waitForResults(['Boiler service']);
 });

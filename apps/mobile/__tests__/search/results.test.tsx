@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_PAGE_SIZE } from '@tuckaway/contract';
 import { AccessibilityInfo } from 'react-native';
 import { runSearch } from '../../../../test/support/runSearch';
-import { createUser, waitUntilGone } from '../support';
+import { createUser, waitUntilRemoved } from '../support';
 import {
   enterQuery,
   getSearchField,
@@ -125,7 +125,7 @@ test('an impossible date gives a notice, and the other words are still searched'
 test('clearing the field brings the suggestions back', async () => {
   await openSearch(user);
   enterQuery('boiler');
-  await waitUntilGone('Try searching for');
+  await waitUntilRemoved('Try searching for');
 
   await pressSearchControl('Clear search');
 

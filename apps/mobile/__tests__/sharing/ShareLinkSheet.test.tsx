@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createShareLink } from '../../../../test/support/sharing';
 import { openNewItem } from '../screens/support/interactions';
-import { faults, pressButton, waitUntilGone } from '../support';
+import { faults, pressButton, waitUntilRemoved } from '../support';
 
 let user, item, app;
 
@@ -59,7 +59,7 @@ test('revoking removes the link and its mark', async () => {
   await pressButton('Revoke link');
 
   await screen.findByText('Link revoked');
-  await waitUntilGone('Shared with a link');
+  await waitUntilRemoved('Shared with a link');
   expect(await listLinkUrls()).toEqual([]);
 });
 

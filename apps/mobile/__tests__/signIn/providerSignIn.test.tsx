@@ -8,7 +8,7 @@ import {
   pressButton,
   renderApp,
   serverApi,
-  waitUntilGone,
+  waitUntilRemoved,
 } from '../support';
 
 const FAILED_REDIRECT = 'tuckaway://sign-in?error=failed';
@@ -31,7 +31,7 @@ async function expectSignedInWith(providerName) {
 }
 
 async function expectWelcomeWithoutBanner() {
-  await waitUntilGone('Sign in with Google');
+  await waitUntilRemoved('Sign in with Google');
   await screen.findByRole('button', {
     name: 'Continue with Apple',
     busy: false,

@@ -8,7 +8,7 @@ import {
   createUser,
   pressButton,
   serverApi,
-  waitUntilGone,
+  waitUntilRemoved,
   waitUntilStored,
 } from '../support';
 import { createSpaceWithEditor, listSharedSpaces, openSpace } from './support';
@@ -93,7 +93,7 @@ test('the owner removes a member', async () => {
   await pressButton('Remove member');
 
   await screen.findByText(/ removed$/);
-  await waitUntilGone(editor.email);
+  await waitUntilRemoved(editor.email);
   expect(await listSharedSpaces(editor)).toEqual([]);
 });
 

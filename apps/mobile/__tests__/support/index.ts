@@ -6,7 +6,7 @@ export {
   listServerTitles,
   pressButton,
   waitForServerTitles,
-  waitUntilGone,
+  waitUntilRemoved,
   waitUntilOutboxEmpty,
   waitUntilStored,
 } from './queries';

@@ -5,7 +5,7 @@ export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
-export function waitUntilGone(text) {
+export function waitUntilRemoved(text) {
   return waitFor(() => {
     // A failed `expect` would print the element's whole tree at every poll.
     if (screen.queryAllByText(text).length > 0)

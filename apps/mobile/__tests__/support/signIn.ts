@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { serverApi } from './createUser';
-import { waitUntilGone } from './queries';
+import { waitUntilRemoved } from './queries';
 
 export async function readEmailCode(email) {
   const { data } = await serverApi.get('/dev/sent-messages');
@@ -21,5 +21,5 @@ export async function signInByEmail(email) {
   await submitEmailAddress(email);
   const codeField = await screen.findByLabelText('6-digit code');
   fireEvent.changeText(codeField, await readEmailCode(email));
-  await waitUntilGone('Check your email');
+  await waitUntilRemoved('Check your email');
 }
