@@ -32,7 +32,7 @@ function findOutcome(name) {
   return screen.findByRole('heading', { name });
 }
 
-test('the card previews a link and defaults to the Personal Space', async () => {
+test('the card previews a link', async () => {
   deliverShare({
     text: 'https://www.travel.example/p/1',
     subject: 'Porto in two days',
@@ -40,6 +40,11 @@ test('the card previews a link and defaults to the Personal Space', async () => 
 
   expect(await screen.findByText('Porto in two days')).toBeOnTheScreen();
   expect(screen.getByText('travel.example')).toBeOnTheScreen();
+});
+
+test('the card defaults to the Personal Space', async () => {
+  deliverShare({ text: 'https://www.travel.example/p/1' });
+
   expect(
     await screen.findByRole('button', { name: 'Space: Personal' }),
   ).toBeOnTheScreen();

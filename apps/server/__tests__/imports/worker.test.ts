@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import {
   renderBookmarkFile,
   renderLink,
@@ -13,7 +13,7 @@ import {
 } from '../../../../test/support/imports';
 import { listStoredFiles } from '../../../../test/support/listStoredFiles';
 import { listTablesContaining } from '../../../../test/support/listTablesContaining';
-import { spawnServer } from '../../../../test/support/spawnServer';
+import { spawnWorker } from '../../../../test/support/spawnWorker';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import {
@@ -31,12 +31,6 @@ const POLL_OPTIONS = { timeout: 60_000, interval: 250 };
 
 // Each test starts its own worker, or saves the batches itself.
 const server = useTestServer({ environment: { ROLE: 'api' } });
-
-async function spawnWorker() {
-  const worker = await spawnServer({ ...server.environment, ROLE: 'worker' });
-  onTestFinished(() => worker.stop());
-  return worker;
-}
 
 async function uploadLinks(links, plan = 'pro') {
   const user = await server.createUser({ plan });
@@ -129,12 +123,12 @@ it('ends as failed when a batch keeps failing, and keeps what it has saved', asy
 
 it('starts sorting a later import before an earlier one is sorted', async () => {
   const earlierUser = await importLinks(renderNumberedLinks(400));
-  const worker = await spawnWorker();
+  const worker = await spawnWorker(server);
   await waitForFirstProcessedItem(earlierUser);
   await worker.stop();
 
   const laterUser = await importLinks(renderNumberedLinks(200));
-  await spawnWorker();
+  await spawnWorker(server);
   await waitForFirstProcessedItem(laterUser);
 
   const waitingItems = await earlierUser.listItems({ status: 'processing' });
@@ -145,7 +139,7 @@ it('deletes the upload when the import has ended', async () => {
   const { isUploadStored } = await uploadLinks(renderNumberedLinks(1));
   expect(await isUploadStored()).toBe(true);
 
-  await spawnWorker();
+  await spawnWorker(server);
 
   await expect.poll(isUploadStored, POLL_OPTIONS).toBe(false);
 });
@@ -156,7 +150,7 @@ it('deletes a running import and its upload with the account', async () => {
   ]);
 
   await deleteAccount(server, user);
-  await spawnWorker();
+  await spawnWorker(server);
 
   await expect.poll(isUploadStored, POLL_OPTIONS).toBe(false);
   await expect
@@ -171,7 +165,7 @@ it('deletes a running import and its upload with the account', async () => {
 it('continues after its worker is killed, and saves and counts each link once', async () => {
   const linkCount = 500;
   const { user, importId } = await uploadLinks(renderNumberedLinks(linkCount));
-  const worker = await spawnWorker();
+  const worker = await spawnWorker(server);
   await waitUntil(
     async () => (await getImport(user, importId)).createdCount > 0,
   );
@@ -180,7 +174,7 @@ it('continues after its worker is killed, and saves and counts each link once', 
   await server.database.execute(
     sql`UPDATE worker_heartbeats SET recorded_at = now() - interval '1 minute'`,
   );
-  await spawnWorker();
+  await spawnWorker(server);
 
   expect(await waitUntilImported(user, importId)).toMatchObject({
     createdCount: linkCount,

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import {
   listSentEmails,
   runReminderJobs,
@@ -9,23 +9,18 @@ import {
   createReminder,
   getTimeInHours,
 } from '../../../../test/support/reminders';
-import { spawnServer } from '../../../../test/support/spawnServer';
+import { spawnWorker } from '../../../../test/support/spawnWorker';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
 
 const server = useTestServer({ environment: { ROLE: 'api' } });
-
-async function spawnWorker() {
-  const worker = await spawnServer({ ...server.environment, ROLE: 'worker' });
-  onTestFinished(() => worker.stop());
-}
 
 it('sends a reminder that came due while no worker was running', async () => {
   const user = await server.createUser();
   await createReminder(user, { channel: 'email' });
   await skipJobDelays(server);
 
-  await spawnWorker();
+  await spawnWorker(server);
 
   const email = await waitUntil(() => listSentEmails(server, user)[0]);
   expect(email.subject).toBe('Reminder: “Renew the passport”');
@@ -36,7 +31,7 @@ it('sends each reminder once with two workers', async () => {
   const titles = Array.from({ length: 40 }, (_, index) => `Note ${index}`);
   for (const title of titles)
     await createReminder(user, { title, channel: 'email' });
-  await Promise.all([spawnWorker(), spawnWorker()]);
+  await Promise.all([spawnWorker(server), spawnWorker(server)]);
 
   await runReminderJobs(server);
 

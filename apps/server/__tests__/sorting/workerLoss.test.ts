@@ -1,23 +1,17 @@
 import sql from 'sql-template-tag';
-import { expect, it, onTestFinished } from 'vitest';
-import { spawnServer } from '../../../../test/support/spawnServer';
+import { expect, it } from 'vitest';
+import { spawnWorker } from '../../../../test/support/spawnWorker';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { startStalledSite } from './startStalledSite';
 
 const server = useTestServer({ environment: { ROLE: 'api' } });
 
-async function spawnWorker() {
-  const worker = await spawnServer({ ...server.environment, ROLE: 'worker' });
-  onTestFinished(() => worker.stop());
-  return worker;
-}
-
 it('an item whose worker was killed is processed by the next worker, as is a later save', async () => {
   const [user, site, worker] = await Promise.all([
     server.createUser(),
     startStalledSite(),
-    spawnWorker(),
+    spawnWorker(server),
   ]);
   const interruptedItem = await user.saveItem({ url: site.url });
   await waitUntil(site.getRequestCount);
@@ -27,7 +21,7 @@ it('an item whose worker was killed is processed by the next worker, as is a lat
   await server.database.execute(
     sql`UPDATE worker_heartbeats SET recorded_at = now() - interval '1 minute'`,
   );
-  await spawnWorker();
+  await spawnWorker(server);
 
   expect((await user.saveProcessedItem({ title: 'Later save' })).status).toBe(
     'ready',
@@ -54,7 +48,7 @@ it.each([
       attempts => ${attemptCount}
     )`);
 
-    await spawnWorker();
+    await spawnWorker(server);
 
     expect(await user.waitUntilProcessed(id)).toMatchObject({
       status: 'failed',
