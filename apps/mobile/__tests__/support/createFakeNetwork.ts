@@ -68,6 +68,8 @@ export async function createFakeNetwork() {
 
   NetInfo.addEventListener.mockImplementation(listener => {
     netInfoListeners.add(listener);
+    // NetInfo gives each new listener the current state.
+    listener({ isConnected });
     return () => netInfoListeners.delete(listener);
   });
 
