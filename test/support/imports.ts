@@ -2,7 +2,7 @@ import type { Import } from '@tuckaway/contract';
 import { getSuccessBody, type TestUser } from './createTestUser';
 import { waitUntil } from './waitUntil';
 
-type Content = string | Uint8Array<ArrayBuffer>;
+type Content = string | Uint8Array<ArrayBuffer> | Blob;
 
 export function postImport(
   user: TestUser,
