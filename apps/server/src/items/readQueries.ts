@@ -64,6 +64,13 @@ export function listItemsById(
     ORDER BY requested.position`);
 }
 
+/** A prepared statement can use `items_unready_index` only if it repeats the index's condition. */
+function matchStatus(status: ItemStatus): Sql {
+  return status === 'ready'
+    ? sql`status = 'ready'`
+    : sql`status <> 'ready' AND status = ${status}`;
+}
+
 interface ItemPageFilter {
   userId: string;
   spaceId?: string;
@@ -95,7 +102,7 @@ export function listItemPage(
     CROSS JOIN LATERAL (
       SELECT * FROM items
       WHERE ${categoryId ? sql`category_id` : sql`space_id`} = scope.id
-        ${status ? sql`AND status = ${status}` : empty}
+        ${status ? sql`AND ${matchStatus(status)}` : empty}
         ${before ? sql`AND (saved_at, id) < (${before.savedAt}, ${before.id})` : empty}
       ORDER BY saved_at DESC, id DESC
       LIMIT ${rowLimit}
