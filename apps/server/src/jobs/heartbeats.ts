@@ -14,16 +14,18 @@ export async function recordHeartbeats(
     ON CONFLICT (pool_id) DO UPDATE SET recorded_at = excluded.recorded_at`);
 }
 
-/** Without this, the jobs of a killed worker stay locked for four hours. */
+/**
+ * Without this, the jobs of a killed worker stay locked for four hours. A pool
+ * can be killed before its first heartbeat; the time of its lock then counts.
+ */
 export async function unlockExpiredPools(queryable: Queryable): Promise<void> {
+  const expiryThreshold = sql`now() - make_interval(secs => ${HEARTBEAT_TIMEOUT_SECONDS})`;
   await queryable.execute(sql`
-    WITH expired AS (
-      DELETE FROM worker_heartbeats
-      WHERE recorded_at < now() - make_interval(secs => ${HEARTBEAT_TIMEOUT_SECONDS})
-      RETURNING pool_id
-    )
-    SELECT graphile_worker.force_unlock_workers(array_agg(pool_id))
-    FROM expired HAVING count(*) > 0`);
+    WITH deleted AS (DELETE FROM worker_heartbeats WHERE recorded_at < ${expiryThreshold})
+    SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+    FROM graphile_worker.jobs LEFT JOIN worker_heartbeats ON pool_id = locked_by
+    WHERE locked_by IS NOT NULL AND coalesce(recorded_at, locked_at) < ${expiryThreshold}
+    HAVING count(*) > 0`);
 }
 
 export async function unlockPoolJobs(
