@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { MAX_IMPORT_ITEM_COUNT } from '@tuckaway/contract';
 import { readZip } from '../../../../test/fixtures/zipFiles';
 import { pressControl } from '../screens/support/interactions';
 import { createUser, faults, pressButton, renderApp } from '../support';
@@ -73,4 +74,33 @@ test('an empty account is offered the import instead', async () => {
   await pressButton('Import bookmarks');
 
   expect(await screen.findByText('What you can import')).toBeVisible();
+});
+
+test('an export within the import limits is described as importable', async () => {
+  await openExport();
+
+  expect(await screen.findByText(/You can import/)).toBeVisible();
+});
+
+test('an export over the import limits is described as too large instead', async () => {
+  const app = await renderApp({ user: await createUser() });
+  const summary = {
+    fileName: 'tuckaway.zip',
+    itemCount: MAX_IMPORT_ITEM_COUNT + 1,
+    fileCount: 0,
+    fileByteCount: 0,
+  };
+  const sendSummary = (_request, response) =>
+    response
+      .writeHead(200, { 'Content-Type': 'application/json' })
+      .end(JSON.stringify(summary));
+  app.network.intercept(
+    ({ url }) => url === '/v1/export/summary' && sendSummary,
+  );
+
+  await pressControl('Settings', 'tab');
+  await pressButton('Export');
+
+  expect(await screen.findByText(/too large to import/)).toBeVisible();
+  expect(screen.queryByText(/You can import/)).toBeNull();
 });

@@ -11,8 +11,10 @@ import { formatFileSize } from '../../utils/formatFileSize';
 
 export default function ExportContents({
   summary: { itemCount, fileCount, fileByteCount },
+  exceedsImportLimits,
 }: {
   summary: ExportSummary;
+  exceedsImportLimits: boolean;
 }) {
   return (
     <>
@@ -42,8 +44,9 @@ export default function ExportContents({
         />
       </Card>
       <Footnote>
-        You can import the file into any Tuckaway account. Reminders, sorting
-        rules and other people's saves aren't in it.
+        Reminders, sorting rules and other people's saves aren't in the file.
+        {!exceedsImportLimits &&
+          ' You can import it into any Tuckaway account.'}
       </Footnote>
     </>
   );

@@ -66,7 +66,10 @@ export default function ExportScreen({
           message="This export will be complete, but too large to import into Tuckaway as one file."
         />
       )}
-      <ExportContents summary={summary.data} />
+      <ExportContents
+        summary={summary.data}
+        exceedsImportLimits={exceedsImportLimits}
+      />
     </Screen>
   );
 }
