@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { Category } from '@tuckaway/contract';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import CategoryIcon from '../components/CategoryIcon';
-import SectionHeader from '../components/SectionHeader';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import { radii, spacing, useStyles, type Palette } from '../theme';
 import { formatCount } from '../utils/formatCount';
+import CategorySectionHeader from './CategorySectionHeader';
 import { getLargestCategories } from './categoryTree';
 
 // Below this width, in units of the user's text size, "Entertainment" does not fit in a third.
@@ -32,13 +32,7 @@ export default function CategoryGrid({ spaceId, categories }: Props) {
 
   return (
     <>
-      <SectionHeader
-        title="Categories"
-        action={{
-          label: 'See all',
-          onPress: () => navigation.navigate('AllCategories', { spaceId }),
-        }}
-      />
+      <CategorySectionHeader spaceId={spaceId} />
       <View style={styles.grid}>
         {getLargestCategories(categories, tileCount).map(category => (
           <Touchable

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Category } from '@tuckaway/contract';
 import CategoryChips from '../../categories/CategoryChips';
+import CategorySectionHeader from '../../categories/CategorySectionHeader';
 import { getLargestCategories } from '../../categories/categoryTree';
-import SectionHeader from '../../components/SectionHeader';
 
 interface Props {
   spaceId: string;
@@ -18,13 +18,7 @@ export default function SpaceCategories({ spaceId, categories }: Props) {
 
   return (
     <>
-      <SectionHeader
-        title="Categories"
-        action={{
-          label: 'See all',
-          onPress: () => navigation.navigate('AllCategories', { spaceId }),
-        }}
-      />
+      <CategorySectionHeader spaceId={spaceId} />
       <CategoryChips
         categories={getLargestCategories(usedCategories, usedCategories.length)}
         onSelect={({ id }) =>
